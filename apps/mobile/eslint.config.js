@@ -1,0 +1,50 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const games = ['memory', 'logic', 'attention', 'speed', 'numeric', 'language', 'patterns', 'flexibility'];
+
+const presentation = ['components', 'theme', 'i18n', 'rules'];
+const mayImport = {
+  app: ['screens'],
+  screens: ['runner', 'challenges', 'state', 'services', ...presentation],
+  runner: ['challenges', 'services', ...presentation],
+  challenges: presentation,
+  components: ['theme', 'i18n', 'rules'],
+  state: ['services', 'rules'],
+  services: ['rules'],
+  theme: ['rules'],
+  i18n: ['rules'],
+  rules: [],
+};
+
+const zones = [
+  ...Object.entries(mayImport).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [layer, ...allowed].map((name) => `./${name}`),
+  })),
+  ...games.map((game) => ({
+    target: `./src/challenges/${game}`,
+    from: games.filter((other) => other !== game).map((other) => `./src/challenges/${other}`),
+  })),
+  { target: './src', from: './store-billing' },
+  { target: ['./src', './store-billing', './index.ts'], from: ['./dev', './test', './e2e', './bench'] },
+];
+
+const tests = ['**/__tests__/**', 'e2e/**', 'test/**'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'test-results', '**/expo-env.d.ts'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } } },
+  { files: ['*.config.js', '**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+]);

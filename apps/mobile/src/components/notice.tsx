@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { Emblem } from './glyph';
+import { Txt } from './txt';
+
+interface NoticeProps {
+  icon: LucideIcon;
+  title: string;
+  body?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** An empty, locked or error state, centred in the room it is given. */
+export function Notice({ icon, title, body, children }: NoticeProps): ReactNode {
+  return (
+    <View style={styles.notice}>
+      <View style={styles.emblem}>
+        <Emblem icon={icon} size={72} />
+      </View>
+      <Txt role="heading" variant="heading" align="center">
+        {title}
+      </Txt>
+      {body !== undefined && (
+        <Txt color="muted" align="center">
+          {body}
+        </Txt>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingVertical: space.xl },
+  emblem: { alignSelf: 'center' },
+});

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GlyphButton } from './glyph-button';
+import { layout } from './layout';
+
+/** A screen opened by a link has nothing behind it, so Back then leads Home. */
+export function leaveScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Back, and any actions at the other end. */
+export function TopBar({ children }: { children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.spread}>
+      <GlyphButton icon={ArrowLeft} directional label={t('common.back')} onPress={leaveScreen} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+// Hermes has no Intl.PluralRules, and i18next would fall back to English plurals.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+
+import { formatNumber, formatShare } from './format';
+import type { LanguageCode } from './languages';
+import english from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+/** An i18next instance that holds this one language. */
+export function translatorFor(language: LanguageCode): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: false,
+    resources: { [language]: { translation: english } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  instance.services.formatter?.add('number', (value: number) => formatNumber(language, value));
+  instance.services.formatter?.add('percent', (value: number) => formatShare(language, value));
+  return instance;
+}

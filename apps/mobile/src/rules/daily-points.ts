@@ -1,0 +1,19 @@
+import { sum } from './arithmetic';
+import { shiftDay, type DayKey } from './dates';
+
+export type DailyPoints = Record<DayKey, number>;
+
+export function totalOf(dailyPoints: DailyPoints): number {
+  return sum(Object.values(dailyPoints));
+}
+
+/** Days in a row with points, ending today or yesterday. */
+export function streakOn(dailyPoints: DailyPoints, today: DayKey): number {
+  let day = dailyPoints[today] > 0 ? today : shiftDay(today, -1);
+  let length = 0;
+  while (dailyPoints[day] > 0) {
+    length += 1;
+    day = shiftDay(day, -1);
+  }
+  return length;
+}

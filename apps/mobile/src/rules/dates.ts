@@ -1,0 +1,21 @@
+import dayjs from 'dayjs';
+
+/** A local calendar date, as YYYY-MM-DD. */
+export type DayKey = string;
+
+export function dayOf(moment: Date | string | number): DayKey {
+  return dayjs(moment).format('YYYY-MM-DD');
+}
+
+export function shiftDay(day: DayKey, days: number): DayKey {
+  return dayOf(dayjs(day).add(days, 'day').valueOf());
+}
+
+/** The `count` days that end on `lastDay`, oldest first. */
+export function daysUpTo(lastDay: DayKey, count: number): DayKey[] {
+  return Array.from({ length: count }, (_, index) => shiftDay(lastDay, index + 1 - count));
+}
+
+export function msUntilMidnight(now: Date): number {
+  return dayjs(now).add(1, 'day').startOf('day').diff(now);
+}

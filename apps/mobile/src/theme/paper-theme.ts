@@ -1,0 +1,39 @@
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { PALETTES, wash, type Scheme } from './tokens';
+
+export function paperThemeFor(scheme: Scheme): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const { page, card, line, ink, muted, brand, onBrand, tint, bad } = PALETTES[scheme];
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: brand,
+      onPrimary: onBrand,
+      primaryContainer: tint,
+      onPrimaryContainer: brand,
+      secondary: brand,
+      secondaryContainer: tint,
+      onSecondaryContainer: brand,
+      background: page,
+      onBackground: ink,
+      surface: card,
+      onSurface: ink,
+      surfaceVariant: card,
+      onSurfaceVariant: muted,
+      outline: muted,
+      outlineVariant: line,
+      error: bad,
+      backdrop: wash(PALETTES.dark.page, 0.6),
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
