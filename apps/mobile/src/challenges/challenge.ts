@@ -49,14 +49,10 @@ export interface ChallengeRules<Params = unknown, Trial = unknown, Answer = unkn
   measure?(attempts: Attempt<Trial, Answer>[]): number | null;
 }
 
-/**
- * `verdict` is the moment after an answer, on the live stage. `review` is a still picture of the puzzle and
- * its solution, inside a scrolling card: it takes its own height and has no controls.
- */
 export type StageMoment<Answer = unknown> =
   | { phase: 'beat'; beat: number }
   | { phase: 'answer' }
-  | { phase: 'verdict' | 'review'; answer: Answer | null; correct: boolean };
+  | { phase: 'verdict'; answer: Answer | null; correct: boolean };
 
 export interface StageProps<Trial = unknown, Answer = unknown> {
   trial: Trial;
@@ -67,11 +63,16 @@ export interface StageProps<Trial = unknown, Answer = unknown> {
   onCue(cue: Cue): void;
 }
 
+export interface PictureProps<Trial = unknown, Answer = unknown> {
+  trial: Trial;
+  answer: Answer | null;
+}
+
 export interface Explanation {
   /** Null when the player gave no answer in time. */
   given: string | null;
   right: string;
-  /** A sentence or a line of working each. */
+  /** Whole sentences. */
   why: string[];
 }
 
@@ -82,6 +83,10 @@ export interface Challenge<Params = unknown, Trial = unknown, Answer = unknown> 
 > {
   /** Mounted anew for each trial. It holds no timer and never saves. */
   Stage(props: StageProps<Trial, Answer>): ReactNode;
+  /** A still picture of the puzzle with its solution, for an explanation. It takes its own height. */
+  Picture(props: PictureProps<Trial, Answer>): ReactNode;
+  /** The stage is dark in both themes and has no time bar, so that nothing competes with its signal. */
+  blackout?: boolean;
   /** What a level holds, such as "5 lights". */
   summarize(level: LevelConfig<Params>, t: TFunction): string;
   explain(trial: Trial, answer: Answer | null, t: TFunction): Explanation;

@@ -8,7 +8,7 @@ export function markFor<Choice>(
   choice: Choice,
   right: Choice,
 ): Mark | undefined {
-  if (!('answer' in moment)) return undefined;
+  if (moment.phase !== 'verdict') return undefined;
   if (choice === right) return 'right';
   return choice === moment.answer ? 'wrong' : undefined;
 }

@@ -7,8 +7,10 @@ import { Flow } from '@/components/flow';
 export function SquareFit({ children }: { children(side: number): ReactNode }): ReactNode {
   const room = useRef<View>(null);
   const [side, setSide] = useState(0);
-  const fit = ({ width, height }: { width: number; height: number }): void =>
-    setSide(Math.floor(Math.min(width, height)));
+  const fit = ({ width, height }: { width: number; height: number }): void => {
+    // A paused stage is hidden and measures nothing; it keeps its size for Resume.
+    if (width > 0) setSide(Math.floor(Math.min(width, height)));
+  };
 
   // Measured before the first paint, so the board shows in the frame that starts the trial's clock.
   useLayoutEffect(() => {

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { useKeys } from '@/components/use-keys';
 
-/** True while the stage takes answers: not during a beat, a verdict, a review or a pause. */
+/** True while the stage takes answers: not during a beat, a verdict or a pause. */
 export const ListeningContext = createContext(false);
 
 export function useStageKeys(onKey: (key: string) => boolean): void {

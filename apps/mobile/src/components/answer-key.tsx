@@ -33,7 +33,7 @@ export function MarkBadge({ mark }: { mark: Mark }): ReactNode {
 interface AnswerKeyProps extends Pick<ViewProps, 'aria-label' | 'testID' | 'children'> {
   hue: ColorName;
   mark?: Mark;
-  /** Left out in a review, where the key is only a picture. */
+  /** Left out in an explanation, where the key is only a picture. */
   onPress?(): void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

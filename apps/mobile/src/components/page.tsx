@@ -15,15 +15,18 @@ interface PageProps {
   children: ReactNode;
   /** The main actions, kept in view at the bottom where there is room. */
   footer?: ReactNode;
+  /** Keeps the footer in view at any text size. */
+  alwaysPinned?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
 }
 
 /** A scrolling, centred column inside the safe area. */
-export function Page({ children, footer, inTabs }: PageProps): ReactNode {
+export function Page({ children, footer, alwaysPinned, inTabs }: PageProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const pinned = useWindowDimensions().height / useTextScale() >= PINNING_HEIGHT;
+  const hasRoom = useWindowDimensions().height / useTextScale() >= PINNING_HEIGHT;
+  const pinned = alwaysPinned || hasRoom;
   const actions = footer && <View style={[layout.column, styles.footer]}>{footer}</View>;
   return (
     <View

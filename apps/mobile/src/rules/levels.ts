@@ -53,3 +53,10 @@ export function accessTo(
 export function countPlays(levels: PlayedLevels): number {
   return sum(Object.values(levels).map(({ plays }) => plays));
 }
+
+/** A category's personal best: the level on which one session earned the most points. */
+export function bestIn(levels: PlayedLevels, categoryId: CategoryId): LevelProgress | undefined {
+  const played = playedIn(levels, categoryId);
+  const most = Math.max(...played.map(({ bestPoints }) => bestPoints));
+  return played.findLast(({ bestPoints }) => bestPoints === most);
+}

@@ -1,5 +1,6 @@
 import { newlyEarned, type EarnedAchievements } from './achievements';
 import type { DailyPoints } from './daily-points';
+import type { DayKey } from './dates';
 import { levelKey, progressAt, type PlayedLevels } from './levels';
 import type { Session } from './session';
 
@@ -8,9 +9,11 @@ export interface PlayerRecords {
   levels: PlayedLevels;
   dailyPoints: DailyPoints;
   achievements: EarnedAchievements;
+  /** The levels as they stood before the latest day of play, so that the day's circuit holds still. */
+  daybreak: { date: DayKey; levels: PlayedLevels } | null;
 }
 
-export const NO_RECORDS: PlayerRecords = { levels: {}, dailyPoints: {}, achievements: {} };
+export const NO_RECORDS: PlayerRecords = { levels: {}, dailyPoints: {}, achievements: {}, daybreak: null };
 
 /** Applies finished sessions, oldest first. Finishing, recovery and import all come through here. */
 export function applySessions(records: PlayerRecords, sessions: readonly Session[]): PlayerRecords {
@@ -18,8 +21,10 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
   const levels = { ...records.levels };
   const dailyPoints = { ...records.dailyPoints };
   const achievements = { ...records.achievements };
+  let { daybreak } = records;
 
   for (const session of sessions) {
+    if (daybreak?.date !== session.date) daybreak = { date: session.date, levels: { ...levels } };
     const before = progressAt(levels, session);
     levels[levelKey(session)] = {
       categoryId: session.categoryId,
@@ -34,5 +39,5 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
       achievements[id] = session.endedAt;
     }
   }
-  return { levels, dailyPoints, achievements };
+  return { levels, dailyPoints, achievements, daybreak };
 }

@@ -1,0 +1,1 @@
+export { HowToPlay as default } from '@/screens/how-to-play/how-to-play';

@@ -1,0 +1,1 @@
+export { numeric as attention } from '../numeric';

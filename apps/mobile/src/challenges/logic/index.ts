@@ -1,0 +1,1 @@
+export { numeric as logic } from '../numeric';

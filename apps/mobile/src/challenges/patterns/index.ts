@@ -1,0 +1,1 @@
+export { numeric as patterns } from '../numeric';

@@ -1,0 +1,1 @@
+export { numeric as speed } from '../numeric';

@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { Surroundings } from './screens/shell/surroundings';
+import type { Services } from './services/services';
+import { openStore } from './state/store';
+
+const routes = require.context('./app');
+
+/** Starts the app on the services that an entry point hands in. */
+export function launch(services: Services): void {
+  void preventAutoHideAsync();
+  const store = openStore(services);
+
+  function Root(): ReactNode {
+    return (
+      <Provider store={store}>
+        <Surroundings>
+          <ExpoRoot context={routes} />
+        </Surroundings>
+      </Provider>
+    );
+  }
+  registerRootComponent(Root);
+}

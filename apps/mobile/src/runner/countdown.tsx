@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Announced } from '@/components/announced';
+import { Appear } from '@/components/appear';
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { usePalette } from '@/theme/scheme';
+import { radius, space, wash, type ColorName } from '@/theme/tokens';
+
+export function Countdown({ seconds, hue }: { seconds: number; hue: ColorName }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View testID="countdown" style={[layout.fill, layout.centered, styles.stack]}>
+      <Announced message={String(seconds)}>
+        <Appear
+          key={seconds}
+          fromScale={0.7}
+          fromOpacity={0.4}
+          style={[layout.centered, styles.disc, { backgroundColor: wash(palette[hue]) }]}
+        >
+          <Txt variant="hero" color={hue}>
+            {seconds}
+          </Txt>
+        </Appear>
+      </Announced>
+      <Txt variant="heading" align="center">
+        {t('play.getReady')}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.xl, paddingBottom: 2 * space.xxl },
+  disc: { width: 136, height: 136, borderRadius: radius.pill },
+});

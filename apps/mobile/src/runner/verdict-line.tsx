@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StageMoment } from '@/challenges/challenge';
+import { Announced } from '@/components/announced';
+import { MARK_LOOKS } from '@/components/answer-key';
+import { Glyph } from '@/components/glyph';
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { TOUCH_SIZE } from '@/theme/tokens';
+
+/** The line above a stage: a caption, which gives way to each verdict. */
+export function VerdictLine({ moment, caption }: { moment: StageMoment; caption: string }): ReactNode {
+  const { t } = useTranslation();
+  const verdict =
+    moment.phase === 'verdict'
+      ? {
+          ...MARK_LOOKS[moment.correct ? 'right' : 'wrong'],
+          text: t(moment.correct ? 'play.right' : moment.answer === null ? 'play.late' : 'play.wrong'),
+        }
+      : null;
+  return (
+    <View style={[layout.centered, styles.line]}>
+      <Announced message={verdict?.text ?? null} style={layout.tightRow}>
+        {verdict && (
+          <>
+            <Glyph icon={verdict.icon} color={verdict.color} />
+            <Txt testID="verdict" variant="label" color={verdict.color} maxScale={1.4}>
+              {verdict.text}
+            </Txt>
+          </>
+        )}
+      </Announced>
+      {!verdict && (
+        <Txt variant="caption" color="muted" align="center" maxScale={1.1}>
+          {caption}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { height: TOUCH_SIZE },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { layout } from '@/components/layout';
+import { Page } from '@/components/page';
+import { Txt } from '@/components/txt';
+import { CATEGORY_IDS } from '@/rules/categories';
+
+import { CategoryTile } from './category-tile';
+import { ContinueCard } from './continue-card';
+import { StreakChip } from './streak-chip';
+import { TodayCard } from './today-card';
+
+export function Home(): ReactNode {
+  return (
+    <Page inTabs>
+      <View style={layout.spread}>
+        <Txt role="heading" variant="title">
+          Eightwits
+        </Txt>
+        <StreakChip />
+      </View>
+      <TodayCard />
+      <ContinueCard />
+      <View style={layout.wrap}>
+        {CATEGORY_IDS.map((categoryId) => (
+          <CategoryTile key={categoryId} categoryId={categoryId} />
+        ))}
+      </View>
+    </Page>
+  );
+}

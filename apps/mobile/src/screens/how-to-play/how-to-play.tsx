@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '@/components/pill';
+import { selectHighestPlayable } from '@/state/access';
+import { usePlayer } from '@/state/hooks';
+
+import { categoryRoute, type InCategory } from '../category-route';
+import { Lesson } from './lesson';
+
+function LessonOnRequest({ categoryId }: InCategory): ReactNode {
+  const { t } = useTranslation();
+  const level = usePlayer((state) => selectHighestPlayable(state, categoryId));
+  const action =
+    level > 0 ? (
+      <Pill
+        testID="start"
+        label={t('howTo.start')}
+        onPress={() => router.replace(`/play/${categoryId}/${level}?taught=1`)}
+      />
+    ) : (
+      <Pill label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
+    );
+  return <Lesson categoryId={categoryId} action={action} />;
+}
+
+export const HowToPlay = categoryRoute(LessonOnRequest);

@@ -1,0 +1,36 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { layout } from '@/components/layout';
+import { Page } from '@/components/page';
+import { TopBar } from '@/components/top-bar';
+import { Txt } from '@/components/txt';
+
+import type { InCategory } from '../category-route';
+import { Example } from './example';
+
+/** A game's rule and an example to try, with `action` one tap away throughout. */
+export function Lesson({ categoryId, action }: InCategory & { action: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const [examplesDone, setExamplesDone] = useState(0);
+  const focused = useIsFocused();
+  return (
+    <Page alwaysPinned footer={action}>
+      <TopBar>
+        <Txt role="heading" variant="heading" maxScale={1.2} style={layout.fill}>
+          {t(`categories.${categoryId}.name`)}
+        </Txt>
+      </TopBar>
+      <Txt>{t(`categories.${categoryId}.rule`)}</Txt>
+      {focused && (
+        <Example
+          key={examplesDone}
+          categoryId={categoryId}
+          serial={examplesDone}
+          onAnother={() => setExamplesDone(examplesDone + 1)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export function Paywall(): null {
+  return null;
+}

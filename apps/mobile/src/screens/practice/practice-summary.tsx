@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Figure } from '@/components/figure';
+import { layout } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Pill } from '@/components/pill';
+import type { LevelRef } from '@/rules/categories';
+import type { Tally } from '@/runner/tally';
+
+import { playHref } from '../level-links';
+
+export type PracticeOutcome = LevelRef & Tally;
+
+export function PracticeSummary({ categoryId, level, correct, total }: PracticeOutcome): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Pill
+        label={t('practice.playLevel', { level })}
+        onPress={() => router.replace(playHref({ categoryId, level }))}
+      />
+      <Pill
+        tone="soft"
+        label={t('result.backToCategory')}
+        onPress={() => router.dismissTo(`/category/${categoryId}`)}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Notice icon={Dumbbell} title={t('practice.over')} body={t('practice.overBody')}>
+        <View style={layout.wrap}>
+          <Figure label={t('practice.correct')} value={t('practice.tally', { correct, total })} />
+          <Figure label={t('practice.reached')} value={t('common.level', { level })} color={categoryId} />
+        </View>
+      </Notice>
+    </Page>
+  );
+}

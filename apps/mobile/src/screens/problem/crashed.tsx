@@ -1,0 +1,21 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Pill } from '@/components/pill';
+
+export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  const goHome = (): void => {
+    router.replace('/');
+    void retry();
+  };
+  return (
+    <Page footer={<Pill label={t('common.goHome')} onPress={goHome} />}>
+      <Notice icon={TriangleAlert} title={t('problem.crashed')} body={t('problem.crashedBody')} />
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Pill } from '@/components/pill';
+
+export function DeadEnd({ title, body }: { title: string; body: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page footer={<Pill label={t('common.goHome')} onPress={() => router.dismissTo('/')} />}>
+      <Notice icon={Compass} title={title} body={body} />
+    </Page>
+  );
+}
+
+export function NotFound(): ReactNode {
+  const { t } = useTranslation();
+  return <DeadEnd title={t('problem.notFound')} body={t('problem.notFoundBody')} />;
+}

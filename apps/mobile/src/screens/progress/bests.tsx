@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CATEGORY_ICONS } from '@/components/category-icons';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Txt } from '@/components/txt';
+import { useLocale } from '@/i18n/use-locale';
+import { CATEGORY_IDS } from '@/rules/categories';
+import { bestIn } from '@/rules/levels';
+import { usePlayer } from '@/state/hooks';
+
+export function Bests(): ReactNode {
+  const { t } = useTranslation();
+  const { percent } = useLocale();
+  const levels = usePlayer((state) => state.records.levels);
+  return (
+    <RowGroup title={t('progress.bests')}>
+      {CATEGORY_IDS.map((categoryId) => {
+        const best = bestIn(levels, categoryId);
+        return (
+          <ListRow
+            key={categoryId}
+            testID={`best-${categoryId}`}
+            icon={CATEGORY_ICONS[categoryId]}
+            color={categoryId}
+            title={t(`categories.${categoryId}.name`)}
+            detail={
+              best
+                ? `${t('common.level', { level: best.level })} · ${t('common.points', { count: best.bestPoints })}`
+                : t('progress.notPlayed')
+            }
+          >
+            {best && (
+              <Txt variant="label" maxScale={1.3}>
+                {percent(best.bestAccuracy)}
+              </Txt>
+            )}
+          </ListRow>
+        );
+      })}
+    </RowGroup>
+  );
+}

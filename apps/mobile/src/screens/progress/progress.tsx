@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Figure } from '@/components/figure';
+import { layout } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Pill } from '@/components/pill';
+import { Txt } from '@/components/txt';
+import { useLocale } from '@/i18n/use-locale';
+import { countPlays } from '@/rules/levels';
+import { usePlayer } from '@/state/hooks';
+import { selectStreak, selectTotalPoints } from '@/state/stats';
+
+import { useToday } from '../use-today';
+import { Bests } from './bests';
+import { DailyChart } from './daily-chart';
+import { RankLadder } from './rank-ladder';
+
+function Overview(): ReactNode {
+  const { t } = useTranslation();
+  const { number } = useLocale();
+  const today = useToday();
+  const totalPoints = usePlayer(selectTotalPoints);
+  const streak = usePlayer((state) => selectStreak(state, today));
+  return (
+    <>
+      <View style={layout.wrap}>
+        <Figure testID="points-total" label={t('progress.totalPoints')} value={number(totalPoints)} />
+        <Figure testID="streak" label={t('common.streak')} value={t('common.days', { count: streak })} />
+      </View>
+      <DailyChart today={today} />
+      <Bests />
+      <RankLadder />
+    </>
+  );
+}
+
+export function Progress(): ReactNode {
+  const { t } = useTranslation();
+  const hasPlayed = usePlayer((state) => countPlays(state.records.levels) > 0);
+  return (
+    <Page inTabs>
+      <Txt role="heading" variant="title">
+        {t('tabs.progress')}
+      </Txt>
+      {hasPlayed ? (
+        <Overview />
+      ) : (
+        <Notice icon={ChartColumn} title={t('progress.empty')} body={t('progress.emptyBody')}>
+          <Pill label={t('home.startWithMemory')} onPress={() => router.navigate('/play/memory/1')} />
+        </Notice>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Page } from '@/components/page';
+import { Panel } from '@/components/panel';
+import { leaveScreen, TopBar } from '@/components/top-bar';
+import { Txt } from '@/components/txt';
+import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
+import { LanguageContext } from '@/i18n/use-locale';
+import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { changeSettings } from '@/state/settings';
+import { space } from '@/theme/tokens';
+
+import { RadioOption } from './radio-option';
+
+function LanguageOption({ language, label }: { language: string; label: string }): ReactNode {
+  const dispatch = usePlayerDispatch();
+  const checked = usePlayer((state) => state.settings.language === language);
+  const choose = (): void => {
+    dispatch(changeSettings({ language }));
+    leaveScreen();
+  };
+  return <RadioOption label={label} checked={checked} onPress={choose} style={styles.option} />;
+}
+
+export function LanguagePicker(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <TopBar />
+      <Txt role="heading" variant="title">
+        {t('settings.language')}
+      </Txt>
+      <Panel contentStyle={styles.list}>
+        <View role="radiogroup" aria-label={t('settings.language')}>
+          <LanguageOption language="system" label={t('settings.system')} />
+          {LANGUAGE_CODES.map((code) => (
+            // Each name is set in its own language's font.
+            <LanguageContext key={code} value={code}>
+              <LanguageOption language={code} label={LANGUAGES[code].name} />
+            </LanguageContext>
+          ))}
+        </View>
+      </Panel>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.sm },
+  option: { minHeight: 48, justifyContent: 'space-between' },
+});

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
+import Snail from 'lucide-react-native/icons/snail';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Page } from '@/components/page';
+import { Txt } from '@/components/txt';
+import { useLocale } from '@/i18n/use-locale';
+import { usePlayer } from '@/state/hooks';
+
+import { About } from './about';
+import { AppearanceChoice } from './appearance-choice';
+import { BackupRows } from './backup-rows';
+import { PurchaseRows } from './purchase-rows';
+import { ResetRow } from './reset-row';
+import { SwitchRow } from './switch-row';
+
+export function SettingsTab(): ReactNode {
+  const { t } = useTranslation();
+  const { language, name } = useLocale();
+  const isChosen = usePlayer((state) => state.settings.language === language);
+  return (
+    <Page inTabs>
+      <Txt role="heading" variant="title">
+        {t('tabs.settings')}
+      </Txt>
+      <RowGroup>
+        <ListRow
+          testID="language"
+          icon={Globe}
+          title={t('settings.language')}
+          detail={isChosen ? name : t('settings.system')}
+          onPress={() => router.navigate('/language')}
+        />
+        <AppearanceChoice />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow setting="sound" icon={Volume} />
+        <SwitchRow setting="haptics" icon={Vibrate} />
+        <SwitchRow setting="relaxed" icon={Snail} detail={t('settings.relaxedDetail')} />
+      </RowGroup>
+      <RowGroup>
+        <PurchaseRows />
+      </RowGroup>
+      <RowGroup>
+        <BackupRows />
+        <ResetRow />
+      </RowGroup>
+      <About />
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import Award from 'lucide-react-native/icons/award';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Glyph } from '@/components/glyph';
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { usePalette } from '@/theme/scheme';
+import { radius, space } from '@/theme/tokens';
+
+const TABS = [
+  { route: 'index', name: 'home', icon: House },
+  { route: 'progress', name: 'progress', icon: ChartColumn },
+  { route: 'achievements', name: 'achievements', icon: Award },
+  { route: 'settings', name: 'settings', icon: Settings },
+] as const;
+
+function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: palette.card, borderColor: palette.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={[layout.column, styles.tabs]}>
+        {TABS.map(({ route, name, icon }) => {
+          const selected = state.routes[state.index].name === route;
+          const color = selected ? 'brand' : 'muted';
+          return (
+            <Pressable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`tabs.${name}`)}
+              onPress={() => navigation.navigate(route)}
+              style={({ pressed }) => [
+                layout.centered,
+                styles.tab,
+                (selected || pressed) && { backgroundColor: palette.tint },
+              ]}
+            >
+              <Glyph icon={icon} color={color} />
+              <Txt variant="micro" color={color} align="center" maxScale={1}>
+                {t(`tabs.${name}`)}
+              </Txt>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: space.sm },
+  tab: { flexGrow: 1, minWidth: 64, minHeight: 52, paddingHorizontal: space.xs, borderRadius: radius.lg },
+});
