@@ -1,3 +1,13 @@
+const { resolve } = require('node:path');
+
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, plugins: [], experiments: { ...expo.experiments, typedRoutes: false } };
+const inApp = (path) => resolve(__dirname, '..', path);
+
+module.exports = {
+  ...expo,
+  icon: inApp(expo.icon),
+  web: { ...expo.web, favicon: inApp(expo.web.favicon) },
+  plugins: [],
+  experiments: { ...expo.experiments, typedRoutes: false },
+};
