@@ -1,9 +1,23 @@
-import type { Billing } from '@/services/billing';
+import { PREMIUM_PRODUCT_ID, type Billing } from '@/services/billing';
 
-export function testStoreFor(_mode: string | null): Billing {
-  return {
-    getProduct: async (productId) => ({ productId, localizedPrice: '$4.99' }),
-    buy: async () => ({ status: 'success' }),
-    restore: async () => [],
-  };
+import { BillingStandIn, type StandInScript } from '../test/billing-stand-in';
+
+declare global {
+  /** Lets the console and browser tests act as the store: `testStore.approve()`. */
+  var testStore: BillingStandIn;
+}
+
+const SCRIPTS: Record<string, Partial<StandInScript>> = {
+  offline: { offline: true },
+  slow: { delayMs: 12_000 },
+  pending: { outcome: { status: 'pending' } },
+  cancelled: { outcome: { status: 'cancelled' } },
+  failed: { outcome: { status: 'failed', message: 'Your payment was declined.' } },
+  owned: { owned: [PREMIUM_PRODUCT_ID] },
+};
+
+/** The store that `store=<mode>` asks for. With no mode, Buy succeeds. */
+export function testStoreFor(mode: string | null): Billing {
+  globalThis.testStore = new BillingStandIn(SCRIPTS[mode ?? '']);
+  return globalThis.testStore;
 }

@@ -4,11 +4,14 @@ import type { ReactNode } from 'react';
 import { useFlowDirection } from '@/components/flow';
 import { usePalette } from '@/theme/scheme';
 
+import { useStoreNews } from './use-store-news';
+
 // A swipe from the edge must not throw a run away.
 const IN_PLAY = { gestureEnabled: false, animation: 'fade' } as const;
 
 export function StackNavigator(): ReactNode {
   const { page } = usePalette();
+  useStoreNews();
   return (
     <LocaleProvider direction={useFlowDirection()}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
