@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { launch } from '@/launch';
-import { freshSeed } from '@/services/services';
+import { freshSeed, type Services } from '@/services/services';
 import { noUsage } from '@/services/usage';
 
+import { addSamplePlayer } from './sample-player';
 import { testStoreFor } from './test-store';
 
 const address = new URLSearchParams(globalThis.location?.search);
@@ -14,8 +16,13 @@ function seedsFrom(first: string | null): () => number {
   return first === null ? freshSeed : () => seed++;
 }
 
-launch({
+const services: Services = {
   billing: testStoreFor(address.get('store')),
+  storage: AsyncStorage,
   usage: noUsage,
   nextSeed: seedsFrom(address.get('seed')),
-});
+};
+
+const sampleSize = Number(address.get('sample'));
+if (sampleSize > 0) void addSamplePlayer(services, sampleSize).finally(() => launch(services));
+else launch(services);

@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { StorageNotices, WhenLoaded } from './screens/shell/storage-watch';
 import { Surroundings } from './screens/shell/surroundings';
 import type { Services } from './services/services';
 import { openStore } from './state/store';
@@ -18,9 +19,12 @@ export function launch(services: Services): void {
   function Root(): ReactNode {
     return (
       <Provider store={store}>
-        <Surroundings>
-          <ExpoRoot context={routes} />
-        </Surroundings>
+        <WhenLoaded>
+          <Surroundings>
+            <ExpoRoot context={routes} />
+            <StorageNotices />
+          </Surroundings>
+        </WhenLoaded>
       </Provider>
     );
   }

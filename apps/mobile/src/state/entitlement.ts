@@ -1,14 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { PREMIUM_PRODUCT_ID } from '@/services/billing';
 
-export interface Entitlement {
-  premium: boolean;
-  productId: string;
-  purchasedAt: string | null;
+import type { SliceRecord } from './saver';
+
+const entitlementSchema = v.object({
+  premium: v.boolean(),
+  productId: v.string(),
+  purchasedAt: v.nullable(v.string()),
   /** When the store last said that the player owns premium, or that it was refunded. */
-  lastVerifiedAt: string | null;
-}
+  lastVerifiedAt: v.nullable(v.string()),
+});
+
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
 const initialState: Entitlement = {
   premium: false,
@@ -33,7 +38,22 @@ export const entitlementSlice = createSlice({
       purchasedAt: null,
       lastVerifiedAt: now,
     }),
+    entitlementRead: (_, { payload }: PayloadAction<Entitlement>) => payload,
   },
 });
 
 export const { premiumConfirmed, premiumRefunded } = entitlementSlice.actions;
+
+export const ENTITLEMENT_RECORD: SliceRecord<Entitlement> = {
+  name: 'entitlement',
+  version: 1,
+  schema: entitlementSchema,
+  initial: initialState,
+  select: (state) => state.entitlement,
+  merge({ ours, stored }) {
+    if ((stored.lastVerifiedAt ?? '') >= (ours.lastVerifiedAt ?? '')) return stored;
+    // The store can confirm a purchase before the record that knows its date has been read.
+    return ours.premium && stored.premium ? { ...ours, purchasedAt: stored.purchasedAt } : ours;
+  },
+  adopt: entitlementSlice.actions.entitlementRead,
+};

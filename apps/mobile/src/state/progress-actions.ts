@@ -2,33 +2,42 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { dayOf } from '@/rules/dates';
 import { gainsFrom } from '@/rules/gains';
-import { applySessions, NO_RECORDS } from '@/rules/records';
 import { withScore, type SessionFacts } from '@/rules/session';
 
 import { resultChanged, type Miss } from './last-result';
-import { recordsChanged } from './records';
-import { changeSettings } from './settings';
+import { summaryChanged } from './records';
+import { sessionQueued, sessionsSettled } from './saving';
 import type { Thunk } from './store';
+import { commitReset, readHead } from './stored/history-head';
+import { EMPTY_SUMMARY, summaryAfter } from './stored/summaries';
 
 export type PlayedSession = Omit<SessionFacts, 'id' | 'endedAt' | 'date'>;
 
 export function finishSession(played: PlayedSession, misses: Miss[]): Thunk {
   return (dispatch, getState, { usage }) => {
-    const now = new Date();
-    const session = withScore({ ...played, id: nanoid(10), endedAt: now.toISOString(), date: dayOf(now) });
+    const endedAt = new Date().toISOString();
+    // The clock can be put back during play.
+    const startedAt = played.startedAt < endedAt ? played.startedAt : endedAt;
+    const session = withScore({ ...played, id: nanoid(10), startedAt, endedAt, date: dayOf(endedAt) });
     const before = getState().records;
-    const after = applySessions(before, [session]);
-    dispatch(recordsChanged(after));
-    dispatch(changeSettings({ lastCategoryId: session.categoryId, lastLevel: session.level }));
+    const after = summaryAfter({ ...EMPTY_SUMMARY, ...before }, [session]);
+    dispatch(summaryChanged(after));
+    dispatch(sessionQueued(session));
     dispatch(resultChanged({ session, gains: gainsFrom(session, before, after), misses }));
     usage.count(session.categoryId);
   };
 }
 
-export function resetProgress(): Thunk {
-  return (dispatch) => {
-    dispatch(recordsChanged(NO_RECORDS));
-    dispatch(changeSettings({ lastCategoryId: null, lastLevel: null }));
-    dispatch(resultChanged(null));
+/** Rejects with a `StorageFault`, and changes nothing, if the reset can't be stored. */
+export function resetProgress(): Thunk<Promise<void>> {
+  return async (dispatch, getState, { saver }) => {
+    const { unsaved } = getState().saving;
+    await saver.inTurn(async (shelf) => {
+      await commitReset(shelf, await readHead(shelf));
+      dispatch(sessionsSettled(unsaved));
+      dispatch(summaryChanged(EMPTY_SUMMARY));
+      dispatch(resultChanged(null));
+    });
+    await saver.sync();
   };
 }

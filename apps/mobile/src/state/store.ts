@@ -1,6 +1,8 @@
 import {
   combineSlices,
   configureStore,
+  isAnyOf,
+  type Middleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -9,21 +11,47 @@ import {
 
 import type { Services } from '@/services/services';
 
-import { entitlementSlice } from './entitlement';
+import { entitlementSlice, premiumConfirmed, premiumRefunded } from './entitlement';
 import { lastResultSlice } from './last-result';
-import { recordsSlice } from './records';
-import { settingsSlice } from './settings';
+import { recordsReducer, summaryChanged } from './records';
+import { Saver } from './saver';
+import { savingSlice, sessionQueued } from './saving';
+import { changeSettings, settingsSlice } from './settings';
 
-const reducer = combineSlices(recordsSlice, settingsSlice, entitlementSlice, lastResultSlice);
+const reducer = combineSlices(settingsSlice, entitlementSlice, lastResultSlice, savingSlice, {
+  records: recordsReducer,
+});
+
+const needsSaving = isAnyOf(sessionQueued, changeSettings, premiumConfirmed, premiumRefunded);
+
+type ThunkServices = Services & { saver: Saver };
 
 export type PlayerState = ReturnType<typeof reducer>;
-export type Thunk<Result = void> = ThunkAction<Result, PlayerState, Services, UnknownAction>;
-export type PlayerDispatch = ThunkDispatch<PlayerState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Result, PlayerState, ThunkServices, UnknownAction>;
+export type PlayerDispatch = ThunkDispatch<PlayerState, ThunkServices, UnknownAction>;
 export type PlayerStore = Store<PlayerState> & { dispatch: PlayerDispatch };
 
+/** Opens on defaults and starts to load. `saving.loaded` tells when that has ended. */
 export function openStore(services: Services): PlayerStore {
-  return configureStore({
-    reducer,
-    middleware: (defaults) => defaults({ thunk: { extraArgument: services } }),
+  const saver: Saver = new Saver(services.storage, {
+    dispatch: (action) => store.dispatch(action),
+    getState: () => store.getState(),
   });
+  const saveChanges: Middleware = () => (next) => (action) => {
+    const result = next(action);
+    if (needsSaving(action)) void saver.sync({ afterChange: true });
+    return result;
+  };
+  const store: PlayerStore = configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, saver } },
+        // In development, these checks would walk years of records on every action.
+        immutableCheck: { ignoredPaths: ['records'] },
+        serializableCheck: { ignoredPaths: ['records'], ignoredActions: [summaryChanged.type] },
+      }).concat(saveChanges),
+  });
+  void saver.sync();
+  return store;
 }

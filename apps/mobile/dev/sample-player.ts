@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+
+import { range } from '@/rules/arithmetic';
+import { CATEGORY_IDS, TOP_LEVEL, type CategoryId, type LevelRef } from '@/rules/categories';
+import { dayOf } from '@/rules/dates';
+import { countPlays } from '@/rules/levels';
+import { seededRandom, type Random } from '@/rules/random';
+import { PASS_MARK, withScore, type Session } from '@/rules/session';
+import type { Services } from '@/services/services';
+import { ENTITLEMENT_RECORD, premiumConfirmed } from '@/state/entitlement';
+import { mergeSessions } from '@/state/history';
+import { syncWithStorage } from '@/state/saver';
+import { openStore } from '@/state/store';
+
+const SESSIONS_A_DAY = 10;
+const MS_BETWEEN_SESSIONS = 300_000;
+const CLIMB_SESSIONS = CATEGORY_IDS.length * TOP_LEVEL;
+
+/** Each game's trials, the level that this player keeps returning to, and their time for an answer there. */
+const HABITS: Record<CategoryId, { trials: number; usualLevel: number; answerMs: number }> = {
+  memory: { trials: 10, usualLevel: 5, answerMs: 3600 },
+  logic: { trials: 7, usualLevel: 6, answerMs: 24_000 },
+  attention: { trials: 15, usualLevel: 7, answerMs: 2600 },
+  speed: { trials: 36, usualLevel: 7, answerMs: 370 },
+  numeric: { trials: 15, usualLevel: 6, answerMs: 4300 },
+  language: { trials: 10, usualLevel: 8, answerMs: 3500 },
+  patterns: { trials: 10, usualLevel: 5, answerMs: 9000 },
+  flexibility: { trials: 24, usualLevel: 6, answerMs: 1150 },
+};
+
+/** The player first passes all 80 levels in turn, and then mostly repeats their usual ones. */
+function levelFor(index: number, random: Random): LevelRef {
+  const categoryId = CATEGORY_IDS[index % CATEGORY_IDS.length];
+  const level =
+    index < CLIMB_SESSIONS
+      ? Math.floor(index / CATEGORY_IDS.length) + 1
+      : HABITS[categoryId].usualLevel + random.pick([0, 0, 0, 0, 0, 0, 1, -1]);
+  return { categoryId, level };
+}
+
+function measureFor({ categoryId, level }: LevelRef, misses: number, random: Random): number | null {
+  if (categoryId === 'memory') return level + 2;
+  if (categoryId === 'speed') return random.int(0, Math.min(misses, 8));
+  return categoryId === 'flexibility' ? random.int(-40, 320) : null;
+}
+
+/** A slowly improving player's sessions, ten a day, of which the last ends just before `now`. */
+export function sampleSessions(count: number, now: number, seed = 1): Session[] {
+  const random = seededRandom(seed);
+  const fiveCharacters = (): string => random.int(36 ** 4, 36 ** 5 - 1).toString(36);
+  return range(count).map((index) => {
+    const ref = levelFor(index, random);
+    const { trials, answerMs } = HABITS[ref.categoryId];
+    const total = ref.categoryId === 'logic' && ref.level <= 2 ? 10 : trials;
+    const skill = index / count;
+    const share =
+      index < CLIMB_SESSIONS ? random.int(PASS_MARK, 100 - 2 * ref.level) : random.int(50, 80) + 18 * skill;
+    const correct = Math.ceil((total * share) / 100);
+    const avgReactionMs = Math.round((answerMs * (random.int(98, 118) - 16 * skill)) / 100);
+
+    const later = count - 1 - index;
+    const sittingEnd = dayjs(now)
+      .subtract(Math.floor(later / SESSIONS_A_DAY), 'day')
+      .valueOf();
+    const end = sittingEnd - (later % SESSIONS_A_DAY) * MS_BETWEEN_SESSIONS - random.int(1000, 9000);
+    return withScore({
+      id: fiveCharacters() + fiveCharacters(),
+      ...ref,
+      startedAt: new Date(end - total * (avgReactionMs + 700)).toISOString(),
+      endedAt: new Date(end).toISOString(),
+      date: dayOf(end),
+      correct,
+      total,
+      avgReactionMs,
+      measure: measureFor(ref, total - correct, random),
+      relaxed: false,
+    });
+  });
+}
+
+/** Stores a premium player with `count` sessions, unless someone has already played or paid here. */
+export async function addSamplePlayer(services: Services, count: number): Promise<void> {
+  if ((await services.storage.getAllKeys()).some((key) => key.endsWith(ENTITLEMENT_RECORD.name))) return;
+  const { dispatch, getState } = openStore(services);
+  await dispatch(syncWithStorage());
+  if (getState().saving.fault || countPlays(getState().records.levels) > 0) return;
+  dispatch(premiumConfirmed(new Date().toISOString()));
+  await dispatch(mergeSessions(sampleSessions(count, Date.now())));
+}
