@@ -1,0 +1,109 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Announced } from '@/components/announced';
+import { AnswerKey } from '@/components/answer-key';
+import { Flow } from '@/components/flow';
+import { Glyph } from '@/components/glyph';
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { radius, space } from '@/theme/tokens';
+
+import type { StageProps } from '../challenge';
+import { useDigitKeys, useStageKeys } from '../use-stage-keys';
+import { ClueBoard } from './clue-board';
+import { ClueCard } from './clue-card';
+import { ITEM_LOOKS } from './item-looks';
+import type { ItemId } from './items';
+import { Places } from './places';
+import type { LogicTrial } from './rules';
+import { nameOf, writePlace } from './wording';
+
+const TALL_WINDOW = 720;
+
+export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicTrial, ItemId[]>): ReactNode {
+  const { t } = useTranslation();
+  const { clues, tray, order } = trial;
+  const [placed, setPlaced] = useState<ItemId[]>([]);
+  const tall = useWindowDimensions().height >= TALL_WINDOW;
+  const judged = moment.phase === 'verdict';
+  const canUndo = !judged && placed.length > 0;
+  const keyHeight = (tall ? 68 : 56) + (tray.length === 3 ? space.xl : 0);
+
+  function place(item: ItemId): void {
+    if (placed.includes(item)) return;
+    const longer = [...placed, item];
+    setPlaced(longer);
+    if (longer.length === tray.length) onAnswer(longer);
+    else onCue('tap');
+  }
+
+  function undo(): void {
+    setPlaced(placed.slice(0, -1));
+    onCue('tap');
+  }
+
+  useDigitKeys(tray.length, (index) => place(tray[index]));
+  useStageKeys((key) => {
+    if (key === 'Backspace' && canUndo) undo();
+    return key === 'Backspace';
+  });
+
+  return (
+    <View style={[layout.fill, styles.stage]}>
+      <ClueBoard>
+        {clues.map((clue, index) => (
+          <ClueCard key={index} clue={clue} answer={judged ? moment.answer : null} />
+        ))}
+      </ClueBoard>
+      <Flow direction="ltr" style={styles.row}>
+        <Announced
+          message={placed.length > 0 ? writePlace(t, placed.length - 1, placed.at(-1)) : null}
+          style={layout.fill}
+        >
+          <Places placed={placed} order={order} judged={judged} />
+        </Announced>
+        <AnswerKey
+          testID="undo"
+          aria-label={t('logic.undo')}
+          hue="logic"
+          disabled={!canUndo}
+          onPress={undo}
+          style={[styles.undo, !canUndo && styles.spent]}
+        >
+          <Glyph icon={Undo2} />
+        </AnswerKey>
+      </Flow>
+      <Flow direction="ltr" style={[layout.wrap, styles.row]}>
+        {tray.map((item, index) => (
+          <AnswerKey
+            key={item}
+            testID={`option-${index}`}
+            hue="logic"
+            disabled={placed.includes(item)}
+            onPress={() => place(item)}
+            style={[
+              layout.grow,
+              { height: keyHeight, flexBasis: tray.length === 4 ? '40%' : '30%' },
+              placed.includes(item) && styles.spent,
+            ]}
+          >
+            <Glyph {...ITEM_LOOKS[item]} size={Math.round(keyHeight * 0.42)} />
+            <Txt variant="caption" bold align="center" maxScale={1.25}>
+              {nameOf(t, item)}
+            </Txt>
+          </AnswerKey>
+        ))}
+      </Flow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { gap: space.md },
+  row: { flexDirection: 'row', gap: space.sm },
+  undo: { borderRadius: radius.sm },
+  spent: { opacity: 0.35 },
+});
