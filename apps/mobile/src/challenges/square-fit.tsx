@@ -1,34 +1,35 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Flow } from '@/components/flow';
+import { layout } from '@/components/layout';
+import { space } from '@/theme/tokens';
 
-/** The largest square that fits the room left on a stage, at the bottom of it, within the thumb's reach. */
-export function SquareFit({ children }: { children(side: number): ReactNode }): ReactNode {
-  const room = useRef<View>(null);
-  const [side, setSide] = useState(0);
-  const fit = ({ width, height }: { width: number; height: number }): void => {
-    // A paused stage is hidden and measures nothing; it keeps its size for Resume.
-    if (width > 0) setSide(Math.floor(Math.min(width, height)));
-  };
-
-  // Measured before the first paint, so the board shows in the frame that starts the trial's clock.
-  useLayoutEffect(() => {
-    if (room.current) fit(room.current.getBoundingClientRect());
-  }, []);
-
+/** The largest square that fits the room left. Nothing is measured, so it shows in a trial's first frame. */
+export function SquareFit({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View ref={room} onLayout={(event) => fit(event.nativeEvent.layout)} style={styles.room}>
-      {side > 0 && (
-        <Flow direction="ltr" style={[styles.square, { width: side, height: side }]}>
-          {children(side)}
-        </Flow>
-      )}
+    <View style={styles.room}>
+      <Flow direction="ltr" style={styles.square}>
+        {children}
+      </Flow>
+    </View>
+  );
+}
+
+/** A heading over a square board, which lifts a little off the bottom edge where there is height to spare. */
+export function SquareStage({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <View style={layout.fill}>
+      <View style={[layout.centered, styles.heading]}>{heading}</View>
+      {children}
+      <View style={layout.grow} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { width: '100%', aspectRatio: 1, flexShrink: 1, alignItems: 'center' },
-  square: { position: 'absolute', bottom: 0 },
+  // Its height doesn't follow its words, so the board stays still when they change.
+  heading: { height: 132, flexGrow: 2, gap: space.sm, paddingBottom: space.sm },
+  room: { width: '100%', aspectRatio: 1, flexShrink: 1, alignSelf: 'center', alignItems: 'center' },
+  square: { height: '100%', aspectRatio: 1 },
 });

@@ -1,0 +1,61 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Announced } from '@/components/announced';
+import { Flow } from '@/components/flow';
+import { Emblem } from '@/components/glyph';
+import { Txt } from '@/components/txt';
+import { range } from '@/rules/arithmetic';
+import { usePalette } from '@/theme/scheme';
+import { radius, space, wash } from '@/theme/tokens';
+
+import type { StageMoment } from '../challenge';
+
+const ICONS = { beat: Eye, answer: Pointer, verdict: Route };
+const TITLE_NEEDS_WIDTH = 380;
+
+interface TurnHeadingProps {
+  phase: StageMoment['phase'];
+  /** Lights shown so far, or repeated so far. */
+  done: number;
+  total: number;
+}
+
+/** Whose turn it is, and a dot for each light. */
+export function TurnHeading({ phase, done, total }: TurnHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const roomy = useWindowDimensions().width >= TITLE_NEEDS_WIDTH;
+  const words = t(`memory.heading.${phase}`, { done, total });
+  const filled = { backgroundColor: palette.memory, borderColor: palette.memory };
+  const hollow = { borderColor: wash(palette.muted, 0.45) };
+  return (
+    <>
+      <Emblem icon={ICONS[phase]} color={phase === 'answer' ? 'memory' : 'muted'} />
+      <Announced message={phase === 'verdict' ? null : words}>
+        <Txt
+          variant={roomy ? 'title' : 'heading'}
+          color={phase === 'answer' ? 'memory' : 'ink'}
+          align="center"
+          maxScale={1}
+        >
+          {words}
+        </Txt>
+      </Announced>
+      <Flow direction="ltr" aria-hidden style={styles.dots}>
+        {range(total).map((step) => (
+          <View key={step} style={[styles.dot, step < done ? filled : hollow]} />
+        ))}
+      </Flow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', gap: space.sm },
+  dot: { width: 12, height: 12, borderRadius: radius.pill, borderWidth: 2 },
+});
