@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AnswerKey, type Mark } from '@/components/answer-key';
+import { range } from '@/rules/arithmetic';
+import { usePalette } from '@/theme/scheme';
+import { radius, space } from '@/theme/tokens';
+
+import type { PictureProps } from '../challenge';
+import { OverCell, placeOf, SquareGrid } from '../square-grid';
+import type { AttentionTrial } from './rules';
+import { outlinePath } from './shapes';
+import { Silhouette } from './silhouette';
+
+/** The narrow gap keeps six columns at 44 pt on the smallest phones. */
+function gapFor(side: number): number {
+  return side > 4 ? space.xs : space.sm;
+}
+
+interface ShapeBoardProps {
+  trial: AttentionTrial;
+  /** Left out in an explanation. */
+  onChoose?(cell: number): void;
+  children: ReactNode;
+}
+
+export function ShapeBoard({ trial, onChoose, children }: ShapeBoardProps): ReactNode {
+  const { t } = useTranslation();
+  const { attention } = usePalette();
+  const { side, shape, angle, oddCell, turn } = trial;
+  const usual = outlinePath(shape, angle);
+  const turned = outlinePath(shape, angle + turn);
+  const cells = range(side * side).map((cell) => (
+    <AnswerKey
+      key={cell}
+      testID={`cell-${cell}`}
+      aria-label={t('attention.place', placeOf(cell, side))}
+      hue="attention"
+      onPress={onChoose && (() => onChoose(cell))}
+      style={styles.cell}
+    >
+      <Silhouette path={cell === oddCell ? turned : usual} color={attention} />
+    </AnswerKey>
+  ));
+  return (
+    <SquareGrid side={side} gap={gapFor(side)} cells={cells}>
+      {children}
+    </SquareGrid>
+  );
+}
+
+/** The verdict lies over the board, so showing it renders none of the cells again. */
+export function BoardMarks({
+  trial: { side, oddCell },
+  answer,
+}: PictureProps<AttentionTrial, number>): ReactNode {
+  const frame = (cell: number, mark: Mark): ReactNode => (
+    <OverCell cell={cell} side={side}>
+      <AnswerKey hue="attention" mark={mark} style={[styles.cell, { margin: gapFor(side) / 2 }]} />
+    </OverCell>
+  );
+  return (
+    <>
+      {answer !== null && answer !== oddCell && frame(answer, 'wrong')}
+      {frame(oddCell, 'right')}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, borderRadius: radius.sm },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { usePalette } from '@/theme/scheme';
+import { space } from '@/theme/tokens';
+
+import type { PictureProps } from '../challenge';
+import { BoardMarks, ShapeBoard } from './board';
+import type { AttentionTrial } from './rules';
+import { outlinePath, turnOutline } from './shapes';
+import { LARGEST_SILHOUETTE, Silhouette } from './silhouette';
+
+const DIAL_RADIUS = 19.5;
+
+interface CloseUpProps extends Pick<AttentionTrial, 'shape' | 'angle' | 'turn'> {
+  label: string;
+}
+
+/** One shape enlarged, with a needle that shows how it lies and a wedge for how far it is turned. */
+function CloseUp({ shape, angle, turn, label }: CloseUpProps): ReactNode {
+  const { attention, ink } = usePalette();
+  const [from, to] = [angle, angle + turn].map((degrees) => turnOutline([[0, -DIAL_RADIUS]], degrees));
+  return (
+    <View style={[layout.fill, styles.closeUp]}>
+      <View style={styles.dial}>
+        <Silhouette path={outlinePath(shape, angle + turn)} color={attention}>
+          <Path
+            d={`M0,0L${from}A${DIAL_RADIUS},${DIAL_RADIUS} 0 0 ${Number(turn > 0)} ${to}Z`}
+            fill={ink}
+            fillOpacity={0.2}
+            stroke={ink}
+            strokeWidth={0.6}
+            strokeLinejoin="round"
+          />
+        </Silhouette>
+      </View>
+      <Txt variant="caption" color="muted" align="center" maxScale={1.2}>
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+export function AttentionPicture({ trial, answer }: PictureProps<AttentionTrial, number>): ReactNode {
+  const { t } = useTranslation();
+  const { shape, angle, turn } = trial;
+  return (
+    <View aria-hidden style={styles.picture}>
+      <ShapeBoard trial={trial}>
+        <BoardMarks trial={trial} answer={answer} />
+      </ShapeBoard>
+      <View style={styles.pair}>
+        <CloseUp shape={shape} angle={angle} turn={0} label={t('attention.others')} />
+        <CloseUp shape={shape} angle={angle} turn={turn} label={t('attention.turned')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', maxWidth: 260, alignSelf: 'center', gap: space.md },
+  pair: { flexDirection: 'row', gap: space.sm },
+  closeUp: { alignItems: 'center', gap: space.xs },
+  dial: { width: LARGEST_SILHOUETTE, height: LARGEST_SILHOUETTE },
+});
