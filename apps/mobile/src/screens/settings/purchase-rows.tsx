@@ -1,3 +1,47 @@
-export function PurchaseRows(): null {
-  return null;
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crown from 'lucide-react-native/icons/crown';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Glyph } from '@/components/glyph';
+import { ListRow } from '@/components/list-row';
+import { usePlayer } from '@/state/hooks';
+import { usePalette } from '@/theme/scheme';
+
+import { useRestore } from '../paywall/use-restore';
+
+export function PurchaseRows(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const premium = usePlayer((state) => state.entitlement.premium);
+  const { restoring, restore } = useRestore();
+  return (
+    <>
+      {premium ? (
+        <ListRow icon={Crown} title={t('paywall.owned')} detail={t('paywall.ownedBody')}>
+          <Glyph icon={CircleCheck} color="good" />
+        </ListRow>
+      ) : (
+        <ListRow
+          testID="premium"
+          icon={Crown}
+          title={t('common.premium')}
+          detail={t('paywall.title')}
+          onPress={() => router.navigate('/paywall')}
+        />
+      )}
+      <ListRow
+        testID="restore"
+        icon={RotateCcw}
+        title={t('paywall.restore')}
+        disabled={restoring}
+        onPress={restore}
+      >
+        {restoring && <ActivityIndicator aria-hidden color={palette.brand} />}
+      </ListRow>
+    </>
+  );
 }
