@@ -58,14 +58,27 @@ export function ListRow({
   );
 }
 
-/** A card of rows, with an optional heading. */
-export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+interface RowGroupProps {
+  title?: string;
+  /** A few words at the heading's other end. */
+  note?: string;
+  children: ReactNode;
+}
+
+export function RowGroup({ title, note, children }: RowGroupProps): ReactNode {
   return (
     <Panel contentStyle={styles.group}>
       {title !== undefined && (
-        <Txt role="heading" variant="label" style={styles.heading}>
-          {title}
-        </Txt>
+        <View style={[layout.spread, styles.heading]}>
+          <Txt role="heading" variant="label">
+            {title}
+          </Txt>
+          {note !== undefined && (
+            <Txt variant="caption" color="muted">
+              {note}
+            </Txt>
+          )}
+        </View>
       )}
       {children}
     </Panel>

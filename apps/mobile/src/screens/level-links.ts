@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 
 import type { LevelRef } from '@/rules/categories';
 
-export function playHref({ categoryId, level }: LevelRef): Href {
-  return `/play/${categoryId}/${level}`;
+/** `from` tells Play that the game was just taught, or tells Result to lead on through the circuit. */
+export function playHref({ categoryId, level }: LevelRef, from?: 'lesson' | 'circuit'): Href {
+  return from ? `/play/${categoryId}/${level}?from=${from}` : `/play/${categoryId}/${level}`;
 }
 
 /** "Memory · Level 3" */

@@ -6,6 +6,7 @@ import { Page } from '@/components/page';
 import { Txt } from '@/components/txt';
 import { CATEGORY_IDS } from '@/rules/categories';
 
+import { CircuitCard } from '../circuit/circuit-card';
 import { CategoryTile } from './category-tile';
 import { ContinueCard } from './continue-card';
 import { StreakChip } from './streak-chip';
@@ -22,6 +23,7 @@ export function Home(): ReactNode {
       </View>
       <TodayCard />
       <ContinueCard />
+      <CircuitCard />
       <View style={layout.wrap}>
         {CATEGORY_IDS.map((categoryId) => (
           <CategoryTile key={categoryId} categoryId={categoryId} />

@@ -7,6 +7,7 @@ import { selectHighestPlayable } from '@/state/access';
 import { usePlayer } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
+import { playHref } from '../level-links';
 import { Lesson } from './lesson';
 
 function LessonOnRequest({ categoryId }: InCategory): ReactNode {
@@ -17,7 +18,7 @@ function LessonOnRequest({ categoryId }: InCategory): ReactNode {
       <Pill
         testID="start"
         label={t('howTo.start')}
-        onPress={() => router.replace(`/play/${categoryId}/${level}?taught=1`)}
+        onPress={() => router.replace(playHref({ categoryId, level }, 'lesson'))}
       />
     ) : (
       <Pill label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />

@@ -41,10 +41,10 @@ function LockedLevel({ categoryId, level, needsPremium }: LevelRef & { needsPrem
 /** Lets the player through to a level only if it is open, and teaches the game first if it is new to them. */
 export function Admission({ children, ...target }: LevelRef & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { taught } = useLocalSearchParams();
+  const { from } = useLocalSearchParams();
   const access = usePlayer((state) => selectAccess(state, target));
   const hasPlayed = usePlayer((state) => playedIn(state.records.levels, target.categoryId).length > 0);
-  const [ready, setReady] = useState(hasPlayed || taught !== undefined);
+  const [ready, setReady] = useState(hasPlayed || from === 'lesson');
 
   if (access !== 'open') return <LockedLevel {...target} needsPremium={access === 'premium'} />;
   if (ready) return children;

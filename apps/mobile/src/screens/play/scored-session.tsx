@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ import { useRunPreferences } from '../use-run-preferences';
 
 export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
   const { t } = useTranslation();
+  const { from } = useLocalSearchParams();
   const dispatch = usePlayerDispatch();
   const challenge = CHALLENGES[categoryId];
   const preferences = useRunPreferences();
@@ -32,7 +33,7 @@ export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
       correct ? [] : [{ trialNumber: index + 1, trial, answer }],
     );
     dispatch(finishSession({ categoryId, level, ...start, ...tally(challenge, attempts) }, misses));
-    router.replace('/result');
+    router.replace(from === 'circuit' ? '/result?from=circuit' : '/result');
   });
   useEffect(() => {
     if (finished) save();

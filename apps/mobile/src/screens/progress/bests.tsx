@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,7 @@ export function Bests(): ReactNode {
             testID={`best-${categoryId}`}
             icon={CATEGORY_ICONS[categoryId]}
             color={categoryId}
+            onPress={() => router.navigate(`/trend/${categoryId}`)}
             title={t(`categories.${categoryId}.name`)}
             detail={
               best

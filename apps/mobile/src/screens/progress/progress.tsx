@@ -13,26 +13,28 @@ import { Txt } from '@/components/txt';
 import { useLocale } from '@/i18n/use-locale';
 import { countPlays } from '@/rules/levels';
 import { usePlayer } from '@/state/hooks';
-import { selectStreak, selectTotalPoints } from '@/state/stats';
+import { selectTotalPoints } from '@/state/stats';
 
 import { useToday } from '../use-today';
 import { Bests } from './bests';
 import { DailyChart } from './daily-chart';
 import { RankLadder } from './rank-ladder';
+import { SkillWheel } from './skill-wheel';
+import { StreakFigure } from './streak-figure';
 
 function Overview(): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
   const today = useToday();
   const totalPoints = usePlayer(selectTotalPoints);
-  const streak = usePlayer((state) => selectStreak(state, today));
   return (
     <>
       <View style={layout.wrap}>
         <Figure testID="points-total" label={t('progress.totalPoints')} value={number(totalPoints)} />
-        <Figure testID="streak" label={t('common.streak')} value={t('common.days', { count: streak })} />
+        <StreakFigure today={today} />
       </View>
       <DailyChart today={today} />
+      <SkillWheel />
       <Bests />
       <RankLadder />
     </>

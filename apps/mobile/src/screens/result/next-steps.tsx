@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import type { Session } from '@/rules/session';
 import { selectAccess } from '@/state/access';
 import { usePlayer } from '@/state/hooks';
 
+import { Onward } from '../circuit/onward';
 import { playHref } from '../level-links';
 
 export function NextSteps({ session }: { session: Session }): ReactNode {
@@ -18,25 +19,23 @@ export function NextSteps({ session }: { session: Session }): ReactNode {
   const next = { categoryId, level: session.level + 1 };
   const nextIsEarned = usePlayer((state) => highestUnlocked(state.records.levels, categoryId) >= next.level);
   const nextIsOpen = usePlayer((state) => selectAccess(state, next) === 'open');
+  const from = useLocalSearchParams().from === 'circuit' ? 'circuit' : undefined;
+
+  const climb = nextIsOpen
+    ? { label: t('result.nextLevel'), onPress: () => router.replace(playHref(next, from)) }
+    : { label: t('result.goPremium'), onPress: () => router.navigate('/paywall') };
+  const actions = [
+    ...(nextIsEarned ? [climb] : []),
+    { label: t('result.retry'), onPress: () => router.replace(playHref(session, from)) },
+    { label: t('result.backToCategory'), onPress: () => router.dismissTo(`/category/${categoryId}`) },
+  ];
   return (
     <>
-      {nextIsOpen && <Pill label={t('result.nextLevel')} onPress={() => router.replace(playHref(next))} />}
-      {nextIsEarned && !nextIsOpen && (
-        <Pill label={t('result.goPremium')} onPress={() => router.navigate('/paywall')} />
-      )}
+      {from ? <Onward /> : <Pill {...actions[0]} />}
       <View style={layout.wrap}>
-        <Pill
-          tone={nextIsEarned ? 'soft' : 'primary'}
-          label={t('result.retry')}
-          onPress={() => router.replace(playHref(session))}
-          style={layout.grow}
-        />
-        <Pill
-          tone="soft"
-          label={t('result.backToCategory')}
-          onPress={() => router.dismissTo(`/category/${categoryId}`)}
-          style={layout.grow}
-        />
+        {actions.slice(from ? 0 : 1).map((action) => (
+          <Pill key={action.label} compact tone="soft" style={layout.grow} {...action} />
+        ))}
       </View>
     </>
   );

@@ -1,0 +1,1 @@
+export { CircuitSummary as default } from '@/screens/circuit/circuit-summary';

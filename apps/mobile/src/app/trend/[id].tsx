@@ -1,0 +1,1 @@
+export { Trend as default } from '@/screens/trend/trend';

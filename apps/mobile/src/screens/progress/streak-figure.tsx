@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Figure } from '@/components/figure';
+import type { DayKey } from '@/rules/dates';
+import { usePlayer } from '@/state/hooks';
+import { selectStreak } from '@/state/stats';
+
+export function StreakFigure({ today }: { today: DayKey }): ReactNode {
+  const { t } = useTranslation();
+  const streak = usePlayer((state) => selectStreak(state, today));
+  return <Figure testID="streak" label={t('common.streak')} value={t('common.days', { count: streak })} />;
+}
