@@ -57,6 +57,14 @@ export class Phone {
     await this.page.mouse.click(x, y);
   }
 
+  /** Pauses play, and lets the sheet slide all the way in. */
+  async pause(how = () => this.id('pause').click()) {
+    await how();
+    const quit = this.page.getByRole('button').last();
+    await this.until(() => quit.evaluate((button) => button.getBoundingClientRect().bottom < innerHeight));
+    await this.wait(500);
+  }
+
   async tab(name: string) {
     await this.page.getByRole('tab', { name }).click();
   }
