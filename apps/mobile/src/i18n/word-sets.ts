@@ -28,7 +28,7 @@ export interface WordGroup {
   overlaps: string[];
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Only the chosen language is parsed. */
+/** Each file is loaded when it is first asked for. */
 export const WORD_FILES: Record<LanguageCode, () => WrittenWordSet> = {
   en: () => require('./words/en.json'),
   de: () => require('./words/de.json'),
