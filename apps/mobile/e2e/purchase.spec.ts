@@ -9,6 +9,7 @@ async function openPaywall(phone: Phone, store = '') {
   await phone.open(`/settings?store=${store}`);
   await phone.id('premium').click();
   await phone.sees(phone.button('Close'));
+  await phone.wait(100);
 }
 
 function changeStore(phone: Phone, script: object) {
