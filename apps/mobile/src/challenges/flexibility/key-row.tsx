@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AnswerKey } from '@/components/answer-key';
+import { Flow } from '@/components/flow';
+import { radius, space } from '@/theme/tokens';
+
+import type { StageMoment } from '../challenge';
+import { markFor } from '../marks';
+import { CardSymbols } from './card-symbols';
+import { cardInWords, KEY_CARDS, matchingPlace } from './cards';
+import type { FlexibilityTrial } from './rules';
+
+interface KeyRowProps {
+  trial: FlexibilityTrial;
+  moment: StageMoment<number>;
+  /** Left out in an explanation. */
+  onAnswer?(place: number): void;
+}
+
+export function KeyRow({ trial, moment, onAnswer }: KeyRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Flow direction="ltr" style={styles.row}>
+      {KEY_CARDS.map((key, place) => (
+        <AnswerKey
+          key={key.shape}
+          testID={`option-${place}`}
+          aria-label={cardInWords(key, t)}
+          hue="flexibility"
+          mark={markFor(moment, place, matchingPlace(trial.card, trial.rule))}
+          disabled={moment.phase !== 'answer'}
+          onPress={onAnswer && (() => onAnswer(place))}
+          style={styles.key}
+        >
+          <CardSymbols card={key} />
+        </AnswerKey>
+      ))}
+    </Flow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  key: { flex: 1, aspectRatio: 0.7, borderRadius: radius.sm },
+});

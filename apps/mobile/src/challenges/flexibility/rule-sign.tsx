@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Hash from 'lucide-react-native/icons/hash';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Shapes from 'lucide-react-native/icons/shapes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '@/components/glyph';
+import { layout } from '@/components/layout';
+import { Txt } from '@/components/txt';
+import { space, TYPE_SCALE, type TypeVariant } from '@/theme/tokens';
+
+import type { SortingRule } from './cards';
+
+export const RULE_ICONS: Record<SortingRule, LucideIcon> = { shape: Shapes, count: Hash, fill: PaintBucket };
+
+export function RuleSign({ rule, variant }: { rule: SortingRule; variant: TypeVariant }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.tightRow, styles.sign]}>
+      <Glyph icon={RULE_ICONS[rule]} color="flexibility" size={TYPE_SCALE[variant].line} />
+      <Txt testID="rule" variant={variant} maxScale={1.2} style={layout.shrink}>
+        {t(`flexibility.rules.${rule}.order`)}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { gap: space.sm, alignSelf: 'center' },
+});
