@@ -1,21 +1,31 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glyph } from '@/components/glyph';
 import { layout } from '@/components/layout';
 import { Txt } from '@/components/txt';
 import { usePalette } from '@/theme/scheme';
+import { useTextScale } from '@/theme/text-scale';
 import { radius, space, TOUCH_SIZE, wash } from '@/theme/tokens';
 
+import { ClueCard } from './clue-card';
+import type { OrderClue } from './clues';
+import type { ItemId } from './items';
+
+/** The window height from which the clues can spread out under a title. */
+const ROOMY_HEIGHT = { base: 400, perClue: 70 };
 /** Less than a whole board, so that a clue cut by the edge is still in view afterwards. */
 const SCROLL_SHARE = 0.7;
 
-/** Holds the clues. When they don't all fit, it scrolls and says that there are more. */
-export function ClueBoard({ children }: { children: ReactNode }): ReactNode {
+/** When the clues don't all fit, it scrolls and says that there are more. */
+export function ClueBoard({ clues, answer }: { clues: OrderClue[]; answer: ItemId[] | null }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const textScale = useTextScale();
+  const roomy =
+    useWindowDimensions().height >= ROOMY_HEIGHT.base + ROOMY_HEIGHT.perClue * clues.length * textScale;
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -35,10 +45,17 @@ export function ClueBoard({ children }: { children: ReactNode }): ReactNode {
         onContentSizeChange={(_width, measured) => setContentHeight(measured)}
         onScroll={(event) => setOffset(event.nativeEvent.contentOffset.y)}
         style={styles.board}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, roomy && styles.roomyContent]}
       >
-        <View role="list" style={styles.list}>
-          {children}
+        {roomy && (
+          <Txt variant="heading" color="logic" align="center">
+            {t('logic.task')}
+          </Txt>
+        )}
+        <View role="list" style={{ gap: roomy ? space.sm : space.xs }}>
+          {clues.map((clue, index) => (
+            <ClueCard key={index} clue={clue} answer={answer} roomy={roomy} />
+          ))}
         </View>
       </ScrollView>
       {contentHeight - height - offset > space.lg && (
@@ -63,7 +80,7 @@ export function ClueBoard({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   board: { borderRadius: radius.lg },
   content: { flexGrow: 1, justifyContent: 'center', padding: space.sm },
-  list: { gap: space.xs },
+  roomyContent: { padding: space.md, gap: space.md },
   moreTarget: {
     position: 'absolute',
     bottom: -space.xs,

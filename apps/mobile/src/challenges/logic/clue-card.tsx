@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MarkBadge } from '@/components/answer-key';
 import { Glyph } from '@/components/glyph';
 import { Txt } from '@/components/txt';
 import { usePalette } from '@/theme/scheme';
 import { useTextScale } from '@/theme/text-scale';
-import { radius, space, TYPE_SCALE } from '@/theme/tokens';
+import { radius, space, TYPE_SCALE, wash } from '@/theme/tokens';
 
 import { isBrokenBy, type OrderClue } from './clues';
 import { ITEM_LOOKS } from './item-looks';
@@ -15,14 +15,15 @@ import type { ItemId } from './items';
 import { nameOf, writeClue } from './wording';
 
 const FENCE = '|';
-// Unlike the ordinary no-break space, this one also keeps an icon on the same line as its name.
+// Keeps an icon on the same line as its name. Browsers need to be told as well.
 const NARROW_NO_BREAK_SPACE = '\u202F';
+const UNBROKEN = Platform.select<object>({ web: { whiteSpace: 'nowrap' } });
 
 function Mention({ item }: { item: ItemId }): ReactNode {
   const { t } = useTranslation();
   const size = 18 * Math.min(useTextScale(), TYPE_SCALE.body.maxScale);
   return (
-    <Txt bold color={ITEM_LOOKS[item].color}>
+    <Txt bold color={ITEM_LOOKS[item].color} style={UNBROKEN}>
       {/* Shorter than its icon, which so hangs a little below the baseline, level with the letters. */}
       <View style={{ width: size, height: size * 0.8 }}>
         <View style={StyleSheet.absoluteFill}>
@@ -34,8 +35,14 @@ function Mention({ item }: { item: ItemId }): ReactNode {
   );
 }
 
-/** One clue. Once there is an answer, it shows whether the answer keeps or breaks it. */
-export function ClueCard({ clue, answer }: { clue: OrderClue; answer: ItemId[] | null }): ReactNode {
+interface ClueCardProps {
+  clue: OrderClue;
+  /** Once there is one, the card shows whether it keeps or breaks the clue. */
+  answer: ItemId[] | null;
+  roomy?: boolean;
+}
+
+export function ClueCard({ clue, answer, roomy }: ClueCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const broken = answer !== null && isBrokenBy(clue, answer);
@@ -44,7 +51,11 @@ export function ClueCard({ clue, answer }: { clue: OrderClue; answer: ItemId[] |
   return (
     <View
       role="listitem"
-      style={[styles.card, { backgroundColor: palette.card, borderColor: palette[broken ? 'bad' : 'card'] }]}
+      style={[
+        styles.card,
+        roomy && styles.roomy,
+        { backgroundColor: palette.card, borderColor: broken ? palette.bad : wash(palette.logic, 0.2) },
+      ]}
     >
       <Txt>
         {parts.map((part, index) => (index % 2 === 0 ? part : <Mention key={index} item={part as ItemId} />))}
@@ -65,5 +76,6 @@ export function ClueCard({ clue, answer }: { clue: OrderClue; answer: ItemId[] |
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: radius.sm, borderWidth: 2 },
+  roomy: { paddingVertical: space.md },
   corner: { position: 'absolute', top: 0, end: 0, width: space.lg, height: space.lg },
 });

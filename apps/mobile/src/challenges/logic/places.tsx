@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { MARK_LOOKS } from '@/components/answer-key';
 import { Flow } from '@/components/flow';
 import { Glyph } from '@/components/glyph';
 import { layout } from '@/components/layout';
@@ -25,32 +25,32 @@ interface PlacesProps {
 export function Places({ placed, order, judged }: PlacesProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const next = { borderColor: palette.logic, backgroundColor: wash(palette.logic) };
-  const later = [styles.later, { borderColor: wash(palette.muted, 0.4), backgroundColor: palette.page }];
   return (
     <Flow direction="ltr" style={styles.row}>
       {order.map((rightItem, place) => {
         const item = placed.at(place);
-        const isNext = place === placed.length;
+        const mark = judged ? MARK_LOOKS[item === rightItem ? 'right' : 'wrong'] : null;
+        const accent = mark?.color ?? (place === placed.length ? 'logic' : null);
+        const look = accent
+          ? { borderColor: palette[accent], backgroundColor: wash(palette[accent]) }
+          : item
+            ? { borderColor: palette.line, backgroundColor: palette.card }
+            : [styles.waiting, { borderColor: wash(palette.muted, 0.4) }];
         return (
           <View
             key={place}
             accessible
             role="img"
             aria-label={writePlace(t, place, item)}
-            // Each place lies over the next, which its tick or cross overlaps.
-            style={[layout.fill, { zIndex: order.length - place }]}
+            style={[layout.fill, layout.centered, styles.place, look]}
           >
-            <AnswerKey
-              hue="logic"
-              mark={judged ? (item === rightItem ? 'right' : 'wrong') : undefined}
-              style={[styles.place, !item && (isNext ? next : later)]}
-            >
-              {item && <Glyph {...ITEM_LOOKS[item]} size={24} />}
-              <Txt variant={item ? 'micro' : 'label'} bold color={isNext ? 'ink' : 'muted'} maxScale={1.3}>
+            {item && <Glyph {...ITEM_LOOKS[item]} size={24} />}
+            <View style={styles.number}>
+              <Txt variant={item ? 'micro' : 'label'} bold color={accent ? 'ink' : 'muted'} maxScale={1.3}>
                 {place + 1}
               </Txt>
-            </AnswerKey>
+              {mark && <Glyph {...mark} size={16} />}
+            </View>
           </View>
         );
       })}
@@ -60,6 +60,7 @@ export function Places({ placed, order, judged }: PlacesProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
-  place: { height: 52, borderRadius: radius.sm },
-  later: { borderStyle: 'dashed' },
+  place: { height: 52, borderRadius: radius.sm, borderWidth: 2 },
+  number: { flexDirection: 'row', alignItems: 'center' },
+  waiting: { borderStyle: 'dashed' },
 });

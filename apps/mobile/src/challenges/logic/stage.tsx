@@ -14,7 +14,6 @@ import { radius, space } from '@/theme/tokens';
 import type { StageProps } from '../challenge';
 import { useDigitKeys, useStageKeys } from '../use-stage-keys';
 import { ClueBoard } from './clue-board';
-import { ClueCard } from './clue-card';
 import { ITEM_LOOKS } from './item-looks';
 import type { ItemId } from './items';
 import { Places } from './places';
@@ -53,11 +52,7 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
 
   return (
     <View style={[layout.fill, styles.stage]}>
-      <ClueBoard>
-        {clues.map((clue, index) => (
-          <ClueCard key={index} clue={clue} answer={judged ? moment.answer : null} />
-        ))}
-      </ClueBoard>
+      <ClueBoard clues={clues} answer={judged ? moment.answer : null} />
       <Flow direction="ltr" style={styles.row}>
         <Announced
           message={placed.length > 0 ? writePlace(t, placed.length - 1, placed.at(-1)) : null}
