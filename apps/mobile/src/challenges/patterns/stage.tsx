@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Announced } from '@/components/announced';
+import { layout } from '@/components/layout';
+import { PALETTES, radius, space, wash } from '@/theme/tokens';
+
+import type { StageProps } from '../challenge';
+import { NumberChoices } from '../number-choices';
+import type { PatternsTrial } from './rules';
+import { SteppingStones } from './stones';
+
+const LARGEST_STONE = 72;
+
+export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTrial, number>): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const stoneSize = Math.round(Math.min(width / 5.8, Math.max(height / 12, 54), LARGEST_STONE));
+  return (
+    <View style={[layout.fill, styles.stage]}>
+      <Announced
+        message={t('patterns.spoken', { series: trial.terms.join(', ') })}
+        style={[layout.fill, layout.centered, styles.sand]}
+      >
+        <SteppingStones
+          testID="prompt"
+          trial={trial}
+          solved={moment.phase === 'verdict'}
+          stoneSize={stoneSize}
+          style={[layout.fill, { maxHeight: stoneSize * 4 }]}
+        />
+      </Announced>
+      <NumberChoices
+        options={trial.options}
+        right={trial.answer}
+        hue="patterns"
+        moment={moment}
+        onAnswer={onAnswer}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { gap: space.lg },
+  // The dark theme's yellow in both themes: a wash of the light theme's brown looks grey.
+  sand: {
+    borderRadius: radius.lg,
+    paddingVertical: space.sm,
+    backgroundColor: wash(PALETTES.dark.patterns, 0.18),
+  },
+});
