@@ -6,14 +6,19 @@ const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
 export interface StorageCall {
   method: keyof KeyValueStore;
   key?: string;
+  value?: string;
 }
 
-/** `refuse` rejects and does nothing. `misreport` does the work and rejects all the same. */
-export type Mishap = 'refuse' | 'misreport';
+/**
+ * Each one rejects. `refuse` does nothing, and `misreport` does the work all the same.
+ * With `cacheOnly`, as on a full iPhone, a write misses the disk but reads see it while the app runs.
+ */
+export type Mishap = 'refuse' | 'misreport' | 'cacheOnly';
 
 /** AsyncStorage with Android's limits: 6 MB in all, and a value over 2 MB writes but can't be read. */
 export class StandInStorage implements KeyValueStore {
   readonly values: Map<string, string>;
+  readonly cache = new Map<string, string>();
   calls: StorageCall[] = [];
   capacity = ANDROID_TOTAL_BYTES;
   mishapFor: (call: StorageCall) => Mishap | false = () => false;
@@ -28,21 +33,25 @@ export class StandInStorage implements KeyValueStore {
 
   getItem(key: string) {
     return this.call({ method: 'getItem', key }, () => {
-      const value = this.values.get(key) ?? null;
+      const value = this.cache.get(key) ?? this.values.get(key) ?? null;
       if (value && Buffer.byteLength(value) > ANDROID_VALUE_BYTES) throw new Error('Row too big');
       return value;
     });
   }
 
   setItem(key: string, value: string) {
-    return this.call({ method: 'setItem', key }, () => {
+    return this.call({ method: 'setItem', key, value }, () => {
       if (bytesOf(new Map(this.values).set(key, value)) > this.capacity) throw new Error('Disk is full');
       this.values.set(key, value);
+      this.cache.delete(key);
     });
   }
 
   removeItem(key: string) {
-    return this.call({ method: 'removeItem', key }, () => void this.values.delete(key));
+    return this.call({ method: 'removeItem', key }, () => {
+      this.values.delete(key);
+      this.cache.delete(key);
+    });
   }
 
   getAllKeys() {
@@ -54,6 +63,8 @@ export class StandInStorage implements KeyValueStore {
     const mishap = this.mishapFor(call);
     if (!mishap) return work();
     if (mishap === 'misreport') work();
+    if (mishap === 'cacheOnly' && call.key && call.value) this.cache.set(call.key, call.value);
+    if (mishap === 'cacheOnly' && call.key && call.method === 'removeItem') this.cache.delete(call.key);
     throw new Error(`${call.method} failed`);
   }
 }

@@ -5,7 +5,13 @@ import type { Session } from '@/rules/session';
 
 import type { Thunk } from './store';
 import { commitImport, readHead } from './stored/history-head';
-import { inOrderOfPlay, readAllSessions, readLatestSessions, type OnHeadway } from './stored/history-reading';
+import {
+  inHalves,
+  inOrderOfPlay,
+  readAllSessions,
+  readLatestSessions,
+  type OnHeadway,
+} from './stored/history-reading';
 import type { Shelf } from './stored/shelf';
 
 /** A category's latest sessions, oldest first. Rejects with a `StorageFault` if they can't be read. */
@@ -35,9 +41,10 @@ export function notAmong(known: readonly Session[], sessions: readonly Session[]
 
 /** Adds the sessions whose ids are new, and counts them. Rejects with a `StorageFault` if it added none of them. */
 export function mergeSessions(sessions: readonly Session[], onHeadway?: OnHeadway): Thunk<Promise<number>> {
+  const [comparing, replaying] = inHalves(onHeadway);
   async function commit(shelf: Shelf): Promise<number> {
     const head = await readHead(shelf);
-    const known = await readAllSessions(shelf, head, (fraction) => onHeadway?.(fraction / 2));
+    const known = await readAllSessions(shelf, head, comparing);
     const added = inOrderOfPlay(notAmong(known, sessions));
     // Reading a long history leaves another tab time to write.
     if (!shallowEqual((await readHead(shelf)).stamp, head.stamp)) return commit(shelf);
@@ -46,7 +53,7 @@ export function mergeSessions(sessions: readonly Session[], onHeadway?: OnHeadwa
   }
   return async (_dispatch, _getState, { saver }) => {
     const added = await saver.inTurn(commit);
-    await saver.sync({ onHeadway: (fraction) => onHeadway?.((1 + fraction) / 2) });
+    await saver.sync({ onHeadway: replaying });
     return added;
   };
 }

@@ -1,3 +1,28 @@
-export function BackupRows(): null {
-  return null;
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/list-row';
+import { usePlayer } from '@/state/hooks';
+
+import { ExportRow } from './export-row';
+import { ImportRow } from './import-row';
+
+export function BackupRows(): ReactNode {
+  const { t } = useTranslation();
+  const fault = usePlayer((state) => state.saving.fault);
+  return (
+    <>
+      {fault && (
+        <ListRow
+          icon={TriangleAlert}
+          color="warn"
+          title={t('storage.faultTitle')}
+          detail={t(`storage.fault.${fault.kind}`)}
+        />
+      )}
+      <ExportRow />
+      <ImportRow />
+    </>
+  );
 }

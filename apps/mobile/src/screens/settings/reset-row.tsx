@@ -9,14 +9,18 @@ import { Txt } from '@/components/txt';
 import { usePlayerDispatch } from '@/state/hooks';
 import { resetProgress } from '@/state/progress-actions';
 
+import { whyItStopped } from './failure-message';
+
 export function ResetRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = usePlayerDispatch();
   const [asking, setAsking] = useState(false);
   const reset = (): void => {
     setAsking(false);
-    dispatch(resetProgress());
-    toast('success', t('settings.resetDone'));
+    dispatch(resetProgress()).then(
+      () => toast('success', t('settings.resetDone')),
+      (error: unknown) => toast('error', whyItStopped(t, error)),
+    );
   };
   return (
     <>

@@ -8,6 +8,11 @@ import type { Shelf } from './shelf';
 /** Hears how far a long job has come, from 0 to 1. The job waits for it, which lets the screen draw. */
 export type OnHeadway = (fraction: number) => Promise<void> | void;
 
+/** Shares a job's headway between its two steps. */
+export function inHalves(onHeadway?: OnHeadway): [OnHeadway, OnHeadway] {
+  return [(fraction) => onHeadway?.(fraction / 2), (fraction) => onHeadway?.((1 + fraction) / 2)];
+}
+
 /** Each session once, oldest first. */
 export function inOrderOfPlay(sessions: readonly Session[]): Session[] {
   const distinct = [...new Map(sessions.map((session) => [session.id, session])).values()];
@@ -27,6 +32,7 @@ export async function readAllSessions(
   return inOrderOfPlay(sessions.concat(recent.map(fromRow)));
 }
 
+/** Holds a category's latest `limit` sessions, and may hold more. */
 export async function readLatestSessions(
   shelf: Shelf,
   { stamp, pages, recent }: HistoryHead,

@@ -57,9 +57,10 @@ export class Shelf {
   /** Null if there is no such record, or if it was damaged and has now been set aside. */
   async read<Data>(type: RecordType<Data>): Promise<Data | null> {
     const text = await this.getText(type.name);
-    if (text === null) return null;
     const seen = this.lastSeen.get(type);
     if (seen?.text === text) return seen.data as Data;
+    this.lastSeen.delete(type);
+    if (text === null) return null;
 
     const envelope = v.safeParse(envelopeSchema, text);
     if (envelope.success) {
@@ -74,9 +75,18 @@ export class Shelf {
     return null;
   }
 
+  /** Replaces the record that was just read, or makes a new one. */
   async write<Data>(type: RecordType<Data>, data: Data): Promise<void> {
     const text = JSON.stringify({ version: type.version, data });
-    await this.setText(type.name, text);
+    try {
+      await this.setText(type.name, text);
+    } catch (fault) {
+      // iOS goes on serving a failed write from its cache, where it would pass for saved. Undoing it
+      // puts the cache right, even if that write fails too.
+      const seen = this.lastSeen.get(type);
+      await orFault(seen ? this.setText(type.name, seen.text) : this.remove(type.name));
+      throw fault;
+    }
     this.lastSeen.set(type, { text, data });
   }
 

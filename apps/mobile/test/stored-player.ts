@@ -1,0 +1,66 @@
+import type { Session } from '@/rules/session';
+import { premiumConfirmed } from '@/state/entitlement';
+import { mergeSessions } from '@/state/history';
+import { finishSession, type PlayedSession } from '@/state/progress-actions';
+import { changeSettings } from '@/state/settings';
+import type { PlayerStore } from '@/state/store';
+
+import { sampleSessions } from '../dev/sample-player';
+import { openTestStore } from './open-test-store';
+import { StandInStorage } from './stand-in-storage';
+
+export const PURCHASE_TIME = '2025-01-15T09:30:00.000Z';
+
+/** Different seeds give different sessions over the same days. */
+export function pastSessions(count: number, seed = 1) {
+  return sampleSessions(count, Date.parse('2025-06-10T12:00:00Z') + seed, seed);
+}
+
+/** Waits for the saves already under way, and starts none. */
+export async function settle(store: PlayerStore) {
+  await store.dispatch((_dispatch, _getState, { saver }) => saver.inTurn(async () => {}));
+  await new Promise(setImmediate);
+}
+
+/** The storage of a premium player who chose German and played these sessions. */
+export async function storageOf(sessions: Session[]) {
+  const storage = new StandInStorage();
+  const store = await openTestStore({ storage });
+  store.dispatch(premiumConfirmed(PURCHASE_TIME));
+  store.dispatch(changeSettings({ language: 'de' }));
+  await store.dispatch(mergeSessions(sessions));
+  storage.calls = [];
+  return storage;
+}
+
+export async function play(store: PlayerStore, facts: Partial<PlayedSession> = {}) {
+  const played: PlayedSession = {
+    categoryId: 'logic',
+    level: 1,
+    startedAt: new Date(Date.now() - 60_000).toISOString(),
+    correct: 8,
+    total: 10,
+    avgReactionMs: 4200,
+    measure: null,
+    relaxed: false,
+    ...facts,
+  };
+  store.dispatch(finishSession(played, []));
+  const { session } = store.getState().lastResult!;
+  await settle(store);
+  return session;
+}
+
+export function fileOf(text: string) {
+  return { bytes: Buffer.byteLength(text), text: async () => text };
+}
+
+/** All of the state that outlives the app. */
+export function keptBy(store: PlayerStore) {
+  const { records, settings, entitlement } = store.getState();
+  return { records, settings, entitlement };
+}
+
+export async function keptIn(storage: StandInStorage) {
+  return keptBy(await openTestStore({ storage }));
+}
