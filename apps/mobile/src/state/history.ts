@@ -39,13 +39,14 @@ export function notAmong(known: readonly Session[], sessions: readonly Session[]
   return sessions.filter(({ id }) => !ids.has(id));
 }
 
-/** Adds the sessions whose ids are new, and counts them. Rejects with a `StorageFault` if it added none of them. */
+/** Adds the sessions whose ids are new, and counts them. Rejects with a `StorageFault`, and adds none, if that fails. */
 export function mergeSessions(sessions: readonly Session[], onHeadway?: OnHeadway): Thunk<Promise<number>> {
   const [comparing, replaying] = inHalves(onHeadway);
   async function commit(shelf: Shelf): Promise<number> {
     const head = await readHead(shelf);
     const known = await readAllSessions(shelf, head, comparing);
     const added = inOrderOfPlay(notAmong(known, sessions));
+    await comparing(1);
     // Reading a long history leaves another tab time to write.
     if (!shallowEqual((await readHead(shelf)).stamp, head.stamp)) return commit(shelf);
     await commitImport(shelf, head, added);

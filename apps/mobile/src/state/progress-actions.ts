@@ -9,7 +9,7 @@ import { summaryChanged } from './records';
 import { sessionQueued, sessionsSettled } from './saving';
 import type { Thunk } from './store';
 import { commitReset, readHead } from './stored/history-head';
-import { EMPTY_SUMMARY, summaryAfter } from './stored/summaries';
+import { EMPTY_SUMMARY, summaryAfter } from './summary';
 
 export type PlayedSession = Omit<SessionFacts, 'id' | 'endedAt' | 'date'>;
 

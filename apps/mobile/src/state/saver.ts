@@ -11,7 +11,8 @@ import type { PlayerState, Thunk } from './store';
 import { absentFrom, commitPlay, dropUnlistedPages, readHead } from './stored/history-head';
 import type { OnHeadway } from './stored/history-reading';
 import { orFault, Shelf, StorageFault, type RecordType } from './stored/shelf';
-import { readSummary, summaryAfter } from './stored/summaries';
+import { readSummary } from './stored/summary-records';
+import { summaryAfter } from './summary';
 
 /** A record that is a copy of a slice of the state. */
 export interface SliceRecord<Data> extends RecordType<Data> {

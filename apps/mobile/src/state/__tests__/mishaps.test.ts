@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applySessions, NO_RECORDS } from '@/rules/records';
 import type { Session } from '@/rules/session';
@@ -104,6 +104,5 @@ test('failing or killing each storage call in turn leaves the old state or the n
     [3, 225, ['import', 'play']],
   ];
   await fc.assert(property, { seed: 8, numRuns: 8, examples, endOnFailure: true });
-  console.log(schedules);
   expect(schedules).toBeGreaterThanOrEqual(1000);
 }, 180_000);

@@ -2,24 +2,14 @@ import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
 
 import { ACHIEVEMENT_IDS } from '@/rules/achievements';
-import type { LevelRef } from '@/rules/categories';
 import type { DailyPoints } from '@/rules/daily-points';
-import type { LevelProgress } from '@/rules/levels';
-import { applySessions, NO_RECORDS, type PlayerRecords } from '@/rules/records';
-import type { Session } from '@/rules/session';
 
+import { EMPTY_SUMMARY, summaryAfter, withEarlierGains, type HistorySummary } from '../summary';
 import { countSchema, levelRefFields } from './fields';
 import { dropUnlistedPages, stampSchema, type HistoryHead, type Stamp } from './history-head';
 import { readAllSessions, type OnHeadway } from './history-reading';
 import { fromRow } from './session-rows';
 import { orFault, StorageFault, type RecordType, type Shelf } from './shelf';
-
-/** All that follows from the history, kept beside it so that launch needn't replay it. */
-export interface HistorySummary extends PlayerRecords {
-  lastPlayed: LevelRef | null;
-}
-
-export const EMPTY_SUMMARY: HistorySummary = { ...NO_RECORDS, lastPlayed: null };
 
 type Part = Partial<HistorySummary> & { stamp: Stamp };
 
@@ -58,46 +48,6 @@ const PARTS = [
     achievements: v.record(v.picklist(ACHIEVEMENT_IDS), v.pipe(v.string(), v.isoTimestamp())),
   }),
 ];
-
-export function summaryAfter(summary: HistorySummary, sessions: readonly Session[]): HistorySummary {
-  const last = sessions.at(-1);
-  if (!last) return summary;
-  return {
-    ...applySessions(summary, sessions),
-    lastPlayed: { categoryId: last.categoryId, level: last.level },
-  };
-}
-
-function combine<Value>(
-  ours: Record<string, Value>,
-  theirs: Record<string, Value> = {},
-  choose: (a: Value, b: Value) => Value,
-): Record<string, Value> {
-  const both = { ...ours };
-  for (const [key, value] of Object.entries(theirs))
-    both[key] = key in ours ? choose(ours[key], value) : value;
-  return both;
-}
-
-function betterLevel(a: LevelProgress, b: LevelProgress): LevelProgress {
-  return {
-    ...(a.lastPlayedAt >= b.lastPlayedAt ? a : b),
-    bestAccuracy: Math.max(a.bestAccuracy, b.bestAccuracy),
-    bestPoints: Math.max(a.bestPoints, b.bestPoints),
-    plays: Math.max(a.plays, b.plays),
-  };
-}
-
-/** Where some of the history was damaged, the stored summary knows more than a replay. Nothing is taken back. */
-function withEarlierGains(summary: HistorySummary, part: Part): HistorySummary {
-  return {
-    levels: combine(summary.levels, part.levels, betterLevel),
-    dailyPoints: combine(summary.dailyPoints, part.dailyPoints, Math.max),
-    achievements: combine<string>(summary.achievements, part.achievements, (a, b) => (a < b ? a : b)),
-    daybreak: summary.daybreak ?? part.daybreak ?? null,
-    lastPlayed: summary.lastPlayed ?? part.lastPlayed ?? null,
-  };
-}
 
 /** The usual way, which reads no page. Null unless the parts agree and the head holds all that they lack. */
 function caughtUp(parts: Part[], { stamp, recent }: HistoryHead): HistorySummary | null {
