@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { space } from '@/theme/tokens';
 
@@ -9,9 +8,7 @@ import { space } from '@/theme/tokens';
 export function SquareFit({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.room}>
-      <Flow direction="ltr" style={styles.square}>
-        {children}
-      </Flow>
+      <View style={styles.square}>{children}</View>
     </View>
   );
 }

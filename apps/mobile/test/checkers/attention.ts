@@ -50,6 +50,6 @@ export const attentionChecker: Checker<AttentionTrial, number> = {
     'opposite the last right place': ({ side }, index, session) =>
       side ** 2 - 1 - (earlierPlaces(session, index).at(-1) ?? 0),
     'the place that is overdue': (...seen) => byPastLuck(...seen)[0],
-    'the luckiest place': (...seen) => byPastLuck(...seen).at(-1),
+    'the luckiest place': (...seen) => byPastLuck(...seen).at(-1)!,
   },
 };

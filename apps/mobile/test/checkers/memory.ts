@@ -39,11 +39,13 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
       assert.equal(trial.lightMs, LIT_FOR_MS[level - 1]);
       assert.equal(lights.length, LENGTHS[level - 1]);
       checkStrokes(trial, level);
+      assert(new Set(lights).size >= lights.length - 2, 'more than two tiles light again');
       assert(judge(trial, lights), 'the lights themselves are judged wrong');
       assert(!judge(trial, null), 'no answer is judged right');
       lights.forEach((tile, step) => {
         assert(Number.isInteger(tile) && tile >= 0 && tile < tiles, `${tile} is off the board`);
         assert.notEqual(tile, lights[step + 1], 'a tile lights twice in a row');
+        assert(lights.filter((other) => other === tile).length <= 2, 'a tile lights three times');
         assert(!judge(trial, lights.slice(0, step)), 'part of the path is judged right');
         assert(!judge(trial, lights.with(step, (tile + 1) % tiles)), 'a slip is judged right');
       });
@@ -51,7 +53,7 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
   },
   blind: {
     'reading order': (trial) => lightsOf(trial).map((_, step) => step),
-    'the last sequence again': (_, index, session) => lightsOf(session.at(index - 1)),
+    'the last sequence again': (_, index, session) => lightsOf(session.at(index - 1)!),
     'the first sequence throughout': (_, __, session) => lightsOf(session[0]),
     'the lit tiles in reading order': (trial) => lightsOf(trial).sort((a, b) => a - b),
     'the lit tiles backwards': (trial) => lightsOf(trial).reverse(),

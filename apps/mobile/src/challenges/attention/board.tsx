@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AnswerKey, type Mark } from '@/components/answer-key';
+import { AnswerKey } from '@/components/answer-key';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
-import { OverCell, placeOf, SquareGrid } from '../square-grid';
+import { CellRing, placeOf, SquareGrid } from '../square-grid';
 import type { AttentionTrial } from './rules';
 import { outlinePath } from './shapes';
 import { Silhouette } from './silhouette';
@@ -55,15 +55,10 @@ export function BoardMarks({
   trial: { side, oddCell },
   answer,
 }: PictureProps<AttentionTrial, number>): ReactNode {
-  const frame = (cell: number, mark: Mark): ReactNode => (
-    <OverCell cell={cell} side={side}>
-      <AnswerKey hue="attention" mark={mark} style={[styles.cell, { margin: gapFor(side) / 2 }]} />
-    </OverCell>
-  );
   return (
     <>
-      {answer !== null && answer !== oddCell && frame(answer, 'wrong')}
-      {frame(oddCell, 'right')}
+      {answer !== null && answer !== oddCell && <CellRing cell={answer} side={side} mark="wrong" />}
+      <CellRing cell={oddCell} side={side} mark="right" />
     </>
   );
 }

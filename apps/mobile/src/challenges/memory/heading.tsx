@@ -16,7 +16,7 @@ import { radius, space, wash } from '@/theme/tokens';
 import type { StageMoment } from '../challenge';
 
 const ICONS = { beat: Eye, answer: Pointer, verdict: Route };
-const TITLE_NEEDS_WIDTH = 380;
+const ROOM_FOR_TITLE = { width: 380, height: 640 };
 
 interface TurnHeadingProps {
   phase: StageMoment['phase'];
@@ -29,7 +29,8 @@ interface TurnHeadingProps {
 export function TurnHeading({ phase, done, total }: TurnHeadingProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const roomy = useWindowDimensions().width >= TITLE_NEEDS_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const roomy = width >= ROOM_FOR_TITLE.width && height >= ROOM_FOR_TITLE.height;
   const words = t(`memory.heading.${phase}`, { done, total });
   const filled = { backgroundColor: palette.memory, borderColor: palette.memory };
   const hollow = { borderColor: wash(palette.muted, 0.45) };

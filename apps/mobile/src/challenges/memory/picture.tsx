@@ -9,8 +9,7 @@ import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
-import { OverCell, SquareGrid } from '../square-grid';
-import { lastTapMark } from './last-tap-mark';
+import { CellRing, OverCell, SquareGrid } from '../square-grid';
 import { lightsFollowed, type MemoryTrial } from './rules';
 import { Trail } from './trail';
 
@@ -37,13 +36,17 @@ export function MemoryPicture({ trial, answer }: PictureProps<MemoryTrial, numbe
   const lights = trial.strokes.flat();
   const taps = answer ?? [];
   const followed = lightsFollowed(trial, taps);
-  const tiles = range(side * side).map((tile) => (
-    <AnswerKey key={tile} hue="memory" mark={lastTapMark(trial, taps, tile)} style={styles.tile} />
-  ));
+  const tiles = range(side * side).map((tile) => <AnswerKey key={tile} hue="memory" style={styles.tile} />);
   return (
     <View aria-hidden style={styles.board}>
       <SquareGrid side={side} gap={space.xs} cells={tiles}>
         <Trail trial={trial} taps={taps} />
+        {followed < taps.length && (
+          <>
+            <CellRing cell={taps[followed]} side={side} mark="wrong" />
+            <CellRing cell={lights[followed]} side={side} mark="right" />
+          </>
+        )}
         {[...new Set(lights)].map((tile) => (
           <OverCell key={tile} cell={tile} side={side}>
             <View style={styles.stops}>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Mark } from '@/components/answer-key';
 import { range } from '@/rules/arithmetic';
 import { space } from '@/theme/tokens';
 
@@ -9,9 +10,14 @@ import { SquareStage } from '../square-fit';
 import { placeOf, SquareGrid } from '../square-grid';
 import { useDigitKeys } from '../use-stage-keys';
 import { TurnHeading } from './heading';
-import { lastTapMark } from './last-tap-mark';
 import { lightsAt, lightsFollowed, type MemoryTrial } from './rules';
 import { LightTile } from './tile';
+
+/** The last tap decides a trial: this marks the tile that was due, and the tapped one if that was another. */
+function lastTapMark({ strokes }: MemoryTrial, taps: number[], tile: number): Mark | undefined {
+  if (tile === strokes.flat()[taps.length - 1]) return 'right';
+  return tile === taps.at(-1) ? 'wrong' : undefined;
+}
 
 export function MemoryStage({
   trial,
