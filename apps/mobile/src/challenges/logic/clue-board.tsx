@@ -31,7 +31,7 @@ export function ClueBoard({ clues, answer }: { clues: OrderClue[]; answer: ItemI
   const [contentHeight, setContentHeight] = useState(0);
   const [offset, setOffset] = useState(0);
   return (
-    <View style={[layout.fill, styles.board, { backgroundColor: wash(palette.logic) }]}>
+    <View style={[layout.fill, styles.board, { backgroundColor: wash(palette.logic, 0.09) }]}>
       <ScrollView
         ref={scroller}
         role="group"
