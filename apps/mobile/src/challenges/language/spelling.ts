@@ -56,6 +56,10 @@ export function luckyPicks(words: string[], outsider: string): string[] {
     place: words.map((_, at) => at),
     length: words.map((word) => word.length),
     alphabet: words.map((word) => words.filter((other) => other < word).length),
+    letters: words.map(
+      (word) =>
+        sum([...word].map((letter) => words.filter((other) => other.includes(letter)).length)) / word.length,
+    ),
     likeness: holderCounts(words).map((counts) => sum(counts) - counts.length),
   };
   return Object.entries(orders).flatMap(([order, values]) => {
