@@ -8,6 +8,8 @@ import { drawOutline, shortcutsThrough, type Outline } from './outline';
 
 /** The most of a session that any one shortcut may solve. */
 const SHORTCUT_SHARE = 0.4;
+/** Three items make so few puzzles that the shortcuts can rule out all that are left. The deal then starts again. */
+const DRAWS_PER_ATTEMPT = 200;
 
 export interface LogicParams {
   itemCount: number;
@@ -52,7 +54,8 @@ function drawOutlines({ trials, params }: LevelConfig<LogicParams>, random: Rand
   };
 
   const outlines = new Map<string, Outline>();
-  while (outlines.size < trials) {
+  for (let draws = 0; outlines.size < trials; draws += 1) {
+    if (draws === DRAWS_PER_ATTEMPT) return drawOutlines({ trials, params }, random);
     // The puzzles that must hold the featured kind come first, while every shortcut still has room.
     const outline = draw(outlines.size < trials / 2 ? featured : random.pick(params.kinds));
     if (!outline || outlines.has(JSON.stringify(outline))) continue;

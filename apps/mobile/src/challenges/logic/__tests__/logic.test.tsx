@@ -35,6 +35,10 @@ describe('dealing', () => {
     }
   });
 
+  test('a deal that runs out of allowed puzzles starts again', () => {
+    expect(() => check(deal(1, 246), 1)).not.toThrow();
+  });
+
   test('the tray is as likely to be in any one order as in another', () => {
     const counts = {};
     for (const { tray, order } of range(180).flatMap((seed) => deal(1, seed))) {
