@@ -13,7 +13,7 @@ export function audit(
   language: LanguageCode = 'en',
 ) {
   const passRates = Object.fromEntries(Object.keys(checker.blind).map((name) => [name, 0]));
-  for (let seed = 1; seed <= seeds; seed += 1) {
+  for (let seed = level * seeds; seed < (level + 1) * seeds; seed += 1) {
     const session = rules.deal(rules.levels[level - 1], seededRandom(seed), language);
     try {
       checker.check(session, { level, language, judge: rules.judge });

@@ -8,16 +8,14 @@ function read(language: string) {
   const written: WrittenWordSet = JSON.parse(readFileSync(file, 'utf8'));
   const entries = Object.entries(written).flatMap(([domain, groups]) =>
     Object.entries(groups).flatMap(([group, { name, words, also = {}, overlaps = [] }]) =>
-      words
-        .split(', ')
-        .map((word) => ({
-          word,
-          domain,
-          group,
-          groupName: name,
-          overlaps,
-          fits: [group].concat(also[word] ?? []),
-        })),
+      words.split(', ').map((word) => ({
+        word,
+        domain,
+        group,
+        groupName: name,
+        overlaps,
+        fits: [group].concat(also[word] ?? []),
+      })),
     ),
   );
   return new Map(entries.map((entry) => [entry.word, entry]));

@@ -23,4 +23,7 @@ export const speed: Player = async (phone, right) => {
   if (round === right) await phone.page.mouse.click(x, y);
 };
 
-export const speedBlunder = (phone: Phone) => speed(phone, false);
+export async function speedBlunder(phone: Phone) {
+  const { x, y } = await spotSignal(phone);
+  await phone.page.mouse.click(x, y);
+}

@@ -72,7 +72,7 @@ export function CellRing({ mark, ...place }: CellPlace & { mark: Mark }): ReactN
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  over: { position: 'absolute', justifyContent: 'center' },
+  over: { pointerEvents: 'none', position: 'absolute', justifyContent: 'center' },
   ring: { flex: 1, margin: 2, borderWidth: 3, borderRadius: radius.sm },
   corner: { position: 'absolute', top: -space.xs, end: -space.xs },
 });

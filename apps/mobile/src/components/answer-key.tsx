@@ -17,7 +17,7 @@ export const MARK_LOOKS = {
 } as const;
 
 // The web's Pressable otherwise waits 50 ms before it looks pressed.
-const NO_PRESS_DELAY = { delayPressIn: 0 };
+export const NO_PRESS_DELAY = { delayPressIn: 0 };
 
 /** A tick or a cross on its parent's corner, so that right and wrong never differ by colour alone. */
 export function MarkBadge({ mark }: { mark: Mark }): ReactNode {

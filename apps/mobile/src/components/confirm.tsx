@@ -37,7 +37,13 @@ export function Confirm({
           </Txt>
           {children}
           <View style={layout.wrap}>
-            <Pill tone="soft" label={t('common.cancel')} onPress={onCancel} style={layout.grow} />
+            <Pill
+              testID="cancel"
+              tone="soft"
+              label={t('common.cancel')}
+              onPress={onCancel}
+              style={layout.grow}
+            />
             <Pill
               tone={destructive ? 'danger' : 'primary'}
               label={action}

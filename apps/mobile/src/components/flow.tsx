@@ -5,11 +5,13 @@ type Direction = 'ltr' | 'rtl';
 
 export type Alignment = 'start' | 'center' | 'end';
 
-const DirectionContext = createContext<Direction>('ltr');
+const DirectionContext = createContext<Direction | null>(null);
 
 /** Sets the reading direction of what it holds. Sums, series and boards are `ltr` in every language. */
 export function Flow({ direction, style, ...props }: ViewProps & { direction: Direction }): ReactNode {
-  const directed = Platform.OS === 'web' ? { dir: direction, style } : { style: [{ direction }, style] };
+  // In a browser, a view with `dir` re-renders every view inside it, so only a change of direction gets one.
+  const dir = use(DirectionContext) === direction ? undefined : direction;
+  const directed = Platform.OS === 'web' ? { dir, style } : { style: [{ direction }, style] };
   return (
     <DirectionContext value={direction}>
       <View {...props} {...directed} />
@@ -18,7 +20,7 @@ export function Flow({ direction, style, ...props }: ViewProps & { direction: Di
 }
 
 export function useFlowDirection(): Direction {
-  return use(DirectionContext);
+  return use(DirectionContext) ?? 'ltr';
 }
 
 export function useTextFlow(align: Alignment): TextStyle {

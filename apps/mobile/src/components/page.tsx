@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,10 +19,11 @@ interface PageProps {
   alwaysPinned?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling, centred column inside the safe area. */
-export function Page({ children, footer, alwaysPinned, inTabs }: PageProps): ReactNode {
+export function Page({ children, footer, alwaysPinned, inTabs, scrollRef }: PageProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasRoom = useWindowDimensions().height / useTextScale() >= PINNING_HEIGHT;
@@ -35,7 +36,7 @@ export function Page({ children, footer, alwaysPinned, inTabs }: PageProps): Rea
         { backgroundColor: palette.page, paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
       ]}
     >
-      <ScrollView tabIndex={0} contentContainerStyle={layout.grow}>
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={layout.grow}>
         <View style={[layout.column, styles.content]}>{children}</View>
         {!pinned && actions}
       </ScrollView>

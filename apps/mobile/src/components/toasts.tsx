@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -18,21 +18,25 @@ const ICONS = { success: CircleCheck, info: Info, error: TriangleAlert };
 type ToastKind = keyof typeof ICONS;
 
 export function toast(kind: ToastKind, message: string): void {
-  Toast.show({ type: 'message', text1: message, props: { kind }, visibilityTime: 5000 });
+  Toast.show({ text1: message, props: { kind }, visibilityTime: 5000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 function Message({ kind, text }: { kind: ToastKind; text?: string }): ReactNode {
   const palette = usePalette();
   return (
-    <View style={layout.column}>
-      <View role="alert" style={[layout.row, styles.message, { backgroundColor: palette.ink }]}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => Toast.hide()} style={layout.column}>
+      <View
+        testID="toast"
+        role="alert"
+        style={[layout.row, styles.message, { backgroundColor: palette.ink }]}
+      >
         <Glyph icon={ICONS[kind]} color="page" />
         <Txt color="page" style={layout.fill}>
           {text}
         </Txt>
       </View>
-    </View>
+    </Pressable>
   );
 }
 
@@ -42,7 +46,7 @@ const config: ToastConfig = {
 
 /** Where toasts appear. A native modal hides the root's, so it mounts its own. */
 export function ToastOutlet(): ReactNode {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.md} />;
+  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + space.md} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,13 @@ export function TopBar({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={layout.spread}>
-      <GlyphButton icon={ArrowLeft} directional label={t('common.back')} onPress={leaveScreen} />
+      <GlyphButton
+        testID="back"
+        icon={ArrowLeft}
+        directional
+        label={t('common.back')}
+        onPress={leaveScreen}
+      />
       {children}
     </View>
   );

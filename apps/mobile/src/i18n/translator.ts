@@ -4,7 +4,8 @@ import { createInstance, type i18n } from 'i18next';
 
 import { formatNumber, formatShare } from './format';
 import type { LanguageCode } from './languages';
-import english from './locales/en';
+import { STRING_FILES } from './string-files';
+import type english from './strings/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +19,7 @@ export function translatorFor(language: LanguageCode): i18n {
   void instance.init({
     lng: language,
     fallbackLng: false,
-    resources: { [language]: { translation: english } },
+    resources: { [language]: { translation: STRING_FILES[language]() } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -1,5 +1,5 @@
-import { CATEGORY_IDS, type LevelRef } from './categories';
-import type { DayKey } from './dates';
+import { CATEGORY_IDS, freeMaxLevel, type LevelRef } from './categories';
+import { dayOf, type DayKey } from './dates';
 import { highestPassed, highestPlayable, playedIn, progressAt, type PlayedLevels } from './levels';
 import type { PlayerRecords } from './records';
 
@@ -64,11 +64,16 @@ function plan(levels: PlayedLevels, premium: boolean): Omit<CircuitStep, 'done'>
 /** Today's levels, planned from the records as they stood before today's play. */
 export function circuitOn(
   { levels, daybreak }: PlayerRecords,
-  premium: boolean,
+  { premium, purchasedAt }: { premium: boolean; purchasedAt: string | null },
   today: DayKey,
 ): CircuitStep[] {
   const atDaybreak = daybreak?.date === today ? daybreak.levels : levels;
-  return plan(atDaybreak, premium).map((step) => ({
+  // A first purchase widens the circuit from tomorrow. Premium restored on a new phone counts at once.
+  const isNewlyBought =
+    purchasedAt !== null &&
+    dayOf(purchasedAt) === today &&
+    Object.values(atDaybreak).every(({ categoryId, level }) => level <= freeMaxLevel(categoryId));
+  return plan(atDaybreak, premium && !isNewlyBought).map((step) => ({
     ...step,
     done: progressAt(levels, step)?.plays !== progressAt(atDaybreak, step)?.plays,
   }));

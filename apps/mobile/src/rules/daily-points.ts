@@ -1,5 +1,5 @@
 import { sum } from './arithmetic';
-import { shiftDay, type DayKey } from './dates';
+import { dayBefore, type DayKey } from './dates';
 
 export type DailyPoints = Record<DayKey, number>;
 
@@ -9,11 +9,11 @@ export function totalOf(dailyPoints: DailyPoints): number {
 
 /** Days in a row with points, ending today or yesterday. */
 export function streakOn(dailyPoints: DailyPoints, today: DayKey): number {
-  let day = dailyPoints[today] > 0 ? today : shiftDay(today, -1);
+  let day = dailyPoints[today] > 0 ? today : dayBefore(today);
   let length = 0;
   while (dailyPoints[day] > 0) {
     length += 1;
-    day = shiftDay(day, -1);
+    day = dayBefore(day);
   }
   return length;
 }

@@ -11,6 +11,12 @@ export function shiftDay(day: DayKey, days: number): DayKey {
   return dayOf(dayjs(day).add(days, 'day').valueOf());
 }
 
+/** Within a month it only counts down, which keeps a ten-year streak quick to walk. */
+export function dayBefore(day: DayKey): DayKey {
+  const date = Number(day.slice(-2));
+  return date > 1 ? day.slice(0, -2) + String(date - 1).padStart(2, '0') : shiftDay(day, -1);
+}
+
 /** The `count` days that end on `lastDay`, oldest first. */
 export function daysUpTo(lastDay: DayKey, count: number): DayKey[] {
   return Array.from({ length: count }, (_, index) => shiftDay(lastDay, index + 1 - count));

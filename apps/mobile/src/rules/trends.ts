@@ -19,7 +19,7 @@ export type Yardstick = keyof typeof YARDSTICKS;
 const OWN_YARDSTICKS: Partial<Record<CategoryId, Yardstick[]>> = {
   memory: ['longestSequence'],
   speed: ['reactionTime', 'falseTaps'],
-  flexibility: ['switchCost'],
+  flexibility: ['switchCost', 'reactionTime'],
 };
 
 export interface Reading {
@@ -63,6 +63,9 @@ export function compareAlike(sessions: Session[]): LikeForLike {
     level: latest.level,
     relaxed: latest.relaxed,
     sessionCount: compared.length,
-    readings: yardsticks.map((yardstick) => readingOf(compared, yardstick)),
+    // A level that switches on every card has no switch cost to show.
+    readings: yardsticks
+      .map((yardstick) => readingOf(compared, yardstick))
+      .filter(({ values }) => values.length > 0),
   };
 }

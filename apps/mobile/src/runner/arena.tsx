@@ -69,13 +69,13 @@ export function Arena({ challenge, run, state, hue, caption, wayOut, children }:
           { backgroundColor: PALETTES[scheme].page, paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
-        <View style={[layout.fill, layout.column, styles.frame, paused && styles.hidden]}>
+        <View style={[layout.fill, layout.column, styles.frame, paused && layout.hidden]}>
           <View>
             <View style={layout.row}>
               <GlyphButton testID="pause" icon={Pause} label={t('play.pause')} onPress={run.pause} />
               {children}
             </View>
-            <VerdictLine moment={moment} caption={caption} />
+            <VerdictLine state={state} caption={caption} />
             {burning && round.timeLimitMs !== null && (
               <Fuse limitMs={round.timeLimitMs} spentMs={state.spentMs} />
             )}
@@ -90,5 +90,4 @@ export function Arena({ challenge, run, state, hue, caption, wayOut, children }:
 
 const styles = StyleSheet.create({
   frame: { gap: space.sm, paddingTop: space.md, paddingBottom: space.lg },
-  hidden: { display: 'none' },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { StageMoment } from '@/challenges/challenge';
 import { Announced } from '@/components/announced';
 import { MARK_LOOKS } from '@/components/answer-key';
 import { Glyph } from '@/components/glyph';
@@ -10,11 +9,19 @@ import { layout } from '@/components/layout';
 import { Txt } from '@/components/txt';
 import { TOUCH_SIZE } from '@/theme/tokens';
 
+import type { RunState } from './run';
+
 /** The line above a stage: a caption, which gives way to each verdict. */
-export function VerdictLine({ moment, caption }: { moment: StageMoment; caption: string }): ReactNode {
+export function VerdictLine({
+  state: { moment, explaining },
+  caption,
+}: {
+  state: RunState;
+  caption: string;
+}): ReactNode {
   const { t } = useTranslation();
   const verdict =
-    moment.phase === 'verdict'
+    moment.phase === 'verdict' && !explaining
       ? {
           ...MARK_LOOKS[moment.correct ? 'right' : 'wrong'],
           text: t(moment.correct ? 'play.right' : moment.answer === null ? 'play.late' : 'play.wrong'),

@@ -12,12 +12,14 @@ export function loadSounds(): void {
   if (players.size > 0) return;
   // Until this mode is set, Android stops the player's own music.
   void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
-  for (const [cue, file] of Object.entries(SOUND_FILES)) players.set(cue, createAudioPlayer(file));
+  for (const [cue, file] of Object.entries(SOUND_FILES)) {
+    players.set(cue, createAudioPlayer(file, { keepAudioSessionActive: true }));
+  }
 }
 
 export function sound(cue: Cue): void {
-  // Browsers refuse sound until the page has been touched.
-  if (Platform.OS === 'web' && !navigator.userActivation.hasBeenActive) return;
   const player = players.get(String(cue));
+  // Browsers refuse sound until the page has been touched, and throw on a file that they couldn't fetch.
+  if (Platform.OS === 'web' && !(navigator.userActivation.hasBeenActive && player?.isLoaded)) return;
   void player?.seekTo(0).then(() => player.play());
 }

@@ -35,7 +35,7 @@ export function ShapeBoard({ trial, onChoose, children }: ShapeBoardProps): Reac
     <AnswerKey
       key={cell}
       testID={`cell-${cell}`}
-      aria-label={t('attention.place', placeOf(cell, side))}
+      aria-label={t('common.place', placeOf(cell, side))}
       hue="attention"
       onPress={onChoose && (() => onChoose(cell))}
       style={styles.cell}

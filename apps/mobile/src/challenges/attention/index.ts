@@ -10,7 +10,7 @@ export const attention: Challenge<AttentionParams, AttentionTrial, number> = {
   Picture: AttentionPicture,
   summarize: ({ params: { side, degrees } }, t) => t('attention.summary', { count: side * side, degrees }),
   explain({ side, oddCell, turn }, answer, t) {
-    const name = (cell: number): string => t('attention.place', placeOf(cell, side));
+    const name = (cell: number): string => t('common.place', placeOf(cell, side));
     return {
       given: answer === null ? null : name(answer),
       right: name(oddCell),

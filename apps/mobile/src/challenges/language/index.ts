@@ -12,7 +12,7 @@ export const language: Challenge<LanguageParams, LanguageTrial, string> = {
     [
       t('language.words', { count: words }),
       near && t('language.closeCalls', { count: near }),
-      timeLimitMs && t('language.seconds', { seconds: timeLimitMs / 1000 }),
+      timeLimitMs && t('common.seconds', { seconds: timeLimitMs / 1000 }),
     ]
       .filter(Boolean)
       .join(' · '),

@@ -17,7 +17,7 @@ export function writeClue(
 }
 
 export function writeOrder(t: TFunction, order: ItemId[]): string {
-  return order.map((item) => nameOf(t, item)).join(t('logic.listSeparator'));
+  return order.map((item) => nameOf(t, item)).join(t('common.listSeparator'));
 }
 
 export function writePlace(t: TFunction, place: number, item?: ItemId): string {

@@ -18,7 +18,7 @@ export const memory: Challenge<MemoryParams, MemoryTrial, number[]> = {
       return { given: whole, right: whole, why: [tip] };
     }
     const step = followed + 1;
-    const name = (tile: number): string => t('memory.place', placeOf(tile, trial.side));
+    const name = (tile: number): string => t('common.place', placeOf(tile, trial.side));
     const slip = taps?.at(followed);
     return {
       given: slip === undefined ? null : name(slip),

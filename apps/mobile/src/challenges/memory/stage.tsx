@@ -61,7 +61,7 @@ export function MemoryStage({
           <LightTile
             key={tile}
             tile={tile}
-            label={t('memory.place', placeOf(tile, side))}
+            label={t('common.place', placeOf(tile, side))}
             lit={tile === lit}
             open={moment.phase === 'answer'}
             mark={moment.phase === 'verdict' ? lastTapMark(trial, taps, tile) : undefined}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MARK_LOOKS, type Mark } from '@/components/answer-key';
+import { MARK_LOOKS, NO_PRESS_DELAY, type Mark } from '@/components/answer-key';
 import { Appear } from '@/components/appear';
 import { Glyph } from '@/components/glyph';
 import { layout } from '@/components/layout';
@@ -34,7 +34,7 @@ export function LightTile({ tile, label, lit, open, mark, onTouch, onTap }: Ligh
       role="button"
       aria-label={label}
       disabled={!open}
-      {...{ delayPressIn: 0 }}
+      {...NO_PRESS_DELAY}
       onPressIn={() => onTouch(tile)}
       onPress={() => onTap(tile)}
       style={({ pressed }) => [

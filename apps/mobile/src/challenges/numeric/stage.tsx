@@ -6,11 +6,12 @@ import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Txt } from '@/components/txt';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
 import { NumberChoices } from '../number-choices';
 import type { NumericTrial } from './rules';
+import { SquaredPaper } from './squared-paper';
 import { writeSum } from './sums';
 
 export function NumericStage({ trial, moment, onAnswer }: StageProps<NumericTrial, number>): ReactNode {
@@ -20,8 +21,9 @@ export function NumericStage({ trial, moment, onAnswer }: StageProps<NumericTria
     <View style={[layout.fill, styles.stage]}>
       <Flow
         direction="ltr"
-        style={[layout.fill, layout.centered, styles.display, { backgroundColor: wash(palette.numeric) }]}
+        style={[layout.fill, layout.centered, styles.display, { backgroundColor: palette.card }]}
       >
+        <SquaredPaper />
         <Announced message={sum}>
           <Txt testID="prompt" variant={trial.operators.length === 1 ? 'hero' : 'title'} align="center">
             {sum}
@@ -44,5 +46,5 @@ export function NumericStage({ trial, moment, onAnswer }: StageProps<NumericTria
 
 const styles = StyleSheet.create({
   stage: { gap: space.lg },
-  display: { borderRadius: radius.lg, gap: space.sm },
+  display: { borderRadius: radius.lg, gap: space.sm, overflow: 'hidden' },
 });

@@ -7,6 +7,8 @@ import { accessTo, highestPlayable } from '../levels';
 import { seededRandom } from '../random';
 import { applySessions, NO_RECORDS } from '../records';
 
+const BOUGHT_TODAY = { premium: true, purchasedAt: '2026-06-10T12:00:00' };
+
 const planOf = (steps) => steps.map(({ categoryId, level, reason }) => `${categoryId} ${level} ${reason}`);
 
 /** Follows the circuit for a year, in any order and among other play, and returns each day's categories. */
@@ -15,7 +17,7 @@ function followForAYear(premium, seed) {
   const talent = Object.fromEntries(CATEGORY_IDS.map((id) => [id, random.int(5, 10)]));
   let records = NO_RECORDS;
   return daysUpTo('2026-12-31', 365).map((date) => {
-    const morning = circuitOn(records, premium, date);
+    const morning = circuitOn(records, { premium, purchasedAt: null }, date);
     expect(morning.map((step) => [accessTo(records.levels, premium, step), step.done])).toEqual(
       range(premium ? 3 : 2).map(() => ['open', false]),
     );
@@ -28,9 +30,9 @@ function followForAYear(premium, seed) {
       records = applySessions(records, [
         played({ categoryId, level, correct, date, endedAt: `${date}T12:0${minute}:00.000Z` }),
       ]);
-      expect(planOf(circuitOn(records, premium, date))).toEqual(planOf(morning));
+      expect(planOf(circuitOn(records, { premium, purchasedAt: null }, date))).toEqual(planOf(morning));
     });
-    expect(circuitOn(records, premium, date).every((step) => step.done)).toBe(true);
+    expect(circuitOn(records, { premium, purchasedAt: null }, date).every((step) => step.done)).toBe(true);
     return (seed % 2 ? morning : [...morning, extra]).map((step) => step.categoryId);
   });
 }
@@ -57,7 +59,7 @@ describe('a player who has tried everything', () => {
   );
 
   test('is given a true reason for each level', () => {
-    expect(planOf(circuitOn(records, true, '2026-06-10'))).toEqual([
+    expect(planOf(circuitOn(records, BOUGHT_TODAY, '2026-06-10'))).toEqual([
       'memory 1 longestUnplayed',
       'speed 1 weakest',
       'numeric 2 ready',
@@ -69,6 +71,16 @@ describe('a player who has tried everything', () => {
       records,
       ['speed', 'numeric'].map((categoryId) => played({ categoryId, date: '2026-06-10' })),
     );
-    expect(circuitOn(later, true, '2026-06-10').map((step) => step.done)).toEqual([false, true, false]);
+    expect(circuitOn(later, BOUGHT_TODAY, '2026-06-10').map((step) => step.done)).toEqual([
+      false,
+      true,
+      false,
+    ]);
   });
+});
+
+test("a first purchase leaves today's circuit as it was", () => {
+  expect(['2026-06-10', '2026-06-11'].map((day) => circuitOn(NO_RECORDS, BOUGHT_TODAY, day).length)).toEqual([
+    2, 3,
+  ]);
 });

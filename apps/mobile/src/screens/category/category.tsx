@@ -22,6 +22,7 @@ function LevelList({ categoryId }: InCategory): ReactNode {
     <Page>
       <TopBar>
         <Pill
+          testID="how-to-play"
           compact
           tone="soft"
           label={t('category.howToPlay')}
@@ -32,6 +33,7 @@ function LevelList({ categoryId }: InCategory): ReactNode {
       {frontier > 0 && (
         <RowGroup>
           <ListRow
+            testID="practice"
             icon={Dumbbell}
             color={categoryId}
             title={t('practice.title')}

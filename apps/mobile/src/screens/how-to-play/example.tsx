@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { Pill } from '@/components/pill';
@@ -14,25 +14,27 @@ import { VerdictLine } from '@/runner/verdict-line';
 import type { InCategory } from '../category-route';
 import { useRunPreferences } from '../use-run-preferences';
 
-const SMALLEST_STAGE = 420;
-const STAGE_SHARE_OF_WINDOW = 0.58;
-
 interface ExampleProps extends InCategory {
   /** How many examples came before this one. */
   serial: number;
+  bringIntoView(): void;
   onAnother(): void;
 }
 
-export function Example({ categoryId, serial, onAnother }: ExampleProps): ReactNode {
+export function Example({ categoryId, serial, bringIntoView, onAnother }: ExampleProps): ReactNode {
   const { t } = useTranslation();
   const challenge = CHALLENGES[categoryId];
   const [run, state] = useRun(challenge, useRunPreferences(), exampleScript);
-  const height = Math.max(SMALLEST_STAGE, useWindowDimensions().height * STAGE_SHARE_OF_WINDOW);
+  const playsByItself = state.round.beats.length > 0;
   // Lights and signals would go by while the player is still reading the rule, so they wait for a tap.
-  const [begun, setBegun] = useState(serial > 0 || state.round.beats.length === 0);
+  const [begun, setBegun] = useState(serial > 0 || !playsByItself);
   useEffect(() => {
     if (begun) run.start();
   }, [begun, run]);
+  const showStage = useEffectEvent(bringIntoView);
+  useEffect(() => {
+    if (begun && playsByItself) showStage();
+  }, [begun, playsByItself, state.serial]);
 
   if (state.explaining) {
     const isLast = state.attempts.length === run.length;
@@ -54,7 +56,7 @@ export function Example({ categoryId, serial, onAnother }: ExampleProps): ReactN
   return (
     <>
       {begun ? (
-        <VerdictLine moment={state.moment} caption={t('howTo.example')} />
+        <VerdictLine state={state} caption={t('howTo.example')} />
       ) : (
         <Pill
           testID="begin-example"
@@ -65,9 +67,15 @@ export function Example({ categoryId, serial, onAnother }: ExampleProps): ReactN
           onPress={() => setBegun(true)}
         />
       )}
-      <View style={{ height }}>
-        <LiveStage challenge={challenge} run={run} state={state} />
+      <View style={styles.room}>
+        <View style={StyleSheet.absoluteFill}>
+          <LiveStage challenge={challenge} run={run} state={state} />
+        </View>
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: 420 },
+});

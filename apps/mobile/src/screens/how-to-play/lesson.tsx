@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
@@ -14,9 +15,10 @@ import { Example } from './example';
 export function Lesson({ categoryId, action }: InCategory & { action: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [examplesDone, setExamplesDone] = useState(0);
+  const scroller = useRef<ScrollView>(null);
   const focused = useIsFocused();
   return (
-    <Page alwaysPinned footer={action}>
+    <Page scrollRef={scroller} alwaysPinned footer={action}>
       <TopBar>
         <Txt role="heading" variant="heading" maxScale={1.2} style={layout.fill}>
           {t(`categories.${categoryId}.name`)}
@@ -28,6 +30,7 @@ export function Lesson({ categoryId, action }: InCategory & { action: ReactNode 
           key={examplesDone}
           categoryId={categoryId}
           serial={examplesDone}
+          bringIntoView={() => scroller.current?.scrollToEnd({ animated: false })}
           onAnother={() => setExamplesDone(examplesDone + 1)}
         />
       )}

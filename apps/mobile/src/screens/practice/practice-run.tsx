@@ -50,7 +50,7 @@ export function PracticeRun({ categoryId, ceiling, onFinish }: PracticeRunProps)
         </Txt>
         <LevelPips categoryId={categoryId} level={level} />
       </View>
-      <GlyphButton icon={Flag} label={t('practice.finish')} onPress={finish} />
+      <GlyphButton testID="finish" icon={Flag} label={t('practice.finish')} onPress={finish} />
     </Arena>
   );
 }

@@ -25,6 +25,7 @@ export function PracticeSummary({ categoryId, level, correct, total }: PracticeO
         onPress={() => router.replace(playHref({ categoryId, level }))}
       />
       <Pill
+        testID="to-category"
         tone="soft"
         label={t('result.backToCategory')}
         onPress={() => router.dismissTo(`/category/${categoryId}`)}

@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
+import { usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -19,6 +20,11 @@ import { paperThemeFor } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
 import { dressWindow } from './dress-window';
+
+/** Steps aside for the Paywall's outlet, since toasts go to whichever outlet was last active. */
+function RootToasts(): ReactNode {
+  return usePathname() !== '/paywall' && <ToastOutlet />;
+}
 
 /** Applies the player's language and appearance to everything inside it. */
 export function Surroundings({ children }: { children: ReactNode }): ReactNode {
@@ -51,7 +57,7 @@ export function Surroundings({ children }: { children: ReactNode }): ReactNode {
             <PaperProvider theme={paperThemeFor(scheme)}>
               <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
               {children}
-              <ToastOutlet />
+              <RootToasts />
             </PaperProvider>
           </Flow>
         </I18nextProvider>

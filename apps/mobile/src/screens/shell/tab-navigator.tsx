@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/glyph';
 import { layout } from '@/components/layout';
@@ -62,7 +62,14 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
+    <Tabs
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        // In a browser, tabs that are only covered would still take the keyboard's focus.
+        sceneStyle: Platform.OS === 'web' && !navigation.isFocused() && layout.hidden,
+      })}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

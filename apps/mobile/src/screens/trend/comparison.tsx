@@ -61,7 +61,7 @@ function ReadingRow({
         {t(`trends.yardsticks.${yardstick}`)}
       </Txt>
       <View style={layout.spread}>
-        <Txt variant="heading">{lately === null ? '–' : write(lately)}</Txt>
+        <Txt variant="heading">{lately !== null && write(lately)}</Txt>
         <View style={layout.tightRow}>
           <Glyph icon={icon} color={color} size={16} />
           <Txt variant="caption" bold color={color} style={layout.shrink}>

@@ -1,0 +1,42 @@
+import { mean, range } from '@/rules/arithmetic';
+import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
+import { seededRandom } from '@/rules/random';
+
+import { audit } from '../../../test/audit';
+import { CHECKERS } from '../../../test/checkers';
+import { GAME_RULES } from '../../../test/game-rules';
+
+const SEEDS_A_LEVEL = 100;
+
+describe.each(CATEGORY_IDS)('%s', (game) => {
+  const rules = GAME_RULES[game];
+
+  // 100 seeds can't measure 1% on one level, so levels are pooled here. `npm run fairness` holds each to it.
+  test('passes its checker on every level, and blind strategies pass under 1% of sessions', () => {
+    const byLevel = LEVEL_NUMBERS.map((level) => audit(rules, CHECKERS[game], level, SEEDS_A_LEVEL));
+    const tooGood = Object.keys(CHECKERS[game].blind).filter(
+      (name) => mean(byLevel.map((rates) => rates[name])) >= 0.01,
+    );
+    expect(tooGood).toEqual([]);
+  });
+
+  test('deals the same session from the same seed, and another from the next', () => {
+    const deal = (seed) => rules.deal(rules.levels[4], seededRandom(seed), 'en');
+    expect(deal(7)).toEqual(deal(7));
+    expect(deal(7)).not.toEqual(deal(8));
+  });
+});
+
+test.each(LEVEL_NUMBERS)(
+  "case 6: the answers of Numeric's level %i fall evenly on each place and rank",
+  (level) => {
+    const { deal, levels } = GAME_RULES.numeric;
+    const trials = range(200).flatMap((seed) => deal(levels[level - 1], seededRandom(seed), 'en'));
+    const places = trials.map(({ options, answer }) => options.indexOf(answer));
+    const ranks = trials.map(({ options, answer }) => options.filter((option) => option < answer).length);
+    const shares = [places, ranks].flatMap((spots) =>
+      range(4).map((spot) => spots.filter((each) => each === spot).length / trials.length),
+    );
+    expect(shares.filter((share) => Math.abs(share - 0.25) > 0.03)).toEqual([]);
+  },
+);
