@@ -28,7 +28,7 @@ export class Phone {
 
   async open(address: string) {
     await this.page.goto(address);
-    await this.until(() => this.page.locator('#root button').count());
+    await this.until(() => this.page.locator('button, [role="tab"]').count());
   }
 
   id(testId: string | RegExp) {

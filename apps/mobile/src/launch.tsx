@@ -4,8 +4,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { AppProviders } from './screens/shell/app-providers';
 import { StorageNotices, WhenLoaded } from './screens/shell/storage-watch';
-import { Surroundings } from './screens/shell/surroundings';
 import type { Services } from './services/services';
 import { openStore } from './state/store';
 
@@ -20,10 +20,10 @@ export function launch(services: Services): void {
     return (
       <Provider store={store}>
         <WhenLoaded>
-          <Surroundings>
+          <AppProviders>
             <ExpoRoot context={routes} />
             <StorageNotices />
-          </Surroundings>
+          </AppProviders>
         </WhenLoaded>
       </Provider>
     );

@@ -9,6 +9,9 @@ import { packageNotices, statedNotices, type LicenceNotice } from './notices';
 
 export const LICENCES_FILE = join(APP_ROOT, 'src/screens/licences/licences.json');
 
+// The app ships a generated subset of this font, so no source map lists its package.
+const JAPANESE_FONT_PACKAGE = join(WORKSPACE_ROOT, 'node_modules/@expo-google-fonts/m-plus-rounded-1c');
+
 const PACKAGE_FOLDER = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 
 function bundledPackages({ sources }: ProductionBundle): string[] {
@@ -60,9 +63,13 @@ export function gatherLicences(notices: LicenceNotice[]): Licence[] {
 }
 
 export function licencesIn(bundles: ProductionBundle[]): Licence[] {
-  const folders = new Set([...bundles.flatMap(bundledPackages), ...bundles.flatMap(linkedPackages)]);
+  const packageDirectories = new Set([
+    JAPANESE_FONT_PACKAGE,
+    ...bundles.flatMap(bundledPackages),
+    ...bundles.flatMap(linkedPackages),
+  ]);
   return gatherLicences([
-    ...[...folders].flatMap(packageNotices),
+    ...[...packageDirectories].flatMap(packageNotices),
     ...BEYOND_NPM.flatMap((library) => statedNotices(...library)),
   ]);
 }

@@ -20,7 +20,7 @@ interface SquareGridProps {
   gap: number;
   /** In reading order. Each has `flex: 1`. */
   cells: ReactNode[];
-  /** Lies over the cells and takes their touches. It overhangs by half a gap, so it divides evenly among them. */
+  /** Lies over the cells. It overhangs by half a gap, so it divides evenly among them. */
   children?: ReactNode;
 }
 
@@ -36,7 +36,7 @@ export function SquareGrid({ side, gap, cells, children }: SquareGridProps): Rea
         ))}
       </Flow>
       {children && (
-        <Flow direction="ltr" style={[StyleSheet.absoluteFill, { margin: -gap / 2 }]}>
+        <Flow direction="ltr" style={[StyleSheet.absoluteFill, { margin: -gap / 2, pointerEvents: 'none' }]}>
           {children}
         </Flow>
       )}
@@ -72,7 +72,7 @@ export function CellRing({ mark, ...place }: CellPlace & { mark: Mark }): ReactN
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  over: { pointerEvents: 'none', position: 'absolute', justifyContent: 'center' },
+  over: { position: 'absolute', justifyContent: 'center' },
   ring: { flex: 1, margin: 2, borderWidth: 3, borderRadius: radius.sm },
   corner: { position: 'absolute', top: -space.xs, end: -space.xs },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { COLUMN_WIDTH, radius, space } from '@/theme/tokens';
 
+import { Flow, useFlowDirection } from './flow';
 import { layout } from './layout';
 import { Pill } from './pill';
 import { Txt } from './txt';
@@ -28,32 +29,40 @@ export function Confirm({
   onCancel,
 }: ConfirmProps): ReactNode {
   const { t } = useTranslation();
+  const direction = useFlowDirection();
+  const dialog = (
+    <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <Txt role="heading" variant="heading">
+          {title}
+        </Txt>
+        {children}
+        <View style={layout.wrap}>
+          <Pill
+            testID="cancel"
+            tone="soft"
+            label={t('common.cancel')}
+            onPress={onCancel}
+            style={layout.grow}
+          />
+          <Pill
+            tone={destructive ? 'danger' : 'primary'}
+            label={action}
+            onPress={onConfirm}
+            style={layout.grow}
+          />
+        </View>
+      </ScrollView>
+    </Dialog>
+  );
+  // Paper's Dialog traps accessibility focus only on iOS; a native Modal traps it elsewhere.
+  if (Platform.OS === 'ios') return <Portal>{dialog}</Portal>;
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Txt role="heading" variant="heading">
-            {title}
-          </Txt>
-          {children}
-          <View style={layout.wrap}>
-            <Pill
-              testID="cancel"
-              tone="soft"
-              label={t('common.cancel')}
-              onPress={onCancel}
-              style={layout.grow}
-            />
-            <Pill
-              tone={destructive ? 'danger' : 'primary'}
-              label={action}
-              onPress={onConfirm}
-              style={layout.grow}
-            />
-          </View>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+      <Flow direction={direction} style={layout.fill}>
+        {dialog}
+      </Flow>
+    </Modal>
   );
 }
 

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { LANGUAGES } from '@/i18n/languages';
 import { LanguageContext } from '@/i18n/use-locale';
-import { NUNITO, SYSTEM_FACE } from '@/theme/fonts';
+import { TYPEFACES } from '@/theme/fonts';
 import { usePalette } from '@/theme/scheme';
 import { useTextScale } from '@/theme/text-scale';
 import { TYPE_SCALE, type ColorName, type TypeVariant } from '@/theme/tokens';
@@ -32,11 +32,12 @@ export function Txt({
   const palette = usePalette();
   const flow = useTextFlow(align);
   const scale = Math.min(useTextScale(), maxScale ?? type.maxScale);
-  const face = LANGUAGES[use(LanguageContext)].systemFont ? SYSTEM_FACE : NUNITO;
+  const face = TYPEFACES[LANGUAGES[use(LanguageContext)].typeface];
   return (
     <Text
       // The player's text size is applied below, the same way on phones and in browsers.
       allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         face[bold ? 'bold' : type.weight],

@@ -3,28 +3,27 @@ export interface LanguageInfo {
   name: string;
   /** Chooses number and date formats, and glyph forms. */
   locale: string;
-  /** Set where Nunito lacks the script. */
-  systemFont?: true;
+  typeface: 'nunito' | 'japanese' | 'system';
   rightToLeft?: true;
 }
 
 const TABLE = {
-  en: { name: 'English', locale: 'en' },
-  de: { name: 'Deutsch', locale: 'de' },
-  fr: { name: 'Français', locale: 'fr' },
-  es: { name: 'Español', locale: 'es' },
-  it: { name: 'Italiano', locale: 'it' },
-  pt: { name: 'Português (Brasil)', locale: 'pt-BR' },
-  nl: { name: 'Nederlands', locale: 'nl' },
-  pl: { name: 'Polski', locale: 'pl' },
-  ru: { name: 'Русский', locale: 'ru' },
-  tr: { name: 'Türkçe', locale: 'tr' },
+  en: { name: 'English', locale: 'en', typeface: 'nunito' },
+  de: { name: 'Deutsch', locale: 'de', typeface: 'nunito' },
+  fr: { name: 'Français', locale: 'fr', typeface: 'nunito' },
+  es: { name: 'Español', locale: 'es', typeface: 'nunito' },
+  it: { name: 'Italiano', locale: 'it', typeface: 'nunito' },
+  pt: { name: 'Português (Brasil)', locale: 'pt-BR', typeface: 'nunito' },
+  nl: { name: 'Nederlands', locale: 'nl', typeface: 'nunito' },
+  pl: { name: 'Polski', locale: 'pl', typeface: 'nunito' },
+  ru: { name: 'Русский', locale: 'ru', typeface: 'nunito' },
+  tr: { name: 'Türkçe', locale: 'tr', typeface: 'nunito' },
   // Platforms disagree on Arabic's digits; one set keeps sums and scores alike everywhere.
-  ar: { name: 'العربية', locale: 'ar-u-nu-latn', systemFont: true, rightToLeft: true },
-  hi: { name: 'हिन्दी', locale: 'hi', systemFont: true },
-  ja: { name: '日本語', locale: 'ja', systemFont: true },
-  ko: { name: '한국어', locale: 'ko', systemFont: true },
-  zh: { name: '简体中文', locale: 'zh-Hans', systemFont: true },
+  ar: { name: 'العربية', locale: 'ar-u-nu-latn', typeface: 'system', rightToLeft: true },
+  hi: { name: 'हिन्दी', locale: 'hi', typeface: 'system' },
+  ja: { name: '日本語', locale: 'ja', typeface: 'japanese' },
+  ko: { name: '한국어', locale: 'ko', typeface: 'system' },
+  zh: { name: '简体中文', locale: 'zh-Hans', typeface: 'system' },
 } satisfies Record<string, LanguageInfo>;
 
 export type LanguageCode = keyof typeof TABLE;

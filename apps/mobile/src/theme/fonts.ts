@@ -4,15 +4,23 @@ import type { TextStyle } from 'react-native';
 
 import type { FontWeight } from './tokens';
 
-export const BUNDLED_FONTS = { Nunito_500Medium, Nunito_800ExtraBold };
+type Typeface = Record<FontWeight, TextStyle> & { files: Record<string, number> };
 
-export const NUNITO: Record<FontWeight, TextStyle> = {
-  regular: { fontFamily: 'Nunito_500Medium' },
-  bold: { fontFamily: 'Nunito_800ExtraBold' },
-};
+function createTypeface(name: string, regular: number, bold: number): Typeface {
+  return {
+    regular: { fontFamily: `${name}-Regular` },
+    bold: { fontFamily: `${name}-Bold` },
+    files: { [`${name}-Regular`]: regular, [`${name}-Bold`]: bold },
+  };
+}
 
-/** For the scripts that Nunito lacks. */
-export const SYSTEM_FACE: Record<FontWeight, TextStyle> = {
-  regular: { fontWeight: '400' },
-  bold: { fontWeight: '700' },
-};
+export const TYPEFACES = {
+  nunito: createTypeface('Nunito', Nunito_500Medium, Nunito_800ExtraBold),
+  // React Native cannot set a text locale, so a non-Japanese Android device would render Chinese glyph forms.
+  japanese: createTypeface(
+    'Japanese',
+    require('../../assets/fonts/japanese-regular.ttf'),
+    require('../../assets/fonts/japanese-bold.ttf'),
+  ),
+  system: { regular: { fontWeight: '400' }, bold: { fontWeight: '700' }, files: {} },
+} satisfies Record<string, Typeface>;

@@ -41,7 +41,8 @@ const LEVEL_PARAMS: LogicParams[] = [
   { itemCount: 6, kinds: [...RELATIVE, 'notAt', 'nextTo', 'between'], featured: 'notNextTo' },
 ];
 
-function drawOutlines({ trials, params }: LevelConfig<LogicParams>, random: Random): Outline[] {
+function drawOutlines(level: LevelConfig<LogicParams>, random: Random): Outline[] {
+  const { trials, params } = level;
   const { itemCount, featured } = params;
   const kinds = [...params.kinds, featured];
   const shortcutsSoFar: string[] = [];
@@ -55,7 +56,7 @@ function drawOutlines({ trials, params }: LevelConfig<LogicParams>, random: Rand
 
   const outlines = new Map<string, Outline>();
   for (let draws = 0; outlines.size < trials; draws += 1) {
-    if (draws === DRAWS_PER_ATTEMPT) return drawOutlines({ trials, params }, random);
+    if (draws === DRAWS_PER_ATTEMPT) return drawOutlines(level, random);
     // The puzzles that must hold the featured kind come first, while every shortcut still has room.
     const outline = draw(outlines.size < trials / 2 ? featured : random.pick(params.kinds));
     if (!outline || outlines.has(JSON.stringify(outline))) continue;

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
+import { SchemeContext } from '@/theme/scheme';
 import { PALETTES, radius, space, wash } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
@@ -17,11 +18,14 @@ export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTr
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const stoneSize = Math.round(Math.min(width / 5.8, Math.max(height / 12, 54), LARGEST_STONE));
+  const backgroundOpacity = use(SchemeContext) === 'dark' ? 0.07 : 0.18;
+  // Uses the dark palette's yellow in both themes: the light palette's brown looks grey at low opacity.
+  const backgroundColor = wash(PALETTES.dark.patterns, backgroundOpacity);
   return (
     <View style={[layout.fill, styles.stage]}>
       <Announced
         message={t('patterns.spoken', { series: trial.terms.join(', ') })}
-        style={[layout.fill, layout.centered, styles.sand]}
+        style={[layout.fill, layout.centered, styles.seriesPanel, { backgroundColor }]}
       >
         <SteppingStones
           testID="prompt"
@@ -44,10 +48,8 @@ export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTr
 
 const styles = StyleSheet.create({
   stage: { gap: space.lg },
-  // The dark theme's yellow in both themes: a wash of the light theme's brown looks grey.
-  sand: {
+  seriesPanel: {
     borderRadius: radius.lg,
     paddingVertical: space.sm,
-    backgroundColor: wash(PALETTES.dark.patterns, 0.18),
   },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Panel } from '@/components/panel';
 import { Txt } from '@/components/txt';
@@ -33,7 +34,7 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
           {t('progress.bestDay', { points: most })}
         </Txt>
       </View>
-      <View style={styles.days}>
+      <Flow direction="ltr" style={styles.days}>
         {days.map(({ day, points }) => (
           <View
             key={day}
@@ -65,7 +66,7 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
             </Txt>
           </View>
         ))}
-      </View>
+      </Flow>
     </Panel>
   );
 }

@@ -27,7 +27,7 @@ export function AppearanceChoice(): ReactNode {
             label={t(`settings.${appearance}`)}
             checked={appearance === chosen}
             onPress={() => dispatch(changeSettings({ appearance }))}
-            style={[layout.grow, layout.centered, { backgroundColor: palette.page }]}
+            style={[styles.option, layout.centered, { backgroundColor: palette.page }]}
           />
         ))}
       </View>
@@ -36,5 +36,6 @@ export function AppearanceChoice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  option: { flexGrow: 1, paddingHorizontal: space.xs },
+  options: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -7,7 +7,6 @@ import { Panel } from '@/components/panel';
 import { leaveScreen, TopBar } from '@/components/top-bar';
 import { Txt } from '@/components/txt';
 import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
-import { LanguageContext } from '@/i18n/use-locale';
 import { usePlayer, usePlayerDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space } from '@/theme/tokens';
@@ -36,10 +35,7 @@ export function LanguagePicker(): ReactNode {
         <View role="radiogroup" aria-label={t('settings.language')}>
           <LanguageOption language="system" label={t('settings.system')} />
           {LANGUAGE_CODES.map((code) => (
-            // Each name is set in its own language's font.
-            <LanguageContext key={code} value={code}>
-              <LanguageOption language={code} label={LANGUAGES[code].name} />
-            </LanguageContext>
+            <LanguageOption key={code} language={code} label={LANGUAGES[code].name} />
           ))}
         </View>
       </Panel>

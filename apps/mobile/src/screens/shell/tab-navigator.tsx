@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import Award from 'lucide-react-native/icons/award';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -60,14 +61,17 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
+/** Hides an inactive tab on the web, where a covered view still receives keyboard focus. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  return <View style={focused || Platform.OS !== 'web' ? layout.fill : layout.hidden}>{children}</View>;
+}
+
 export function TabNavigator(): ReactNode {
   return (
     <Tabs
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        // In a browser, tabs that are only covered would still take the keyboard's focus.
-        sceneStyle: Platform.OS === 'web' && !navigation.isFocused() && layout.hidden,
-      })}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabStrip {...props} />}
     >
       {TABS.map(({ route }) => (

@@ -1,5 +1,3 @@
-import { useFonts } from 'expo-font';
-import { useLocales } from 'expo-localization';
 import { usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,44 +9,39 @@ import { PaperProvider } from 'react-native-paper';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { ToastOutlet } from '@/components/toasts';
-import { languageFor, LANGUAGES } from '@/i18n/languages';
+import { LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { translatorFor } from '@/i18n/translator';
 import { LanguageContext } from '@/i18n/use-locale';
 import { usePlayer } from '@/state/hooks';
-import { BUNDLED_FONTS } from '@/theme/fonts';
 import { paperThemeFor } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
-import { dressWindow } from './dress-window';
+import { useActiveLanguage } from './use-active-language';
+import { applyWindowAppearance } from './window-appearance';
 
 /** Steps aside for the Paywall's outlet, since toasts go to whichever outlet was last active. */
 function RootToasts(): ReactNode {
   return usePathname() !== '/paywall' && <ToastOutlet />;
 }
 
-/** Applies the player's language and appearance to everything inside it. */
-export function Surroundings({ children }: { children: ReactNode }): ReactNode {
+function LocalizedProviders({
+  language,
+  children,
+}: {
+  language: LanguageCode;
+  children: ReactNode;
+}): ReactNode {
   const appearance = usePlayer((state) => state.settings.appearance);
-  const chosenLanguage = usePlayer((state) => state.settings.language);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? deviceScheme : appearance;
-  const language = languageFor(
-    chosenLanguage,
-    useLocales().map(({ languageCode }) => languageCode),
-  );
   const translator = useMemo(() => translatorFor(language), [language]);
-  const [fontsLoaded, fontError] = useFonts(BUNDLED_FONTS);
-  const ready = fontsLoaded || fontError !== null;
 
   useEffect(
-    () => dressWindow({ scheme, followsDevice: appearance === 'system', language }),
+    () => applyWindowAppearance({ scheme, followsDevice: appearance === 'system', language }),
     [scheme, appearance, language],
   );
-  useEffect(() => {
-    if (ready) hide();
-  }, [ready]);
+  useEffect(() => hide(), []);
 
-  if (!ready) return null;
   return (
     <SchemeContext value={scheme}>
       <LanguageContext value={language}>
@@ -64,4 +57,10 @@ export function Surroundings({ children }: { children: ReactNode }): ReactNode {
       </LanguageContext>
     </SchemeContext>
   );
+}
+
+/** Provides the player's language and theme. Renders nothing until the first font has loaded. */
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  const language = useActiveLanguage();
+  return language && <LocalizedProviders language={language}>{children}</LocalizedProviders>;
 }
