@@ -1,16 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { bundleFaults } from './bundle-faults';
+import { formatMegabytes } from './format-megabytes';
 import { LICENCES_FILE, licencesIn } from './licences/list';
 import { exportProductionBundles, readJsonFile } from './production-bundles';
-
-const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
 
 const bundles = exportProductionBundles();
 
 for (const { platform, sources, codeBytes, assetBytes } of bundles) {
   console.log(
-    `${platform}: ${megabytes(codeBytes)} of code from ${sources.length} files, ${megabytes(assetBytes)} of assets`,
+    `${platform}: ${formatMegabytes(codeBytes)} of code from ${sources.length} files, ${formatMegabytes(assetBytes)} of assets`,
   );
 }
 

@@ -5,8 +5,6 @@ import { join } from 'node:path';
 export const APP_ROOT = join(__dirname, '..');
 export const WORKSPACE_ROOT = join(APP_ROOT, '../..');
 
-const OUTPUT = join(APP_ROOT, 'dist');
-
 export interface ProductionBundle {
   platform: string;
   /** Every file that went in, from the workspace's root: `/apps/mobile/index.ts`. */
@@ -23,20 +21,32 @@ export function readJsonFile<T>(...path: string[]): T {
   return JSON.parse(readFileSync(join(...path), 'utf8'));
 }
 
-function bytesOf(files: string[]): number {
-  return [...new Set(files)].reduce((total, file) => total + statSync(join(OUTPUT, file)).size, 0);
+function sumFileSizes(directory: string, files: string[]): number {
+  return [...new Set(files)].reduce((total, file) => total + statSync(join(directory, file)).size, 0);
 }
 
-/** Exports what the iOS and Android apps run, into dist/. */
-export function exportProductionBundles(): ProductionBundle[] {
+/** Exports the production bundle of each of `platforms` to `<projectDirectory>/dist`. */
+export function exportProductionBundles(
+  projectDirectory = '.',
+  platforms = ['ios', 'android'],
+): ProductionBundle[] {
+  const outputDirectory = join(APP_ROOT, projectDirectory, 'dist');
   // Hermes ships no compiler for Arm Linux.
   const format = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-  execSync(`npm run expo -- export -p ios -p android --source-maps ${format}`, { cwd: APP_ROOT });
-  const { fileMetadata } = readJsonFile<ExportMetadata>(OUTPUT, 'metadata.json');
+  execSync(
+    `npm run expo -- export ${projectDirectory} -p ${platforms.join(' -p ')} --source-maps ${format}`,
+    {
+      cwd: APP_ROOT,
+    },
+  );
+  const { fileMetadata } = readJsonFile<ExportMetadata>(outputDirectory, 'metadata.json');
   return Object.entries(fileMetadata).map(([platform, { bundle, assets }]) => ({
     platform,
-    sources: readJsonFile<{ sources: string[] }>(OUTPUT, `${bundle}.map`).sources,
-    codeBytes: bytesOf([bundle]),
-    assetBytes: bytesOf(assets.map(({ path }) => path)),
+    sources: readJsonFile<{ sources: string[] }>(outputDirectory, `${bundle}.map`).sources,
+    codeBytes: sumFileSizes(outputDirectory, [bundle]),
+    assetBytes: sumFileSizes(
+      outputDirectory,
+      assets.map(({ path }) => path),
+    ),
   }));
 }

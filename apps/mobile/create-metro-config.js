@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** @param {string} projectRoot */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // inlineRequires evaluates a module on first use, so launch skips Reanimated, gestures and audio.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};
