@@ -1,7 +1,17 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text,
+} from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, radius, space } from '@/theme/tokens';
 
@@ -9,6 +19,18 @@ import { Flow, useFlowDirection } from './flow';
 import { layout } from './layout';
 import { Pill } from './pill';
 import { Txt } from './txt';
+
+const MAX_WINDOW_FRACTION = 0.9;
+
+/** Returns sizes in points: on iOS, Dialog resolves a percentage maxHeight against its own content. */
+function useDialogSize(): { width: number; maxHeight: number } {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return {
+    width: Math.min(MAX_WINDOW_FRACTION * width, COLUMN_WIDTH - 2 * space.xxl),
+    maxHeight: MAX_WINDOW_FRACTION * (height - insets.top - insets.bottom),
+  };
+}
 
 interface ConfirmProps {
   title: string;
@@ -30,10 +52,18 @@ export function Confirm({
 }: ConfirmProps): ReactNode {
   const { t } = useTranslation();
   const direction = useFlowDirection();
+  const size = useDialogSize();
+  const titleRef = useRef<Text>(null);
+
+  function focusTitle(): void {
+    if (Platform.OS === 'ios' && titleRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   const dialog = (
-    <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+    <Dialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
       <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        <Txt role="heading" variant="heading">
+        <Txt ref={titleRef} role="heading" variant="heading" onLayout={focusTitle}>
           {title}
         </Txt>
         {children}
@@ -55,7 +85,7 @@ export function Confirm({
       </ScrollView>
     </Dialog>
   );
-  // Paper's Dialog traps accessibility focus only on iOS; a native Modal traps it elsewhere.
+  // A native Modal moves and traps the focus, but iOS cannot present the share sheet while one is closing.
   if (Platform.OS === 'ios') return <Portal>{dialog}</Portal>;
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
@@ -68,9 +98,6 @@ export function Confirm({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: '90%',
-    maxWidth: COLUMN_WIDTH - 2 * space.xxl,
-    maxHeight: '90%',
     alignSelf: 'center',
     marginHorizontal: 0,
     marginVertical: 0,

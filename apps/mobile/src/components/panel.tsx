@@ -24,30 +24,30 @@ export function Panel({
   ...props
 }: PanelProps): ReactNode {
   const palette = usePalette();
-  const content = [styles.content, contentStyle];
+  const cardStyle = [styles.round, { backgroundColor: palette[fill] }];
+  if (onPress) {
+    return (
+      <TouchableRipple
+        {...props}
+        role="button"
+        borderless
+        onPress={onPress}
+        rippleColor={wash(palette.ink)}
+        style={[cardStyle, style]}
+      >
+        <View style={[styles.content, contentStyle]}>{children}</View>
+      </TouchableRipple>
+    );
+  }
+  // On iOS, Card moves flexBasis, minWidth and maxWidth to an inner view, so `style` goes on a wrapper.
   return (
-    <Card
-      mode="contained"
-      style={[styles.round, { backgroundColor: palette[fill] }, style]}
-      contentStyle={styles.grow}
-    >
-      {onPress ? (
-        <TouchableRipple
-          {...props}
-          role="button"
-          borderless
-          onPress={onPress}
-          rippleColor={wash(palette.ink)}
-          style={[styles.round, styles.grow]}
-        >
-          <View style={content}>{children}</View>
-        </TouchableRipple>
-      ) : (
-        <View {...props} style={content}>
+    <View style={style}>
+      <Card mode="contained" style={[cardStyle, styles.grow]} contentStyle={styles.grow}>
+        <View {...props} style={[styles.content, contentStyle]}>
           {children}
         </View>
-      )}
-    </Card>
+      </Card>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { LANGUAGES } from '@/i18n/languages';
@@ -11,6 +11,7 @@ import { TYPE_SCALE, type ColorName, type TypeVariant } from '@/theme/tokens';
 import { useTextFlow, type Alignment } from './flow';
 
 export interface TxtProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TypeVariant;
   color?: ColorName;
   bold?: boolean;

@@ -1,9 +1,15 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, BackHandler, Platform } from 'react-native';
 
-/** Pauses when the app leaves the front, when Android's shade covers it, and on Android's Back. */
+/** Calls `pause` when the app or the screen loses focus, and on Android's Back button. */
 export function useAutoPause(pause: () => void): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!isFocused) {
+      pause();
+      return;
+    }
     const subscriptions = [AppState.addEventListener('change', (state) => state !== 'active' && pause())];
     if (Platform.OS === 'android') {
       subscriptions.push(
@@ -15,5 +21,5 @@ export function useAutoPause(pause: () => void): void {
       );
     }
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [pause]);
+  }, [isFocused, pause]);
 }

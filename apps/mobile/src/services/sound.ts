@@ -21,5 +21,7 @@ export function sound(cue: Cue): void {
   const player = players.get(String(cue));
   // Browsers refuse sound until the page has been touched, and throw on a file that they couldn't fetch.
   if (Platform.OS === 'web' && !(navigator.userActivation.hasBeenActive && player?.isLoaded)) return;
+  // On Android, seekTo restarts a finished player, which would bypass the silent-mode check in play().
+  if (Platform.OS === 'android') player?.pause();
   void player?.seekTo(0).then(() => player.play());
 }

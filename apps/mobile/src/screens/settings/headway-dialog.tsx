@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { Meter } from '@/components/meter';
 import { Panel } from '@/components/panel';
@@ -17,7 +17,8 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
     <Portal>
       <Modal visible dismissable={false} contentContainerStyle={[layout.column, { boxShadow: 'none' }]}>
         <Panel>
-          <View
+          <Announced
+            message={title}
             accessible
             role="progressbar"
             aria-label={title}
@@ -30,7 +31,7 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
               {title}
             </Txt>
             <Txt color="muted">{percent(done)}</Txt>
-          </View>
+          </Announced>
           <Meter fraction={fraction} />
         </Panel>
       </Modal>

@@ -28,7 +28,8 @@ export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode 
         {/* Takes the switch's own click, which would otherwise reach the row and turn it back. */}
         <Pressable accessible={false} tabIndex={-1}>
           <Flow direction="ltr">
-            <Switch aria-label={title} value={isOn} onValueChange={turn} />
+            {/* The native Switch ignores aria-label. */}
+            <Switch accessibilityLabel={title} value={isOn} onValueChange={turn} />
           </Flow>
         </Pressable>
       </ListRow>
