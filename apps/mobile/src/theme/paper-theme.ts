@@ -1,14 +1,15 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either loads all of Paper.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { PALETTES, wash, type Scheme } from './tokens';
 
-export function paperThemeFor(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(scheme: Scheme): MD3Theme {
   const { page, card, line, ink, muted, brand, onBrand, tint, bad } = PALETTES[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: brand,
       onPrimary: onBrand,
       primaryContainer: tint,

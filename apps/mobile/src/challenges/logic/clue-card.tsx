@@ -75,7 +75,14 @@ export function ClueCard({ clue, answer, roomy }: ClueCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: radius.sm, borderWidth: 2 },
+  // paddingEnd keeps the text clear of the MarkBadge.
+  card: {
+    paddingVertical: space.sm,
+    paddingStart: space.md,
+    paddingEnd: space.lg,
+    borderRadius: radius.sm,
+    borderWidth: 2,
+  },
   roomy: { paddingVertical: space.md },
   corner: { position: 'absolute', top: 0, end: 0, width: space.lg, height: space.lg },
 });

@@ -8,8 +8,8 @@ import { space } from '@/theme/tokens';
 import type { PictureProps } from '../challenge';
 import { ClueCard } from './clue-card';
 import type { ItemId } from './items';
-import { Places } from './places';
 import { logicRules, type LogicTrial } from './rules';
+import { SlotRow } from './slot-row';
 
 export function LogicPicture({ trial, answer }: PictureProps<LogicTrial, ItemId[]>): ReactNode {
   const { t } = useTranslation();
@@ -26,13 +26,13 @@ export function LogicPicture({ trial, answer }: PictureProps<LogicTrial, ItemId[
           <Txt variant="caption" color="muted">
             {t('logic.yourOrder')}
           </Txt>
-          <Places placed={answer} order={order} judged />
+          <SlotRow selectedItems={answer} correctOrder={order} judged />
         </>
       )}
       <Txt variant="caption" color="muted">
         {t('logic.rightOrder')}
       </Txt>
-      <Places placed={order} order={order} />
+      <SlotRow selectedItems={order} correctOrder={order} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,11 +16,24 @@ import { useDigitKeys, useStageKeys } from '../use-stage-keys';
 import { ClueBoard } from './clue-board';
 import { ITEM_LOOKS } from './item-looks';
 import type { ItemId } from './items';
-import { Places } from './places';
 import type { LogicTrial } from './rules';
+import { SlotRow } from './slot-row';
 import { nameOf, writePlace } from './wording';
 
 const TALL_WINDOW = 720;
+
+// A separate component, so that React Compiler skips it when only the selection changes.
+function ItemLabel({ item, iconSize }: { item: ItemId; iconSize: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Glyph {...ITEM_LOOKS[item]} size={iconSize} />
+      <Txt variant="caption" bold align="center" maxScale={1.25}>
+        {nameOf(t, item)}
+      </Txt>
+    </>
+  );
+}
 
 export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicTrial, ItemId[]>): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +41,8 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
   const [placed, setPlaced] = useState<ItemId[]>([]);
   const tall = useWindowDimensions().height >= TALL_WINDOW;
   const judged = moment.phase === 'verdict';
+  // Deferred, so that marking the clues does not delay the verdict.
+  const submittedOrder = useDeferredValue(judged ? moment.answer : null);
   const canUndo = !judged && placed.length > 0;
   const keyHeight = (tall ? 68 : 56) + (tray.length === 3 ? space.xl : 0);
 
@@ -52,13 +67,13 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
 
   return (
     <View style={[layout.fill, styles.stage]}>
-      <ClueBoard clues={clues} answer={judged ? moment.answer : null} />
+      <ClueBoard clues={clues} answer={submittedOrder} />
       <Flow direction="ltr" style={styles.row}>
         <Announced
           message={placed.length > 0 ? writePlace(t, placed.length - 1, placed.at(-1)) : null}
           style={layout.fill}
         >
-          <Places placed={placed} order={order} judged={judged} />
+          <SlotRow selectedItems={placed} correctOrder={order} judged={judged} />
         </Announced>
         <AnswerKey
           testID="undo"
@@ -85,10 +100,7 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
               placed.includes(item) && styles.spent,
             ]}
           >
-            <Glyph {...ITEM_LOOKS[item]} size={Math.round(keyHeight * 0.42)} />
-            <Txt variant="caption" bold align="center" maxScale={1.25}>
-              {nameOf(t, item)}
-            </Txt>
+            <ItemLabel item={item} iconSize={Math.round(keyHeight * 0.42)} />
           </AnswerKey>
         ))}
       </Flow>

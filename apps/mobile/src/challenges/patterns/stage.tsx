@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -21,6 +21,8 @@ export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTr
   const backgroundOpacity = use(SchemeContext) === 'dark' ? 0.07 : 0.18;
   // Uses the dark palette's yellow in both themes: the light palette's brown looks grey at low opacity.
   const backgroundColor = wash(PALETTES.dark.patterns, backgroundOpacity);
+  // Deferred, so that rendering the solution does not delay the verdict.
+  const showsSolution = useDeferredValue(moment.phase === 'verdict');
   return (
     <View style={[layout.fill, styles.stage]}>
       <Announced
@@ -30,7 +32,7 @@ export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTr
         <SteppingStones
           testID="prompt"
           trial={trial}
-          solved={moment.phase === 'verdict'}
+          solved={showsSolution}
           stoneSize={stoneSize}
           style={[layout.fill, { maxHeight: stoneSize * 4 }]}
         />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Deferred } from '@/components/deferred';
 import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/notice';
@@ -35,8 +36,10 @@ function Overview(): ReactNode {
       </View>
       <DailyChart today={today} />
       <SkillWheel />
-      <Bests />
-      <RankLadder />
+      <Deferred>
+        <Bests />
+        <RankLadder />
+      </Deferred>
     </>
   );
 }

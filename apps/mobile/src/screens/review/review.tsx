@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
+import { Deferred } from '@/components/deferred';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { leaveScreen, TopBar } from '@/components/top-bar';
@@ -15,6 +16,15 @@ import { resultRoute } from '../result/result-route';
 
 function Mistakes({ session, misses }: LastResult): ReactNode {
   const { t } = useTranslation();
+  const [firstSolution, ...otherSolutions] = misses.map(({ trialNumber, trial, answer }) => (
+    <Solution
+      key={trialNumber}
+      challenge={CHALLENGES[session.categoryId]}
+      title={t('play.trialOf', { current: trialNumber, total: session.total })}
+      trial={trial}
+      answer={answer}
+    />
+  ));
   return (
     <Page footer={<Pill label={t('common.done')} onPress={leaveScreen} />}>
       <TopBar />
@@ -26,15 +36,8 @@ function Mistakes({ session, misses }: LastResult): ReactNode {
           {levelTitle(t, session)}
         </Txt>
       </View>
-      {misses.map(({ trialNumber, trial, answer }) => (
-        <Solution
-          key={trialNumber}
-          challenge={CHALLENGES[session.categoryId]}
-          title={t('play.trialOf', { current: trialNumber, total: session.total })}
-          trial={trial}
-          answer={answer}
-        />
-      ))}
+      {firstSolution}
+      <Deferred>{otherSolutions}</Deferred>
     </Page>
   );
 }

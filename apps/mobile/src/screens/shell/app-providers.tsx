@@ -13,7 +13,7 @@ import { LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { translatorFor } from '@/i18n/translator';
 import { LanguageContext } from '@/i18n/use-locale';
 import { usePlayer } from '@/state/hooks';
-import { paperThemeFor } from '@/theme/paper-theme';
+import { createPaperTheme } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
 import { useActiveLanguage } from './use-active-language';
@@ -47,7 +47,7 @@ function LocalizedProviders({
       <LanguageContext value={language}>
         <I18nextProvider i18n={translator}>
           <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
-            <PaperProvider theme={paperThemeFor(scheme)}>
+            <PaperProvider theme={createPaperTheme(scheme)}>
               <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
               {children}
               <RootToasts />

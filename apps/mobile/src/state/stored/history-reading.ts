@@ -2,7 +2,7 @@ import type { CategoryId } from '@/rules/categories';
 import type { Session } from '@/rules/session';
 
 import { readPage, type HistoryHead } from './history-head';
-import { fromRow } from './session-rows';
+import { decodeCategoryRows, fromRow } from './session-rows';
 import type { Shelf } from './shelf';
 
 /** Hears how far a long job has come, from 0 to 1. The job waits for it, which lets the screen draw. */
@@ -39,14 +39,13 @@ export async function readLatestSessions(
   categoryId: CategoryId,
   limit: number,
 ): Promise<Session[]> {
-  const isWanted = (session: Session): boolean => session.categoryId === categoryId;
-  const found = recent.map(fromRow).filter(isWanted);
+  const found = decodeCategoryRows(recent, categoryId);
   // An import can put old sessions on a late page.
   const newestFirst = [...pages.keys()].sort((a, b) => pages[b] - pages[a] || b - a);
   for (const index of newestFirst) {
     const pageEnd = new Date(pages[index]).toISOString();
     if (found.filter(({ endedAt }) => endedAt >= pageEnd).length >= limit) break;
-    found.unshift(...(await readPage(shelf, stamp.resetAt, index)).map(fromRow).filter(isWanted));
+    found.unshift(...decodeCategoryRows(await readPage(shelf, stamp.resetAt, index), categoryId));
   }
   return found;
 }

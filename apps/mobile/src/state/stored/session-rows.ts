@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { CATEGORY_IDS } from '@/rules/categories';
+import { CATEGORY_IDS, type CategoryId } from '@/rules/categories';
 import { withScore, type Session, type SessionFacts } from '@/rules/session';
 
 import { countSchema, levelRefFields } from './fields';
@@ -64,6 +64,10 @@ export function fromRow(row: SessionRow): Session {
     measure,
     relaxed: relaxed === 1,
   });
+}
+
+export function decodeCategoryRows(rows: readonly SessionRow[], categoryId: CategoryId): Session[] {
+  return rows.filter(([, categoryIndex]) => CATEGORY_IDS[categoryIndex] === categoryId).map(fromRow);
 }
 
 export function latestEndMs(rows: readonly SessionRow[]): number {
