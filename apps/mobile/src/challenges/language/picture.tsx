@@ -48,5 +48,5 @@ export function LanguagePicture({ trial, answer }: PictureProps<LanguageTrial, s
 const styles = StyleSheet.create({
   groups: { gap: space.lg },
   close: { gap: space.sm },
-  word: { borderRadius: radius.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  word: { borderRadius: radius.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

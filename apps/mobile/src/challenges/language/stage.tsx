@@ -29,7 +29,9 @@ export function LanguageStage({ trial, moment, onAnswer }: StageProps<LanguageTr
   useDigitKeys(words.length, (place) => onAnswer(words[place]));
   return (
     <View style={[layout.fill, styles.stage]}>
-      <View style={[layout.fill, layout.centered, styles.sign, { backgroundColor: wash(palette.language) }]}>
+      <View
+        style={[layout.fill, layout.centered, styles.sign, { backgroundColor: wash(palette.language, 0.1) }]}
+      >
         {roomy && <Bookshelf />}
         <View style={[layout.centered, styles.caption]}>
           {judged && (

@@ -78,7 +78,7 @@ describe.each(LANGUAGE_CODES)('word set %s:', (code) => {
   });
 
   it('is written in the language’s own letters, in NFC', () => {
-    const spelling = new RegExp(`^[${LETTERS[code]}]+([ ’-]{1,2}[${LETTERS[code]}]+)*$`, 'i');
+    const spelling = new RegExp(`^[${LETTERS[code]}]+([ ’\u00ad-]{1,2}[${LETTERS[code]}]+)*$`, 'i');
     expect([...texts, ...names].filter((text) => !spelling.test(text) || text !== text.normalize())).toEqual(
       [],
     );
