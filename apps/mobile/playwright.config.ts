@@ -18,6 +18,10 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath(), args: ['--disable-gpu'] },
+    // Test pages are short-lived, so V8's optimizing compilers cost more CPU time than they save.
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', '--js-flags=--no-turbofan --no-maglev'],
+    },
   },
 });

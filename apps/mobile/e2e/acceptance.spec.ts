@@ -1,7 +1,7 @@
 import german from '../src/i18n/words/de.json';
 import { expect, test } from './fixtures';
 import { PLAYERS } from './players';
-import { begin, hearVerdict, playSession } from './players/player';
+import { begin, playSession } from './players/player';
 
 const { memory, logic, speed } = PLAYERS;
 

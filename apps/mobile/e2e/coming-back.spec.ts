@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { selectImportFile } from './import-file';
 import { PLAYERS } from './players';
 import { begin, hearVerdict, playSession } from './players/player';
 
@@ -43,26 +44,47 @@ test('Practice adapts, explains a miss at once and earns nothing', async ({ phon
   await expect(phone.id('points-total')).toHaveText(points);
 });
 
-test('a trend page claims nothing from one session, and finds real improvement in eight', async ({
-  phone,
-}) => {
-  async function playIn(seconds: number) {
-    await phone.open('/play/logic/1');
-    await playSession(phone, async () => {
-      await phone.wait(50);
-      await phone.page.clock.fastForward(seconds * 1000);
-      await PLAYERS.logic(phone, true);
-    });
-  }
-  await playIn(20);
+test('a trend page shows the measure of one session, and claims no trend', async ({ phone, page }) => {
+  await phone.open('/play/logic/1');
+  await playSession(phone, async () => {
+    await phone.wait(50);
+    await page.clock.fastForward(20_000);
+    await PLAYERS.logic(phone, true);
+  });
   await phone.open('/progress');
-  await expect(phone.page.getByRole('img', { name: /^Memory: 0, Logic: 1, / })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Memory: 0, Logic: 1, / })).toBeVisible();
   await phone.id('best-logic').click();
-  await expect(phone.id('trend-puzzleTime')).toContainText(/20\.\d sToo early to say/);
+  await expect(phone.id('trend-puzzleTime')).toContainText(/20\.\d\ssToo early to say/);
+});
 
-  for (const seconds of [18, 16, 14, 12, 10, 8, 6]) await playIn(seconds);
+test('a trend page reports improvement after eight ever faster sessions', async ({ phone }) => {
+  const sessions = [20, 18, 16, 14, 12, 10, 8, 6].map((secondsPerPuzzle, index) => ({
+    id: `session-${index}`,
+    categoryId: 'logic',
+    level: 1,
+    startedAt: `2026-06-0${index + 1}T10:00:00.000Z`,
+    endedAt: `2026-06-0${index + 1}T10:05:00.000Z`,
+    date: `2026-06-0${index + 1}`,
+    correct: 10,
+    total: 10,
+    avgReactionMs: secondsPerPuzzle * 1000,
+    measure: null,
+    relaxed: false,
+    accuracy: 100,
+    points: 150,
+  }));
+  const exportedAt = '2026-06-09T10:00:00.000Z';
+  await phone.open('/settings');
+  await selectImportFile(
+    phone,
+    JSON.stringify({ format: 'eightwits-progress', version: 1, exportedAt, sessions }),
+  );
+  await phone.sees(phone.button('Import'));
+  await phone.button('Import').click();
+  await phone.sees(phone.text('8 sessions imported'));
+
   await phone.open('/trend/logic');
-  await expect(phone.id('trend-puzzleTime')).toContainText(/10\.\d sImproving/);
+  await expect(phone.id('trend-puzzleTime')).toContainText(/10\ssImproving/);
   await expect(phone.id('trend-accuracy')).toContainText('100%No clear change');
   await expect(phone.id('recent-session')).toHaveCount(8);
 });

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './fixtures';
+import { selectImportFile, SMALL_EXPORT } from './import-file';
 import { Phone } from './phone';
 import { numeric } from './players/numeric';
 import { playSession } from './players/player';
 
-const SMALL_EXPORT = readFileSync(`${__dirname}/../test/fixtures/export-v1.json`, 'utf8');
 // A flawless session of Numeric level 1.
 const SESSION_POINTS = 200;
 
@@ -29,24 +29,21 @@ async function exportProgress(phone: Phone) {
   return readFileSync(await phone.until(async () => path), 'utf8');
 }
 
-async function chooseFile(phone: Phone, text: string) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.id('import').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'progress.json', mimeType: 'application/json', buffer: Buffer.from(text) });
-}
-
 async function confirm(phone: Phone, action: string) {
   await phone.sees(phone.button(action));
   await phone.button(action).click();
 }
 
-async function whatTheTabsShow(phone: Phone) {
+async function getTabTexts(phone: Phone) {
+  const lastTestIdByPath = {
+    '/': 'tile-flexibility',
+    '/progress': 'best-flexibility',
+    '/achievements': 'achievement-allLevels',
+  };
   const texts = [];
-  for (const address of ['/', '/progress', '/achievements']) {
-    await phone.page.goto(address);
-    await phone.sees(phone.page.getByRole('tab'));
+  for (const [path, lastTestId] of Object.entries(lastTestIdByPath)) {
+    await phone.open(path);
+    await phone.sees(phone.id(lastTestId));
     texts.push(await phone.page.locator('#root').innerText());
   }
   return texts;
@@ -77,7 +74,7 @@ test('case 10: export, reset and import of 36,500 sessions give the same progres
   await phone.open('/?sample=36500');
   const file = await exportProgress(phone);
   expect(JSON.parse(file).sessions).toHaveLength(36_500);
-  const before = await whatTheTabsShow(phone);
+  const before = await getTabTexts(phone);
 
   await phone.open('/settings');
   await phone.id('reset').click();
@@ -87,23 +84,26 @@ test('case 10: export, reset and import of 36,500 sessions give the same progres
   await expect(phone.id('continue')).toContainText('Start with Memory');
 
   await phone.tab('Settings');
-  await chooseFile(phone, file);
+  await selectImportFile(phone, file);
   await confirm(phone, 'Import');
   await expect(page.getByRole('progressbar', { name: 'Importing your progress' })).toBeVisible();
   await phone.sees(phone.text('36,500 sessions imported'));
-  expect(await whatTheTabsShow(phone)).toEqual(before);
+  expect(await getTabTexts(phone)).toEqual(before);
 });
 
 test('case 10: a file is previewed, imports once, and grants no premium', async ({ phone, page }) => {
   await phone.open('/settings');
-  await chooseFile(phone, SMALL_EXPORT.slice(0, -100));
+  await selectImportFile(phone, SMALL_EXPORT.slice(0, -100));
   await phone.sees(phone.text(/^This file is incomplete/));
 
-  await chooseFile(phone, `\uFEFF${SMALL_EXPORT.replace('{', '{"premium":true,').replaceAll('\n', '\r\n')}`);
+  await selectImportFile(
+    phone,
+    `\uFEFF${SMALL_EXPORT.replace('{', '{"premium":true,').replaceAll('\n', '\r\n')}`,
+  );
   await expect(page.getByRole('alertdialog')).toContainText(/16.*16.*May 29, 2025.*May 31, 2025/);
   await confirm(phone, 'Import');
   await phone.sees(phone.text('16 sessions imported'));
-  await chooseFile(phone, SMALL_EXPORT);
+  await selectImportFile(phone, SMALL_EXPORT);
   await phone.sees(phone.text('You already have every session in this file.'));
 
   await phone.open('/');

@@ -1,0 +1,72 @@
+import { LANGUAGE_CODES } from '../src/i18n/languages';
+import { setDeviceLanguage } from './device-language';
+import { expect, test } from './fixtures';
+import { layoutFaults } from './layout-faults';
+import { SCREEN_GROUPS, ScreenWalker, visitGame } from './screen-groups';
+
+const LARGE_FONT_SIZE = 32;
+const VARIANTS = [
+  { title: 'in all 15 languages', languageCodes: LANGUAGE_CODES, fontSize: 16 },
+  {
+    title: 'case 13: with 200% text in German and Russian',
+    languageCodes: ['de', 'ru'],
+    fontSize: LARGE_FONT_SIZE,
+  },
+];
+
+async function setDefaultFontSize(page, fontSize: number) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+}
+
+function createLayoutWalker(phone, languageCodes: string[]) {
+  return new ScreenWalker(phone, async (screenName) => {
+    for (const languageCode of languageCodes) {
+      await setDeviceLanguage(phone, languageCode);
+      expect.soft(await phone.page.evaluate(layoutFaults), `${screenName} in ${languageCode}`).toEqual([]);
+    }
+  });
+}
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const { title, languageCodes, fontSize } of VARIANTS) {
+  test.describe(`${title}, nothing is clipped, overlapping or unreachable`, () => {
+    test.slow();
+    test.beforeEach(({ page }) => setDefaultFontSize(page, fontSize));
+
+    for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
+      test(`on ${groupName}`, ({ phone }) => visitScreens(createLayoutWalker(phone, languageCodes)));
+    }
+
+    // A run keeps the word set that it started with, so each language needs its own run.
+    test("with each language's word set", async ({ phone }) => {
+      await phone.open('/?sample=200&seed=1');
+      for (const languageCode of languageCodes) {
+        await setDeviceLanguage(phone, languageCode);
+        await visitGame(createLayoutWalker(phone, [languageCode]), 'language');
+      }
+    });
+  });
+}
+
+test("text follows the device's font size", async ({ phone, page }) => {
+  await setDefaultFontSize(page, LARGE_FONT_SIZE);
+  await phone.open('/');
+  await expect(phone.text('Novice')).toHaveCSS('font-size', '32px');
+});
+
+test('the layout check finds each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <div style="width: 30px; overflow: hidden">Clipped</div>
+    <div style="width: 30px; overflow-wrap: anywhere">Snapped</div>
+    <div>Under</div><div style="margin-top: -1em">Over</div>
+    <button role="button" style="position: fixed; top: 200vh" aria-label="Lost"></button>`);
+  expect(await page.evaluate(layoutFaults)).toEqual([
+    'cut off: Clipped',
+    'broken: Snapped',
+    'overlap: Over and Under',
+    'small: Lost',
+    'out of reach: Lost',
+  ]);
+});
