@@ -12,7 +12,7 @@ let lastTransactionId = 0;
  * A fake of expo-iap's native module, written from its Swift and Kotlin sources. The library's own JavaScript runs
  * on top of it, and so checks the shape of every request.
  */
-export class FakeIapModule {
+class FakeIapModule {
   purchases: Fields[] = [];
   /** How the payment sheet ends: with a purchase in this state, or with this error. */
   sheet: { purchaseState: string } | { code: string; message: string } = { purchaseState: 'purchased' };

@@ -68,7 +68,7 @@ export interface PictureProps<Trial = unknown, Answer = unknown> {
   answer: Answer | null;
 }
 
-export interface Explanation {
+interface Explanation {
   /** Null when the player gave no answer in time. */
   given: string | null;
   right: string;

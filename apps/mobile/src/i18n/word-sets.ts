@@ -14,7 +14,7 @@ interface WrittenGroup {
 /** A file in `words/`: groups by id, within domains by id. */
 export type WrittenWordSet = Record<string, Record<string, WrittenGroup>>;
 
-export interface Word {
+interface Word {
   text: string;
   /** The ids of every group that it fits, its own included. */
   meanings: string[];

@@ -7,7 +7,7 @@ export function dayOf(moment: Date | string | number): DayKey {
   return dayjs(moment).format('YYYY-MM-DD');
 }
 
-export function shiftDay(day: DayKey, days: number): DayKey {
+function shiftDay(day: DayKey, days: number): DayKey {
   return dayOf(dayjs(day).add(days, 'day').valueOf());
 }
 

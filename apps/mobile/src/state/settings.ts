@@ -27,7 +27,7 @@ const FIRST_CHOICES: Choices = {
 };
 
 /** The last category and level follow from the history, so they change in the same write as it does. */
-export interface Settings extends Choices {
+interface Settings extends Choices {
   lastCategoryId: CategoryId | null;
   lastLevel: number | null;
 }
