@@ -33,12 +33,8 @@ export function exportProductionBundles(
   const outputDirectory = join(APP_ROOT, projectDirectory, 'dist');
   // Hermes ships no compiler for Arm Linux.
   const format = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-  execSync(
-    `npm run expo -- export ${projectDirectory} -p ${platforms.join(' -p ')} --source-maps ${format}`,
-    {
-      cwd: APP_ROOT,
-    },
-  );
+  const options = `-p ${platforms.join(' -p ')} --source-maps ${format} --output-dir dist`;
+  execSync(`npm run expo -- export ${options} ${projectDirectory}`, { cwd: APP_ROOT });
   const { fileMetadata } = readJsonFile<ExportMetadata>(outputDirectory, 'metadata.json');
   return Object.entries(fileMetadata).map(([platform, { bundle, assets }]) => ({
     platform,
