@@ -9,11 +9,13 @@ import { GAME_RULES } from './game-rules';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { seeds: { type: 'string', default: '10000' } },
+  options: { seeds: { type: 'string', default: '10000' }, 'word-set': { type: 'string', default: 'en' } },
 });
 
+const wordSetCodes = values['word-set'] === 'all' ? LANGUAGE_CODES : [values['word-set']];
+
 for (const game of positionals.length > 0 ? positionals : CATEGORY_IDS) {
-  for (const language of game === 'language' ? LANGUAGE_CODES : ['en']) {
+  for (const language of game === 'language' ? wordSetCodes : ['en']) {
     const [best] = LEVEL_NUMBERS.flatMap((level) =>
       Object.entries(audit(GAME_RULES[game], CHECKERS[game], level, Number(values.seeds), language)).map(
         ([strategy, rate]) => ({ strategy, rate, level }),

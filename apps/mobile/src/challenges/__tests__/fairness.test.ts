@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES } from '@/i18n/languages';
 import { mean, range } from '@/rules/arithmetic';
 import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
@@ -6,18 +7,24 @@ import { audit } from '../../../test/audit';
 import { CHECKERS } from '../../../test/checkers';
 import { GAME_RULES } from '../../../test/game-rules';
 
-const SEEDS_A_LEVEL = 100;
+/** Pools the ten levels, because `seedsPerLevel` is too small to measure 1% on one. `npm run fairness` does not pool. */
+function findSuccessfulStrategies(categoryId, seedsPerLevel, languageCode) {
+  const checker = CHECKERS[categoryId];
+  const passRates = LEVEL_NUMBERS.map((level) =>
+    audit(GAME_RULES[categoryId], checker, level, seedsPerLevel, languageCode),
+  );
+  return Object.keys(checker.blind).filter((name) => mean(passRates.map((rates) => rates[name])) >= 0.01);
+}
+
+test.each(LANGUAGE_CODES)('blind strategies pass under 1% of Language sessions in %s', (languageCode) => {
+  expect(findSuccessfulStrategies('language', 21, languageCode)).toEqual([]);
+});
 
 describe.each(CATEGORY_IDS)('%s', (game) => {
   const rules = GAME_RULES[game];
 
-  // 100 seeds can't measure 1% on one level, so levels are pooled here. `npm run fairness` holds each to it.
   test('passes its checker on every level, and blind strategies pass under 1% of sessions', () => {
-    const byLevel = LEVEL_NUMBERS.map((level) => audit(rules, CHECKERS[game], level, SEEDS_A_LEVEL));
-    const tooGood = Object.keys(CHECKERS[game].blind).filter(
-      (name) => mean(byLevel.map((rates) => rates[name])) >= 0.01,
-    );
-    expect(tooGood).toEqual([]);
+    expect(findSuccessfulStrategies(game, 100, 'en')).toEqual([]);
   });
 
   test('deals the same session from the same seed, and another from the next', () => {
