@@ -17,7 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => {} }),
+  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => {}, pause: () => {} }),
 }));
 
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.

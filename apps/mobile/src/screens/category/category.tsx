@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryHeading } from '@/components/category-heading';
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { TopBar } from '@/components/top-bar';
@@ -32,7 +32,7 @@ function LevelList({ categoryId }: InCategory): ReactNode {
       <CategoryHeading categoryId={categoryId} />
       {frontier > 0 && (
         <RowGroup>
-          <ListRow
+          <IconRow
             testID="practice"
             icon={Dumbbell}
             color={categoryId}

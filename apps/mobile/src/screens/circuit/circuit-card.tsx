@@ -3,7 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 
 import { StepRow } from './step-row';
 import { useCircuit } from './use-circuit';
@@ -18,7 +18,7 @@ export function CircuitCard(): ReactNode {
         <StepRow key={step.categoryId} step={step} />
       ))}
       {done === steps.length && (
-        <ListRow
+        <IconRow
           icon={Trophy}
           color="warn"
           title={t('circuit.complete')}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
-import { RowGroup } from '@/components/list-row';
+import { RowGroup } from '@/components/icon-row';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import type { CircuitStep } from '@/rules/circuit';
 
 import { levelTitle, playHref } from '../level-links';
@@ -13,7 +13,7 @@ export function StepRow({ step, children }: { step: CircuitStep; children?: Reac
   const { t } = useTranslation();
   const reason = t(`circuit.reasons.${step.reason}`);
   return (
-    <ListRow
+    <IconRow
       testID="circuit-step"
       icon={step.done ? Check : CATEGORY_ICONS[step.categoryId]}
       color={step.done ? 'good' : step.categoryId}
@@ -22,6 +22,6 @@ export function StepRow({ step, children }: { step: CircuitStep; children?: Reac
       onPress={step.done ? undefined : () => router.navigate(playHref(step, 'circuit'))}
     >
       {children}
-    </ListRow>
+    </IconRow>
   );
 }

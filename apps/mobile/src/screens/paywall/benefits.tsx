@@ -4,7 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 
 const BENEFITS = [
   { id: 'games', icon: Shapes },
@@ -17,7 +17,7 @@ export function Benefits(): ReactNode {
   return (
     <RowGroup>
       {BENEFITS.map(({ id, icon }) => (
-        <ListRow
+        <IconRow
           key={id}
           icon={icon}
           title={t(`paywall.benefits.${id}.title`)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Txt } from '@/components/txt';
 import { useLocale } from '@/i18n/use-locale';
 import { CATEGORY_IDS } from '@/rules/categories';
@@ -19,7 +19,7 @@ export function Bests(): ReactNode {
       {CATEGORY_IDS.map((categoryId) => {
         const best = bestIn(levels, categoryId);
         return (
-          <ListRow
+          <IconRow
             key={categoryId}
             testID={`best-${categoryId}`}
             icon={CATEGORY_ICONS[categoryId]}
@@ -37,7 +37,7 @@ export function Bests(): ReactNode {
                 {percent(best.bestAccuracy)}
               </Txt>
             )}
-          </ListRow>
+          </IconRow>
         );
       })}
     </RowGroup>

@@ -4,7 +4,7 @@ import Medal from 'lucide-react-native/icons/medal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { RANKS } from '@/rules/ranks';
 import { usePlayer } from '@/state/hooks';
 import { selectRank } from '@/state/stats';
@@ -26,7 +26,7 @@ export function RankLadder(): ReactNode {
           RUNGS[index < reached ? 'behind' : index === reached ? 'current' : 'ahead'];
         const points = t('common.points', { count: from });
         return (
-          <ListRow
+          <IconRow
             key={id}
             icon={icon}
             color={color}

@@ -9,7 +9,7 @@ import { Announced } from '@/components/announced';
 import { Appear } from '@/components/appear';
 import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
 import { Txt } from '@/components/txt';
 import { useLocale } from '@/i18n/use-locale';
@@ -84,7 +84,7 @@ function Scorecard({ session, gains, misses }: LastResult): ReactNode {
       <Rewards gains={gains} />
       {misses.length > 0 && (
         <RowGroup>
-          <ListRow
+          <IconRow
             testID="review"
             icon={SearchCheck}
             color={session.categoryId}

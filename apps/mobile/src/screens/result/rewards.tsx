@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Appear } from '@/components/appear';
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import type { Gains } from '@/rules/gains';
 
 import { ACHIEVEMENT_ICONS } from '../achievements/icons';
@@ -25,7 +25,7 @@ export function Rewards({ gains: { newRank, achievements } }: { gains: Gains }):
   return rewards.map((reward, index) => (
     <Appear key={reward.title} delayMs={RING_FILL_MS + index * STAGGER_MS}>
       <RowGroup>
-        <ListRow color="warn" {...reward} />
+        <IconRow color="warn" {...reward} />
       </RowGroup>
     </Appear>
   ));

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Txt } from '@/components/txt';
 import { space } from '@/theme/tokens';
 
@@ -38,7 +38,7 @@ export function About(): ReactNode {
           </View>
         ))}
       </View>
-      <ListRow
+      <IconRow
         testID="licences"
         icon={ScrollText}
         title={t('about.licences')}

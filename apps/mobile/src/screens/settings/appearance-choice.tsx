@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { usePlayer, usePlayerDispatch } from '@/state/hooks';
 import { APPEARANCES, changeSettings } from '@/state/settings';
 import { usePalette } from '@/theme/scheme';
@@ -19,7 +19,7 @@ export function AppearanceChoice(): ReactNode {
   const chosen = usePlayer((state) => state.settings.appearance);
   return (
     <>
-      <ListRow icon={SunMoon} title={t('settings.appearance')} />
+      <IconRow icon={SunMoon} title={t('settings.appearance')} />
       <View role="radiogroup" aria-label={t('settings.appearance')} style={[layout.wrap, styles.options]}>
         {APPEARANCES.map((appearance) => (
           <RadioOption

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { usePlayer } from '@/state/hooks';
 
 import { ExportRow } from './export-row';
@@ -14,7 +14,7 @@ export function BackupRows(): ReactNode {
   return (
     <>
       {fault && (
-        <ListRow
+        <IconRow
           icon={TriangleAlert}
           color="warn"
           title={t('storage.faultTitle')}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Confirm } from '@/components/confirm';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { Txt } from '@/components/txt';
 import { handOverJsonFile } from '@/services/files';
 import { usePlayerDispatch } from '@/state/hooks';
@@ -31,7 +31,7 @@ export function ExportRow(): ReactNode {
 
   return (
     <>
-      <ListRow
+      <IconRow
         testID="export"
         icon={Upload}
         title={t('storage.export.title')}

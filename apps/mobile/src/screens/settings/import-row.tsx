@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Confirm } from '@/components/confirm';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
 import { chooseJsonFile } from '@/services/file-choice';
 import { mergeSessions } from '@/state/history';
@@ -38,7 +38,7 @@ export function ImportRow(): ReactNode {
 
   return (
     <>
-      <ListRow
+      <IconRow
         testID="import"
         icon={Download}
         title={t('storage.import.title')}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Glyph } from '@/components/glyph';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { usePlayer } from '@/state/hooks';
 import { usePalette } from '@/theme/scheme';
 
@@ -21,11 +21,11 @@ export function PurchaseRows(): ReactNode {
   return (
     <>
       {premium ? (
-        <ListRow icon={Crown} title={t('paywall.owned')} detail={t('paywall.ownedBody')}>
+        <IconRow icon={Crown} title={t('paywall.owned')} detail={t('paywall.ownedBody')}>
           <Glyph icon={CircleCheck} color="good" />
-        </ListRow>
+        </IconRow>
       ) : (
-        <ListRow
+        <IconRow
           testID="premium"
           icon={Crown}
           title={t('common.premium')}
@@ -33,7 +33,7 @@ export function PurchaseRows(): ReactNode {
           onPress={() => router.navigate('/paywall')}
         />
       )}
-      <ListRow
+      <IconRow
         testID="restore"
         icon={RotateCcw}
         title={t('paywall.restore')}
@@ -41,7 +41,7 @@ export function PurchaseRows(): ReactNode {
         onPress={restore}
       >
         {restoring && <ActivityIndicator aria-hidden color={palette.brand} />}
-      </ListRow>
+      </IconRow>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Confirm } from '@/components/confirm';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
 import { Txt } from '@/components/txt';
 import { usePlayerDispatch } from '@/state/hooks';
@@ -24,7 +24,7 @@ export function ResetRow(): ReactNode {
   };
   return (
     <>
-      <ListRow
+      <IconRow
         testID="reset"
         icon={Trash}
         color="bad"

@@ -6,7 +6,7 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
 import { Txt } from '@/components/txt';
 import { useLocale } from '@/i18n/use-locale';
@@ -29,7 +29,7 @@ export function SettingsTab(): ReactNode {
         {t('tabs.settings')}
       </Txt>
       <RowGroup>
-        <ListRow
+        <IconRow
           testID="language"
           icon={Globe}
           title={t('settings.language')}

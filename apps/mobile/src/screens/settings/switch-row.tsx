@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
-import { ListRow } from '@/components/list-row';
+import { IconRow } from '@/components/icon-row';
 import { usePlayer, usePlayerDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 
@@ -24,7 +24,7 @@ export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode 
   return (
     // The whole row is a target for thumbs. Keyboards and screen readers get the switch itself.
     <Pressable accessible={false} tabIndex={-1} onPress={() => turn(!isOn)}>
-      <ListRow icon={icon} title={title} detail={detail}>
+      <IconRow icon={icon} title={title} detail={detail}>
         {/* Takes the switch's own click, which would otherwise reach the row and turn it back. */}
         <Pressable accessible={false} tabIndex={-1}>
           <Flow direction="ltr">
@@ -32,7 +32,7 @@ export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode 
             <Switch accessibilityLabel={title} value={isOn} onValueChange={turn} />
           </Flow>
         </Pressable>
-      </ListRow>
+      </IconRow>
     </Pressable>
   );
 }

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/list-row';
+import { IconRow, RowGroup } from '@/components/icon-row';
 import { Txt } from '@/components/txt';
 import { useLocale } from '@/i18n/use-locale';
 import { isPass, type Session } from '@/rules/session';
@@ -19,7 +19,7 @@ export function RecentList({ sessions }: { sessions: Session[] }): ReactNode {
         .slice(-LISTED)
         .reverse()
         .map(({ id, level, date, points, accuracy, relaxed }) => (
-          <ListRow
+          <IconRow
             key={id}
             testID="recent-session"
             icon={isPass(accuracy) ? Check : RotateCcw}
@@ -30,7 +30,7 @@ export function RecentList({ sessions }: { sessions: Session[] }): ReactNode {
             <Txt variant="label" maxScale={1.3}>
               {locale.percent(accuracy)}
             </Txt>
-          </ListRow>
+          </IconRow>
         ))}
     </RowGroup>
   );

@@ -12,7 +12,7 @@ import { Panel } from './panel';
 import { Txt } from './txt';
 import { useCramped } from './use-cramped';
 
-interface ListRowProps {
+interface IconRowProps {
   icon: LucideIcon;
   color?: ColorName;
   title: string;
@@ -24,7 +24,7 @@ interface ListRowProps {
   testID?: string;
 }
 
-export function ListRow({
+export function IconRow({
   icon,
   color,
   title,
@@ -33,7 +33,7 @@ export function ListRow({
   onPress,
   disabled,
   testID,
-}: ListRowProps): ReactNode {
+}: IconRowProps): ReactNode {
   const cramped = useCramped();
   const row = (
     <View testID={testID} style={[layout.row, styles.row]}>
