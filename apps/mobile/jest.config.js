@@ -15,6 +15,7 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  maxWorkers: '100%',
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')}))`],

@@ -21,8 +21,8 @@ test('each level has its own time limit and summary', () => {
     5, 4, 3.5, 3, 3, 2.6, 2.4, 2.1, 2.1, 1.9,
   ]);
   expect(new Set(summaries).size).toBe(10);
-  expect(summaries[0]).toBe('2 rules · Switch every 6 cards · 5 s');
-  expect(summaries[9]).toBe('3 rules · Switch every card · 1.9 s');
+  expect(summaries[0]).toBe('2 rules · Switch every 6 cards · 5\u00a0s');
+  expect(summaries[9]).toBe('3 rules · Switch every card · 1.9\u00a0s');
 });
 
 test('the first rule and each switch get a beat, which Relaxed pace lengthens', () => {

@@ -77,7 +77,7 @@ describe('texts', () => {
 
   it('sums up each level differently', () => {
     const summaries = language.levels.map((level) => language.summarize(level, t));
-    expect(summaries.slice(0, 2)).toEqual(['4 words · 12 s', '4 words · 2 close calls · 12 s']);
+    expect(summaries.slice(0, 2)).toEqual(['4 words · 12\u00a0s', '4 words · 2 close calls · 12\u00a0s']);
     expect(new Set(summaries).size).toBe(10);
   });
 });

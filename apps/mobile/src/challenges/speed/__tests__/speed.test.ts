@@ -13,7 +13,7 @@ const deal = (seed: number) => speed.deal(speed.levels[0], seededRandom(seed), '
 test('each level says how long it allows', () => {
   const limits = ['1,000', 900, 800, 700, 650, 600, 550, 520, 490, 460];
   expect(speed.levels.map((level) => speed.summarize(level, t))).toEqual(
-    limits.map((ms) => `${ms} ms to react`),
+    limits.map((ms) => `${ms}\u00a0ms to react`),
   );
 });
 
