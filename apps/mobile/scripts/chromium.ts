@@ -8,7 +8,7 @@ const PROGRAM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'
 export function chromiumPath(): string {
   const candidates = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((folder) => PROGRAM_NAMES.map((name) => join(folder, name)));
+    .flatMap((directory) => PROGRAM_NAMES.map((name) => join(directory, name)));
   const found = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!found) throw new Error('No Chromium on the PATH. Install it, or set CHROMIUM_PATH.');
   return found;
