@@ -18,7 +18,9 @@ const language = LANGUAGE_CODES.find((known) => known === code);
 if (!language || !/^\d+$/.test(seed)) stop(USAGE);
 
 const random = seededRandom(Number(seed));
-const items = languageRules.levels.flatMap((level) => languageRules.deal(level, random, language));
+const items = languageRules.levels.flatMap((level) =>
+  languageRules.generateTrials(level, { random, language }),
+);
 const questions = items.map(({ words }, index) => `${index + 1}. ${words.join(', ')}`);
 
 if (answersFile) {

@@ -14,7 +14,7 @@ export function audit(
 ) {
   const passRates = Object.fromEntries(Object.keys(checker.blind).map((name) => [name, 0]));
   for (let seed = level * seeds; seed < (level + 1) * seeds; seed += 1) {
-    const session = rules.deal(rules.levels[level - 1], seededRandom(seed), language);
+    const session = rules.generateTrials(rules.levels[level - 1], { random: seededRandom(seed), language });
     try {
       checker.check(session, { level, language, judge: rules.judge });
     } catch (cause) {

@@ -1,12 +1,12 @@
 import type { Services } from '@/services/services';
 import { noUsage } from '@/services/usage';
-import { openStore, type PlayerStore } from '@/state/store';
+import { openStore, type AppStore } from '@/state/store';
 
 import { testStoreFor } from '../dev/test-store';
 import { StandInStorage } from './stand-in-storage';
 
 /** Launches the app's store on stand-ins, and waits for it to load. Pass the same storage again to relaunch. */
-export function openTestStore(services: Partial<Services> = {}): Promise<PlayerStore> {
+export function openTestStore(services: Partial<Services> = {}): Promise<AppStore> {
   const store = openStore({
     billing: testStoreFor(null),
     storage: new StandInStorage(),

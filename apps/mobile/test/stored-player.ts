@@ -3,7 +3,7 @@ import { premiumConfirmed } from '@/state/entitlement';
 import { mergeSessions } from '@/state/history';
 import { finishSession, type PlayedSession } from '@/state/progress-actions';
 import { changeSettings } from '@/state/settings';
-import type { PlayerStore } from '@/state/store';
+import type { AppStore } from '@/state/store';
 
 import { sampleSessions } from '../dev/sample-player';
 import { openTestStore } from './open-test-store';
@@ -17,7 +17,7 @@ export function pastSessions(count: number, seed = 1) {
 }
 
 /** Waits for the saves already under way, and starts none. */
-export async function settle(store: PlayerStore) {
+export async function settle(store: AppStore) {
   await store.dispatch((_dispatch, _getState, { saver }) => saver.inTurn(async () => {}));
   await new Promise(setImmediate);
 }
@@ -33,7 +33,7 @@ export async function storageOf(sessions: Session[]) {
   return storage;
 }
 
-export async function play(store: PlayerStore, facts: Partial<PlayedSession> = {}) {
+export async function play(store: AppStore, facts: Partial<PlayedSession> = {}) {
   const played: PlayedSession = {
     categoryId: 'logic',
     level: 1,
@@ -56,7 +56,7 @@ export function fileOf(text: string) {
 }
 
 /** All of the state that outlives the app. */
-export function keptBy(store: PlayerStore) {
+export function keptBy(store: AppStore) {
   const { records, settings, entitlement } = store.getState();
   return { records, settings, entitlement };
 }

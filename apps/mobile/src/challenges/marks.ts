@@ -1,10 +1,10 @@
-import type { Mark } from '@/components/answer-key';
+import type { Mark } from '@/components/ui/choice-button';
 
-import type { StageMoment } from './challenge';
+import type { TrialPhase } from './challenge';
 
 /** How one choice looks once the trial is judged: the right one, the player's wrong one, or neither. */
-export function markFor<Choice>(
-  moment: StageMoment<Choice>,
+export function getChoiceMark<Choice>(
+  moment: TrialPhase<Choice>,
   choice: Choice,
   right: Choice,
 ): Mark | undefined {

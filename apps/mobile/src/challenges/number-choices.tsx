@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/theme/tokens';
 
 import type { StageProps } from './challenge';
-import { markFor } from './marks';
-import { useDigitKeys } from './use-stage-keys';
+import { getChoiceMark } from './marks';
 
 interface NumberChoicesProps extends Pick<StageProps<unknown, number>, 'moment' | 'onAnswer'> {
   options: number[];
@@ -19,22 +18,21 @@ interface NumberChoicesProps extends Pick<StageProps<unknown, number>, 'moment' 
 
 /** Four numbers to choose from, two by two. The answer is the chosen number. */
 export function NumberChoices({ options, right, hue, moment, onAnswer }: NumberChoicesProps): ReactNode {
-  useDigitKeys(options.length, (place) => onAnswer(options[place]));
   const height = Math.min(useWindowDimensions().height / 8, 104);
   return (
     <Flow direction="ltr" style={layout.wrap}>
       {options.map((option, place) => (
-        <AnswerKey
+        <ChoiceButton
           key={option}
           testID={`option-${place}`}
           hue={hue}
-          mark={markFor(moment, option, right)}
+          mark={getChoiceMark(moment, option, right)}
           disabled={moment.phase !== 'answer'}
-          onPress={() => onAnswer(option)}
+          onTap={(touchTimeMs) => onAnswer(option, touchTimeMs)}
           style={[styles.option, { height }]}
         >
-          <Txt variant="title">{option}</Txt>
-        </AnswerKey>
+          <Text variant="title">{option}</Text>
+        </ChoiceButton>
       ))}
     </Flow>
   );

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { MARK_LOOKS, MarkBadge, type Mark } from '@/components/answer-key';
+import { MARK_LOOKS, MarkBadge, type Mark } from '@/components/ui/choice-button';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
 import { SquareFit } from './square-fit';
 
 /** A cell's row and column, counted from 1 as a player would. */
-export function placeOf(cell: number, side: number): { row: number; column: number } {
+export function getCellPosition(cell: number, side: number): { row: number; column: number } {
   return { row: Math.floor(cell / side) + 1, column: (cell % side) + 1 };
 }
 
@@ -51,7 +52,7 @@ interface CellPlace {
 
 /** Places a child of `SquareGrid` over one cell. */
 export function OverCell({ cell, side, children }: CellPlace & { children: ReactNode }): ReactNode {
-  const { row, column } = placeOf(cell, side);
+  const { row, column } = getCellPosition(cell, side);
   const span = (cells: number): DimensionValue => `${(100 * cells) / side}%`;
   const frame = { top: span(row - 1), start: span(column - 1), width: span(1), height: span(1) };
   return <View style={[styles.over, frame]}>{children}</View>;
@@ -62,7 +63,7 @@ export function CellRing({ mark, ...place }: CellPlace & { mark: Mark }): ReactN
   const color = usePalette()[MARK_LOOKS[mark].color];
   return (
     <OverCell {...place}>
-      <View style={[styles.ring, { borderColor: color, backgroundColor: wash(color) }]} />
+      <View style={[styles.ring, { borderColor: color, backgroundColor: withOpacity(color) }]} />
       <View style={styles.corner}>
         <MarkBadge mark={mark} />
       </View>

@@ -5,24 +5,24 @@ import { View } from 'react-native';
 import type { CategoryId } from '@/rules/categories';
 
 import { CATEGORY_ICONS } from './category-icons';
-import { Emblem } from './glyph';
+import { IconTile } from './ui/icon';
 import { layout } from './layout';
-import { Txt } from './txt';
-import { useCramped } from './use-cramped';
+import { Text } from './ui/text';
+import { useIsNarrow } from './use-is-narrow';
 
 export function CategoryHeading({ categoryId }: { categoryId: CategoryId }): ReactNode {
   const { t } = useTranslation();
-  const cramped = useCramped();
+  const isNarrow = useIsNarrow();
   return (
     <View style={layout.row}>
-      {!cramped && <Emblem icon={CATEGORY_ICONS[categoryId]} color={categoryId} size={60} />}
+      {!isNarrow && <IconTile icon={CATEGORY_ICONS[categoryId]} color={categoryId} size={60} />}
       <View style={layout.fill}>
-        <Txt role="heading" variant="title">
+        <Text role="heading" variant="title">
           {t(`categories.${categoryId}.name`)}
-        </Txt>
-        <Txt variant="caption" color="muted">
+        </Text>
+        <Text variant="caption" color="muted">
           {t(`categories.${categoryId}.tagline`)}
-        </Txt>
+        </Text>
       </View>
     </View>
   );

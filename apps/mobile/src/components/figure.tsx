@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
 
-import { Panel } from './panel';
-import { Txt } from './txt';
+import { Card } from './ui/card';
+import { Text } from './ui/text';
 
 interface FigureProps {
   label: string;
@@ -16,16 +16,16 @@ interface FigureProps {
 /** A card with one number. Two share a `layout.wrap` row. */
 export function Figure({ label, value, color, testID }: FigureProps): ReactNode {
   return (
-    <Panel style={styles.half}>
+    <Card style={styles.half}>
       <View accessible>
-        <Txt variant="caption" color="muted">
+        <Text variant="caption" color="muted">
           {label}
-        </Txt>
-        <Txt variant="heading" color={color} testID={testID}>
+        </Text>
+        <Text variant="heading" color={color} testID={testID}>
           {value}
-        </Txt>
+        </Text>
       </View>
-    </Panel>
+    </Card>
   );
 }
 

@@ -2,15 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
+import { usePalette } from '@/theme/scheme';
 import { space, type ColorName } from '@/theme/tokens';
 
-import { Emblem, Glyph } from './glyph';
+import { IconTile, Icon } from './ui/icon';
 import { layout } from './layout';
-import { Panel } from './panel';
-import { Txt } from './txt';
-import { useCramped } from './use-cramped';
+import { Card } from './ui/card';
+import { Text } from './ui/text';
+import { Touchable } from './ui/touchable';
+import { useIsNarrow } from './use-is-narrow';
 
 interface IconRowProps {
   icon: LucideIcon;
@@ -34,27 +35,32 @@ export function IconRow({
   disabled,
   testID,
 }: IconRowProps): ReactNode {
-  const cramped = useCramped();
+  const palette = usePalette();
+  const isNarrow = useIsNarrow();
   const row = (
     <View testID={testID} style={[layout.row, styles.row]}>
-      {!cramped && <Emblem icon={icon} color={color} />}
+      {!isNarrow && <IconTile icon={icon} color={color} />}
       <View style={layout.fill}>
-        <Txt variant="label">{title}</Txt>
+        <Text variant="label">{title}</Text>
         {detail !== undefined && (
-          <Txt variant="caption" color="muted">
+          <Text variant="caption" color="muted">
             {detail}
-          </Txt>
+          </Text>
         )}
       </View>
       {children}
-      {onPress && <Glyph icon={ChevronRight} color="muted" size={18} directional />}
+      {onPress && <Icon icon={ChevronRight} color="muted" size={18} directional />}
     </View>
   );
   if (!onPress) return row;
   return (
-    <TouchableRipple role="button" onPress={onPress} disabled={disabled}>
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      style={(isPressed) => isPressed && { backgroundColor: palette.tint }}
+    >
       {row}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -67,21 +73,21 @@ interface RowGroupProps {
 
 export function RowGroup({ title, note, children }: RowGroupProps): ReactNode {
   return (
-    <Panel contentStyle={styles.group}>
+    <Card style={styles.group}>
       {title !== undefined && (
         <View style={[layout.spread, styles.heading]}>
-          <Txt role="heading" variant="label">
+          <Text role="heading" variant="label">
             {title}
-          </Txt>
+          </Text>
           {note !== undefined && (
-            <Txt variant="caption" color="muted">
+            <Text variant="caption" color="muted">
               {note}
-            </Txt>
+            </Text>
           )}
         </View>
       )}
       {children}
-    </Panel>
+    </Card>
   );
 }
 

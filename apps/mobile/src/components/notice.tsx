@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
-import { Emblem } from './glyph';
-import { Txt } from './txt';
+import { IconTile } from './ui/icon';
+import { Text } from './ui/text';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -20,15 +20,15 @@ export function Notice({ icon, title, body, children }: NoticeProps): ReactNode 
   return (
     <View style={styles.notice}>
       <View style={styles.emblem}>
-        <Emblem icon={icon} size={72} />
+        <IconTile icon={icon} size={72} />
       </View>
-      <Txt role="heading" variant="heading" align="center">
+      <Text role="heading" variant="heading" align="center">
         {title}
-      </Txt>
+      </Text>
       {body !== undefined && (
-        <Txt color="muted" align="center">
+        <Text color="muted" align="center">
           {body}
-        </Txt>
+        </Text>
       )}
       {children}
     </View>

@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph } from './glyph';
+import { Icon } from './ui/icon';
 import { layout } from './layout';
-import { Txt } from './txt';
+import { Text } from './ui/text';
 
 export function PremiumTag(): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={layout.tightRow}>
-      <Glyph icon={Lock} color="muted" size={13} />
-      <Txt variant="micro" color="muted">
+      <Icon icon={Lock} color="muted" size={13} />
+      <Text variant="micro" color="muted">
         {t('common.premium')}
-      </Txt>
+      </Text>
     </View>
   );
 }

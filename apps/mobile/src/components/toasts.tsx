@@ -9,9 +9,9 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
-import { Glyph } from './glyph';
+import { Icon } from './ui/icon';
 import { layout } from './layout';
-import { Txt } from './txt';
+import { Text } from './ui/text';
 
 const ICONS = { success: CircleCheck, info: Info, error: TriangleAlert };
 
@@ -31,10 +31,10 @@ function Message({ kind, text }: { kind: ToastKind; text?: string }): ReactNode 
         role="alert"
         style={[layout.row, styles.message, { backgroundColor: palette.ink }]}
       >
-        <Glyph icon={ICONS[kind]} color="page" />
-        <Txt color="page" style={layout.fill}>
+        <Icon icon={ICONS[kind]} color="page" />
+        <Text color="page" style={layout.fill}>
           {text}
-        </Txt>
+        </Text>
       </View>
     </Pressable>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlyphButton } from './glyph-button';
+import { IconButton } from './ui/icon-button';
 import { layout } from './layout';
 
 /** A screen opened by a link has nothing behind it, so Back then leads Home. */
@@ -18,13 +18,7 @@ export function TopBar({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={layout.spread}>
-      <GlyphButton
-        testID="back"
-        icon={ArrowLeft}
-        directional
-        label={t('common.back')}
-        onPress={leaveScreen}
-      />
+      <IconButton testID="back" icon={ArrowLeft} directional label={t('common.back')} onPress={leaveScreen} />
       {children}
     </View>
   );

@@ -1,10 +1,11 @@
 import type { ResourceKey } from 'i18next';
 
 import type { LanguageCode } from './languages';
+import { english } from './strings/english';
 
 /** Each file is loaded when it is first asked for. */
 export const STRING_FILES: Record<LanguageCode, () => ResourceKey> = {
-  en: () => require('./strings/en.json'),
+  en: () => english,
   de: () => require('./strings/de.json'),
   fr: () => require('./strings/fr.json'),
   es: () => require('./strings/es.json'),

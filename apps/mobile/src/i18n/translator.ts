@@ -5,7 +5,7 @@ import { createInstance, type i18n } from 'i18next';
 import { formatNumber, formatShare } from './format';
 import type { LanguageCode } from './languages';
 import { STRING_FILES } from './string-files';
-import type english from './strings/en.json';
+import type { english } from './strings/english';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

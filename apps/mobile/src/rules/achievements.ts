@@ -1,6 +1,6 @@
 import { sum } from './arithmetic';
 import { CATEGORY_IDS, TOP_LEVEL, type CategoryId } from './categories';
-import { streakOn, totalOf, type DailyPoints } from './daily-points';
+import { getStreakLength, totalOf, type DailyPoints } from './daily-points';
 import type { DayKey } from './dates';
 import { countPlays, highestPassed, highestUnlocked, type PlayedLevels } from './levels';
 
@@ -41,7 +41,7 @@ const GAUGES = {
   levelUnlocked: ({ levels }) => Math.max(...perCategory(levels, highestUnlocked)),
   levelPassed: ({ levels }) => Math.max(...perCategory(levels, highestPassed)),
   categories: ({ levels }) => new Set(Object.values(levels).map((level) => level.categoryId)).size,
-  days: ({ dailyPoints, today }) => streakOn(dailyPoints, today),
+  days: ({ dailyPoints, today }) => getStreakLength(dailyPoints, today),
   points: ({ dailyPoints }) => totalOf(dailyPoints),
   levels: ({ levels }) => sum(perCategory(levels, highestUnlocked)),
 } satisfies Record<string, Gauge>;

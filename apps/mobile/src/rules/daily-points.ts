@@ -8,7 +8,7 @@ export function totalOf(dailyPoints: DailyPoints): number {
 }
 
 /** Days in a row with points, ending today or yesterday. */
-export function streakOn(dailyPoints: DailyPoints, today: DayKey): number {
+export function getStreakLength(dailyPoints: DailyPoints, today: DayKey): number {
   let day = dailyPoints[today] > 0 ? today : dayBefore(today);
   let length = 0;
   while (dailyPoints[day] > 0) {

@@ -1,7 +1,7 @@
 import { ACHIEVEMENT_IDS, type AchievementId } from './achievements';
 import { totalOf } from './daily-points';
 import { highestUnlocked, progressAt } from './levels';
-import { rankAt, type RankId } from './ranks';
+import { getRank, type RankId } from './ranks';
 import type { PlayerRecords } from './records';
 import type { Session } from './session';
 
@@ -17,13 +17,13 @@ export interface Gains {
 export function gainsFrom(session: Session, before: PlayerRecords, after: PlayerRecords): Gains {
   const previousBest = progressAt(before.levels, session)?.bestAccuracy ?? null;
   const total = totalOf(after.dailyPoints);
-  const rank = rankAt(total).id;
+  const rank = getRank(total).id;
   return {
     previousBest,
     isNewBest: session.accuracy > (previousBest ?? 0),
     openedLevel:
       highestUnlocked(after.levels, session.categoryId) > highestUnlocked(before.levels, session.categoryId),
-    newRank: rank === rankAt(total - session.points).id ? null : rank,
+    newRank: rank === getRank(total - session.points).id ? null : rank,
     achievements: ACHIEVEMENT_IDS.filter((id) => after.achievements[id] && !before.achievements[id]),
   };
 }

@@ -16,7 +16,7 @@ export interface RankStanding {
   fraction: number;
 }
 
-export function rankAt(totalPoints: number): RankStanding {
+export function getRank(totalPoints: number): RankStanding {
   const index = RANKS.findLastIndex(({ from }) => totalPoints >= from);
   const { id, from } = RANKS[index];
   const next = RANKS.at(index + 1);

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GlyphButton } from '@/components/glyph-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/layout';
-import { Pill } from '@/components/pill';
-import { useKeys } from '@/components/use-keys';
+import { Button } from '@/components/ui/button';
 import { SchemeContext } from '@/theme/scheme';
 import { PALETTES, space, type ColorName } from '@/theme/tokens';
 
@@ -38,7 +37,7 @@ function Scene({ challenge, run, state, hue }: LiveRun & { hue: ColorName }): Re
       <ScrollView tabIndex={0}>
         <Solution challenge={challenge} title={t('howTo.notQuite')} {...state.explaining} />
       </ScrollView>
-      <Pill label={t('common.next')} onPress={run.proceed} />
+      <Button label={t('common.next')} onPress={run.proceed} />
     </>
   );
 }
@@ -55,10 +54,6 @@ export function Arena({ challenge, run, state, hue, caption, wayOut, children }:
   useEffect(() => run.start(), [run]);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAutoPause(run.pause);
-  useKeys((key) => {
-    if (key === 'Escape') (paused ? run.resume : run.pause)();
-    return key === 'Escape';
-  });
 
   return (
     <SchemeContext value={scheme}>
@@ -72,7 +67,7 @@ export function Arena({ challenge, run, state, hue, caption, wayOut, children }:
         <View style={[layout.fill, layout.column, styles.frame, paused && layout.hidden]}>
           <View>
             <View style={layout.row}>
-              <GlyphButton testID="pause" icon={Pause} label={t('play.pause')} onPress={run.pause} />
+              <IconButton testID="pause" icon={Pause} label={t('play.pause')} onPress={run.pause} />
               {children}
             </View>
             <VerdictLine state={state} caption={caption} />

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { layout } from '@/components/layout';
-import { meterStyles } from '@/components/meter';
+import { progressBarStyles } from '@/components/ui/progress-bar';
 import { usePalette } from '@/theme/scheme';
 import { radius, type ColorName } from '@/theme/tokens';
 
@@ -17,8 +17,8 @@ export function TrialBar({ fraction, hue }: { fraction: number; hue: ColorName }
   const palette = usePalette();
   const filled = useAnimatedStyle(() => ({ width: withTiming(`${fraction * 100}%`, { duration: 200 }) }));
   return (
-    <View aria-hidden style={[layout.fill, meterStyles.bar, { backgroundColor: palette.line }]}>
-      <Animated.View style={[meterStyles.bar, { backgroundColor: palette[hue] }, filled]} />
+    <View aria-hidden style={[layout.fill, progressBarStyles.bar, { backgroundColor: palette.line }]}>
+      <Animated.View style={[progressBarStyles.bar, { backgroundColor: palette[hue] }, filled]} />
     </View>
   );
 }

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/announced';
 import { Appear } from '@/components/appear';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash, type ColorName } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space, type ColorName } from '@/theme/tokens';
 
 export function Countdown({ seconds, hue }: { seconds: number; hue: ColorName }): ReactNode {
   const { t } = useTranslation();
@@ -19,16 +20,16 @@ export function Countdown({ seconds, hue }: { seconds: number; hue: ColorName })
           key={seconds}
           fromScale={0.7}
           fromOpacity={0.4}
-          style={[layout.centered, styles.disc, { backgroundColor: wash(palette[hue]) }]}
+          style={[layout.centered, styles.disc, { backgroundColor: withOpacity(palette[hue]) }]}
         >
-          <Txt variant="hero" color={hue}>
+          <Text variant="hero" color={hue}>
             {seconds}
-          </Txt>
+          </Text>
         </Appear>
       </Announced>
-      <Txt variant="heading" align="center">
+      <Text variant="heading" align="center">
         {t('play.getReady')}
-      </Txt>
+      </Text>
     </View>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Challenge } from '@/challenges/challenge';
-import { ListeningContext } from '@/challenges/use-stage-keys';
 import { Appear } from '@/components/appear';
 import { layout } from '@/components/layout';
 
@@ -18,11 +17,16 @@ export interface LiveRun {
 export function LiveStage({ challenge: { Stage }, run, state }: LiveRun): ReactNode {
   return (
     <GestureHandlerRootView style={layout.fill}>
-      <ListeningContext value={state.moment.phase === 'answer' && !state.paused}>
-        <Appear key={state.serial} fromScale={1} fromOpacity={0.35} durationMs={160} style={layout.fill}>
-          <Stage trial={state.round.trial} moment={state.moment} onAnswer={run.answer} onCue={run.cue} />
-        </Appear>
-      </ListeningContext>
+      <Appear key={state.serial} fromScale={1} fromOpacity={0.35} durationMs={160} style={layout.fill}>
+        <Stage
+          trial={state.round.trial}
+          moment={state.moment}
+          hintCount={0}
+          restartReason={null}
+          onAnswer={run.answer}
+          onCue={run.cue}
+        />
+      </Appear>
     </GestureHandlerRootView>
   );
 }

@@ -8,10 +8,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Announced } from '@/components/announced';
-import { Emblem } from '@/components/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Pill } from '@/components/pill';
-import { Txt } from '@/components/txt';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, type ColorName } from '@/theme/tokens';
 
@@ -41,7 +41,7 @@ export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNod
         onPress={onResume}
         style={[layout.centered, styles.cover]}
       >
-        <Emblem icon={Play} color={hue} size={88} />
+        <IconTile icon={Play} color={hue} size={88} />
       </Pressable>
       <BottomSheet
         accessible={false}
@@ -61,15 +61,15 @@ export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNod
           ])}
         >
           <Announced role="alert" message={t('play.paused')}>
-            <Txt role="heading" variant="heading" align="center">
+            <Text role="heading" variant="heading" align="center">
               {t('play.paused')}
-            </Txt>
+            </Text>
           </Announced>
-          <Txt variant="caption" color="muted" align="center">
+          <Text variant="caption" color="muted" align="center">
             {wayOut.note}
-          </Txt>
-          <Pill label={t('play.resume')} onPress={onResume} />
-          <Pill tone="soft" label={wayOut.label} onPress={wayOut.onPress} />
+          </Text>
+          <Button label={t('play.resume')} onPress={onResume} />
+          <Button tone="soft" label={wayOut.label} onPress={wayOut.onPress} />
         </BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>

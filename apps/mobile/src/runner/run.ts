@@ -1,4 +1,4 @@
-import type { Attempt, ChallengeRules, StageMoment } from '@/challenges/challenge';
+import type { Attempt, ChallengeRules, TrialPhase } from '@/challenges/challenge';
 import type { Cue } from '@/rules/cues';
 
 import type { RunClock } from './clock';
@@ -16,7 +16,7 @@ export interface RunState {
   round: Round;
   /** Rises with each new trial, so that two like trials still change over. */
   serial: number;
-  moment: StageMoment;
+  moment: TrialPhase;
   attempts: Attempt[];
   /** The attempt that play has stopped to explain. */
   explaining: Attempt | null;
@@ -33,8 +33,8 @@ interface RunSetup {
   onCue(cue: Cue): void;
 }
 
-function momentAt({ beats }: Round, beat: number): StageMoment {
-  return beat < beats.length ? { phase: 'beat', beat } : { phase: 'answer' };
+function momentAt({ steps }: Round, beat: number): TrialPhase {
+  return beat < steps.length ? { phase: 'step', stepIndex: beat } : { phase: 'answer' };
 }
 
 /** Plays any game's trials in turn: countdown, beats, answer, verdict. It owns every timer and saves nothing. */
@@ -100,8 +100,8 @@ export class Run {
     if (!paused) return;
     this.update({ paused: false });
     const policy = countdown === 0 && moment.phase !== 'verdict' ? this.setup.rules.onResume : undefined;
-    if (policy === 'rewind') this.playBeat(0);
-    else if (policy === 'redeal' && moment.phase === 'beat') this.present(this.setup.script.replace(round));
+    if (policy === 'reshuffle') this.playBeat(0);
+    else if (policy === 'replace' && moment.phase === 'step') this.present(this.setup.script.replace(round));
     else this.timer.release();
   };
 
@@ -124,7 +124,7 @@ export class Run {
 
   private playBeat(index: number): void {
     const { round } = this.state;
-    const beat = round.beats.at(index);
+    const beat = round.steps.at(index);
     this.update({ moment: momentAt(round, index), spentMs: 0 });
     if (!beat) return this.timer.begin(round.timeLimitMs, () => this.judge(null, null));
     if (beat.cue !== undefined) this.cue(beat.cue);
@@ -138,7 +138,7 @@ export class Run {
     const attempt = { trial, answer, correct, reactionMs };
     const verdict = correct ? 'right' : 'wrong';
     this.update({
-      moment: { phase: 'verdict', answer, correct },
+      moment: { phase: 'verdict', answer, correct, reactionMs },
       attempts: [...this.state.attempts, attempt],
     });
     this.cue(verdict);

@@ -1,4 +1,4 @@
-import type { Attempt, Beat, ChallengeRules } from '@/challenges/challenge';
+import type { Attempt, TimedStep, ChallengeRules } from '@/challenges/challenge';
 import type { LanguageCode } from '@/i18n/languages';
 import type { Random } from '@/rules/random';
 import { staircaseLevel } from '@/rules/staircase';
@@ -10,7 +10,7 @@ const EXAMPLE_HOLD_BACK_MS = 2000;
 export interface Round {
   trial: unknown;
   level: number;
-  beats: Beat[];
+  steps: TimedStep[];
   timeLimitMs: number | null;
 }
 
@@ -32,12 +32,12 @@ export interface Dealer {
 }
 
 function dealTrials({ rules, random, language }: Dealer, level: number): unknown[] {
-  return rules.deal(rules.levels[level - 1], random, language);
+  return rules.generateTrials(rules.levels[level - 1], { random, language });
 }
 
 function roundOf({ rules, relaxed }: Dealer, level: number, trial: unknown, limitMs: number | null): Round {
   const timeLimitMs = limitMs && limitMs * (relaxed ? RELAXED_TIME_FACTOR : 1);
-  return { trial, level, beats: rules.beats?.(trial, relaxed) ?? [], timeLimitMs };
+  return { trial, level, steps: rules.getSteps?.(trial, relaxed) ?? [], timeLimitMs };
 }
 
 function replacer(dealer: Dealer): Script['replace'] {
@@ -61,7 +61,7 @@ export function sessionScript(dealer: Dealer, level: number): Script {
 
 export function exampleScript(dealer: Dealer): Script {
   const session = dealTrials(dealer, 1);
-  const trials = dealer.rules.example?.(session) ?? session.slice(0, 1);
+  const trials = dealer.rules.selectExamples?.(session) ?? session.slice(0, 1);
   return {
     length: trials.length,
     countsDown: false,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '@/challenges/challenge';
-import { MARK_LOOKS, type Mark } from '@/components/answer-key';
-import { Glyph } from '@/components/glyph';
+import { MARK_LOOKS, type Mark } from '@/components/ui/choice-button';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
@@ -15,14 +15,14 @@ function AnswerLine({ mark, label, text }: { mark: Mark; label: string; text: st
   const { icon, color } = MARK_LOOKS[mark];
   return (
     <View accessible style={[layout.row, styles.answer]}>
-      <Glyph icon={icon} color={color} />
+      <Icon icon={icon} color={color} />
       <View style={layout.shrink}>
-        <Txt variant="caption" color="muted">
+        <Text variant="caption" color="muted">
           {label}
-        </Txt>
-        <Txt variant="label" color={color} maxScale={1.5}>
+        </Text>
+        <Text variant="label" color={color} maxScale={1.5}>
           {text}
-        </Txt>
+        </Text>
       </View>
     </View>
   );
@@ -43,10 +43,10 @@ export function Solution({ challenge, title, trial, answer }: SolutionProps): Re
   const correct = challenge.judge(trial, answer);
   const { given, right, why } = challenge.explain(trial, answer, t);
   return (
-    <Panel testID="solution">
-      <Txt role="heading" variant="label">
+    <Card testID="solution">
+      <Text role="heading" variant="label">
         {title}
-      </Txt>
+      </Text>
       <View style={[styles.picture, { backgroundColor: palette.page }]}>
         <Picture trial={trial} answer={answer} />
       </View>
@@ -57,9 +57,9 @@ export function Solution({ challenge, title, trial, answer }: SolutionProps): Re
         <AnswerLine mark="right" label={t('review.rightAnswer')} text={right} />
       </View>
       {why.map((sentence) => (
-        <Txt key={sentence}>{sentence}</Txt>
+        <Text key={sentence}>{sentence}</Text>
       ))}
-    </Panel>
+    </Card>
   );
 }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { MARK_LOOKS } from '@/components/answer-key';
-import { Glyph } from '@/components/glyph';
+import { MARK_LOOKS } from '@/components/ui/choice-button';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { TOUCH_SIZE } from '@/theme/tokens';
 
 import type { RunState } from './run';
@@ -32,17 +32,17 @@ export function VerdictLine({
       <Announced message={verdict?.text ?? null} style={layout.tightRow}>
         {verdict && (
           <>
-            <Glyph icon={verdict.icon} color={verdict.color} />
-            <Txt testID="verdict" variant="label" color={verdict.color} maxScale={1.4}>
+            <Icon icon={verdict.icon} color={verdict.color} />
+            <Text testID="verdict" variant="label" color={verdict.color} maxScale={1.4}>
               {verdict.text}
-            </Txt>
+            </Text>
           </>
         )}
       </Announced>
       {!verdict && (
-        <Txt variant="caption" color="muted" align="center" maxScale={1.1}>
+        <Text variant="caption" color="muted" align="center" maxScale={1.1}>
           {caption}
-        </Txt>
+        </Text>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { CategoryId } from '@/rules/categories';
 import type { Session } from '@/rules/session';
 import { loadLatestSessions } from '@/state/history';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 
 const MOST_LOADED = 100;
 
@@ -15,9 +15,9 @@ interface LatestSessions {
 }
 
 export function useLatestSessions(categoryId: CategoryId): LatestSessions {
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   // The records change whenever the history does.
-  const records = usePlayer((state) => state.records);
+  const records = useAppSelector((state) => state.records);
   const [sessions, setSessions] = useState<Session[] | null>(null);
   const [failed, setFailed] = useState(false);
   useEffect(() => {

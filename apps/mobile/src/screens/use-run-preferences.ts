@@ -1,8 +1,8 @@
 import type { RunPreferences } from '@/runner/use-run';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 
 export function useRunPreferences(): RunPreferences {
-  const dispatch = usePlayerDispatch();
-  const { sound, haptics, relaxed } = usePlayer((state) => state.settings);
+  const dispatch = useAppDispatch();
+  const { sound, haptics, relaxed } = useAppSelector((state) => state.settings);
   return { sound, haptics, relaxed, nextSeed: () => dispatch((_, __, services) => services.nextSeed()) };
 }

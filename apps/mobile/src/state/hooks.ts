@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { PlayerDispatch, PlayerState } from './store';
+import type { AppDispatch, RootState } from './store';
 
-export const usePlayer = useSelector.withTypes<PlayerState>();
-export const usePlayerDispatch = useDispatch.withTypes<PlayerDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

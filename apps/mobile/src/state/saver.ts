@@ -7,7 +7,7 @@ import { ENTITLEMENT_RECORD } from './entitlement';
 import { summaryChanged } from './records';
 import { damageFound, saveEnded, sessionsSettled } from './saving';
 import { SETTINGS_RECORD } from './settings';
-import type { PlayerState, Thunk } from './store';
+import type { RootState, Thunk } from './store';
 import { absentFrom, commitPlay, dropUnlistedPages, readHead } from './stored/history-head';
 import type { OnHeadway } from './stored/history-reading';
 import { orFault, Shelf, StorageFault, type RecordType } from './stored/shelf';
@@ -17,7 +17,7 @@ import { summaryAfter } from './summary';
 /** A record that is a copy of a slice of the state. */
 export interface SliceRecord<Data> extends RecordType<Data> {
   initial: Data;
-  select(state: PlayerState): Data;
+  select(state: RootState): Data;
   /** Settles it when the stored record is no longer `base`, the one that ours grew from. */
   merge(versions: { base: Data; ours: Data; stored: Data }): Data;
   adopt(data: Data): UnknownAction;
@@ -31,7 +31,7 @@ export class Saver {
 
   constructor(
     storage: KeyValueStore,
-    private readonly store: Pick<Store<PlayerState>, 'dispatch' | 'getState'>,
+    private readonly store: Pick<Store<RootState>, 'dispatch' | 'getState'>,
   ) {
     this.shelf = new Shelf(storage, () => store.dispatch(damageFound()));
   }

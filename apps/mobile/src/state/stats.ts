@@ -1,15 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { streakOn, totalOf, type DailyPoints } from '@/rules/daily-points';
+import { getStreakLength, totalOf, type DailyPoints } from '@/rules/daily-points';
 import type { DayKey } from '@/rules/dates';
-import { rankAt } from '@/rules/ranks';
+import { getRank } from '@/rules/ranks';
 
-import type { PlayerState } from './store';
+import type { RootState } from './store';
 
-const selectDailyPoints = (state: PlayerState): DailyPoints => state.records.dailyPoints;
+const selectDailyPoints = (state: RootState): DailyPoints => state.records.dailyPoints;
 
 export const selectTotalPoints = createSelector([selectDailyPoints], totalOf);
 
-export const selectRank = createSelector([selectTotalPoints], rankAt);
+export const selectRank = createSelector([selectTotalPoints], getRank);
 
-export const selectStreak = createSelector([selectDailyPoints, (_, today: DayKey) => today], streakOn);
+export const selectStreak = createSelector([selectDailyPoints, (_, today: DayKey) => today], getStreakLength);

@@ -26,13 +26,13 @@ const needsSaving = isAnyOf(sessionQueued, changeSettings, premiumConfirmed, pre
 
 type ThunkServices = Services & { saver: Saver };
 
-export type PlayerState = ReturnType<typeof reducer>;
-export type Thunk<Result = void> = ThunkAction<Result, PlayerState, ThunkServices, UnknownAction>;
-export type PlayerDispatch = ThunkDispatch<PlayerState, ThunkServices, UnknownAction>;
-export type PlayerStore = Store<PlayerState> & { dispatch: PlayerDispatch };
+export type RootState = ReturnType<typeof reducer>;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Opens on defaults and starts to load. `saving.loaded` tells when that has ended. */
-export function openStore(services: Services): PlayerStore {
+export function openStore(services: Services): AppStore {
   const saver: Saver = new Saver(services.storage, {
     dispatch: (action) => store.dispatch(action),
     getState: () => store.getState(),
@@ -42,7 +42,7 @@ export function openStore(services: Services): PlayerStore {
     if (needsSaving(action)) void saver.sync({ afterChange: true });
     return result;
   };
-  const store: PlayerStore = configureStore({
+  const store: AppStore = configureStore({
     reducer,
     middleware: (defaults) =>
       defaults({

@@ -1,7 +1,8 @@
 // Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either loads all of Paper.
 import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
-import { PALETTES, wash, type Scheme } from './tokens';
+import { withOpacity } from './colors';
+import { PALETTES, type Scheme } from './tokens';
 
 export function createPaperTheme(scheme: Scheme): MD3Theme {
   const { page, card, line, ink, muted, brand, onBrand, tint, bad } = PALETTES[scheme];
@@ -26,7 +27,7 @@ export function createPaperTheme(scheme: Scheme): MD3Theme {
       outline: muted,
       outlineVariant: line,
       error: bad,
-      backdrop: wash(PALETTES.dark.page, 0.6),
+      backdrop: withOpacity(PALETTES.dark.page, 0.6),
       elevation: {
         level0: 'transparent',
         level1: card,

@@ -14,6 +14,12 @@ export type ColorName =
   | 'good'
   | 'warn'
   | 'bad'
+  | 'warnTint'
+  | 'onCover'
+  | 'cardLip'
+  | 'brandLip'
+  | 'tintLip'
+  | 'badLip'
   | CategoryId;
 
 export type Palette = Record<ColorName, string>;
@@ -31,6 +37,12 @@ export const PALETTES: Record<Scheme, Palette> = {
     good: '#0F7A4A',
     warn: '#8F5A00',
     bad: '#C22F47',
+    warnTint: '#FCF0D6',
+    onCover: '#FFFFFF',
+    cardLip: '#D8DBEA',
+    brandLip: '#272B9B',
+    tintLip: '#C8CAF5',
+    badLip: '#86182B',
     memory: '#4045D6',
     logic: '#0B7468',
     attention: '#B3480B',
@@ -52,6 +64,12 @@ export const PALETTES: Record<Scheme, Palette> = {
     good: '#4FD79B',
     warn: '#F5BC52',
     bad: '#FF8494',
+    warnTint: '#302A1E',
+    onCover: '#FFFFFF',
+    cardLip: '#2A3149',
+    brandLip: '#676DD9',
+    tintLip: '#181C3F',
+    badLip: '#C24C5E',
     memory: '#A2A7FF',
     logic: '#4FD8C4',
     attention: '#FFA66B',
@@ -66,22 +84,27 @@ export const PALETTES: Record<Scheme, Palette> = {
 /** Speed's signals, on the dark page in both themes: 3.4:1 apart in grey and with any colour-blindness. */
 export const SIGNAL_HUES = { cyan: '#67F3FF', violet: '#8547F0' } as const;
 
-/** A see-through colour. At the default strength, text in the full colour stays readable on it. */
-export function wash(color: string, strength = 0.12): string {
-  return (
-    color +
-    Math.round(strength * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
-}
+/** The colours of each game's cover, in both themes. White text has a contrast of 4.5:1 on `base` and darker. */
+export const GAME_COLORS: Record<CategoryId, Record<'light' | 'base' | 'dark' | 'lip', string>> = {
+  memory: { light: '#6167F2', base: '#4F55E3', dark: '#2B2FA8', lip: '#1B1D70' },
+  logic: { light: '#16A794', base: '#0B7468', dark: '#07574E', lip: '#043A34' },
+  attention: { light: '#F2812F', base: '#B3480B', dark: '#A83E06', lip: '#702903' },
+  speed: { light: '#0E6488', base: '#0E6488', dark: '#0A1730', lip: '#040A17' },
+  numeric: { light: '#62AE36', base: '#35731A', dark: '#2A5E13', lip: '#1B3E0C' },
+  language: { light: '#EC5A9B', base: '#BA2765', dark: '#9A1A50', lip: '#661035' },
+  patterns: { light: '#EDB52B', base: '#8F6200', dark: '#7A5000', lip: '#523600' },
+  flexibility: { light: '#B165EA', base: '#8A35C2', dark: '#6A2299', lip: '#461566' },
+};
+
+/** Stars, streak days and newly earned points, in both themes. */
+export const GOLD = '#FFC53D';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { sm: 12, lg: 20, pill: 999 } as const;
 
 export const TOUCH_SIZE = 44;
-export const COLUMN_WIDTH = 480;
+export const COLUMN_WIDTH = 720;
 
 export type FontWeight = 'regular' | 'bold';
 

@@ -28,7 +28,8 @@ describe.each(CATEGORY_IDS)('%s', (game) => {
   });
 
   test('deals the same session from the same seed, and another from the next', () => {
-    const deal = (seed) => rules.deal(rules.levels[4], seededRandom(seed), 'en');
+    const deal = (seed) =>
+      rules.generateTrials(rules.levels[4], { random: seededRandom(seed), language: 'en' });
     expect(deal(7)).toEqual(deal(7));
     expect(deal(7)).not.toEqual(deal(8));
   });
@@ -37,8 +38,10 @@ describe.each(CATEGORY_IDS)('%s', (game) => {
 test.each(LEVEL_NUMBERS)(
   "case 6: the answers of Numeric's level %i fall evenly on each place and rank",
   (level) => {
-    const { deal, levels } = GAME_RULES.numeric;
-    const trials = range(200).flatMap((seed) => deal(levels[level - 1], seededRandom(seed), 'en'));
+    const { generateTrials, levels } = GAME_RULES.numeric;
+    const trials = range(200).flatMap((seed) =>
+      generateTrials(levels[level - 1], { random: seededRandom(seed), language: 'en' }),
+    );
     const places = trials.map(({ options, answer }) => options.indexOf(answer));
     const ranks = trials.map(({ options, answer }) => options.filter((option) => option < answer).length);
     const shares = [places, ranks].flatMap((spots) =>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
-import { CellRing, placeOf, SquareGrid } from '../square-grid';
+import { CellRing, getCellPosition, SquareGrid } from '../square-grid';
 import type { AttentionTrial } from './rules';
 import { outlinePath } from './shapes';
 import { Silhouette } from './silhouette';
@@ -21,7 +21,7 @@ function gapFor(side: number): number {
 interface ShapeBoardProps {
   trial: AttentionTrial;
   /** Left out in an explanation. */
-  onChoose?(cell: number): void;
+  onChoose?(cell: number, touchTimeMs: number): void;
   children: ReactNode;
 }
 
@@ -32,16 +32,16 @@ export function ShapeBoard({ trial, onChoose, children }: ShapeBoardProps): Reac
   const usual = outlinePath(shape, angle);
   const turned = outlinePath(shape, angle + turn);
   const cells = range(side * side).map((cell) => (
-    <AnswerKey
+    <ChoiceButton
       key={cell}
       testID={`cell-${cell}`}
-      aria-label={t('common.place', placeOf(cell, side))}
+      aria-label={t('common.place', getCellPosition(cell, side))}
       hue="attention"
-      onPress={onChoose && (() => onChoose(cell))}
+      onTap={onChoose && ((touchTimeMs) => onChoose(cell, touchTimeMs))}
       style={styles.cell}
     >
       <Silhouette path={cell === oddCell ? turned : usual} color={attention} />
-    </AnswerKey>
+    </ChoiceButton>
   ));
   return (
     <SquareGrid side={side} gap={gapFor(side)} cells={cells}>

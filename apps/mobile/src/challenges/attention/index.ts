@@ -1,5 +1,5 @@
 import type { Challenge } from '../challenge';
-import { placeOf } from '../square-grid';
+import { getCellPosition } from '../square-grid';
 import { AttentionPicture } from './picture';
 import { attentionRules, type AttentionParams, type AttentionTrial } from './rules';
 import { AttentionStage } from './stage';
@@ -10,7 +10,7 @@ export const attention: Challenge<AttentionParams, AttentionTrial, number> = {
   Picture: AttentionPicture,
   summarize: ({ params: { side, degrees } }, t) => t('attention.summary', { count: side * side, degrees }),
   explain({ side, oddCell, turn }, answer, t) {
-    const name = (cell: number): string => t('common.place', placeOf(cell, side));
+    const name = (cell: number): string => t('common.place', getCellPosition(cell, side));
     return {
       given: answer === null ? null : name(answer),
       right: name(oddCell),

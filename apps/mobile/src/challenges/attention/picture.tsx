@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { space } from '@/theme/tokens';
 
@@ -38,9 +38,9 @@ function CloseUp({ shape, angle, turn, label }: CloseUpProps): ReactNode {
           />
         </Silhouette>
       </View>
-      <Txt variant="caption" color="muted" align="center" maxScale={1.2}>
+      <Text variant="caption" color="muted" align="center" maxScale={1.2}>
         {label}
-      </Txt>
+      </Text>
     </View>
   );
 }

@@ -27,7 +27,7 @@ export const attentionRules: ChallengeRules<AttentionParams, AttentionTrial, num
     params: { side, degrees: DEGREES[index] },
   })),
 
-  deal({ trials, params: { side, degrees } }, random) {
+  generateTrials({ trials, params: { side, degrees } }, { random }) {
     // The shapes take turns, so a new board never looks like the last one.
     const shapes = random.shuffle(Object.keys(OUTLINES) as OutlineName[]);
     const draw = (index: number): AttentionTrial => ({

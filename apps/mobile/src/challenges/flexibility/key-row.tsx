@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { Flow } from '@/components/flow';
 import { radius, space } from '@/theme/tokens';
 
-import type { StageMoment } from '../challenge';
-import { markFor } from '../marks';
+import type { TrialPhase } from '../challenge';
+import { getChoiceMark } from '../marks';
 import { CardSymbols } from './card-symbols';
 import { cardInWords, KEY_CARDS, matchingPlace } from './cards';
 import type { FlexibilityTrial } from './rules';
 
 interface KeyRowProps {
   trial: FlexibilityTrial;
-  moment: StageMoment<number>;
+  moment: TrialPhase<number>;
   /** Left out in an explanation. */
-  onAnswer?(place: number): void;
+  onAnswer?(place: number, touchTimeMs: number): void;
 }
 
 export function KeyRow({ trial, moment, onAnswer }: KeyRowProps): ReactNode {
@@ -24,18 +24,18 @@ export function KeyRow({ trial, moment, onAnswer }: KeyRowProps): ReactNode {
   return (
     <Flow direction="ltr" style={styles.row}>
       {KEY_CARDS.map((key, place) => (
-        <AnswerKey
+        <ChoiceButton
           key={key.shape}
           testID={`option-${place}`}
           aria-label={cardInWords(key, t)}
           hue="flexibility"
-          mark={markFor(moment, place, matchingPlace(trial.card, trial.rule))}
+          mark={getChoiceMark(moment, place, matchingPlace(trial.card, trial.rule))}
           disabled={moment.phase !== 'answer'}
-          onPress={onAnswer && (() => onAnswer(place))}
+          onTap={onAnswer && ((touchTimeMs) => onAnswer(place, touchTimeMs))}
           style={styles.key}
         >
           <CardSymbols card={key} />
-        </AnswerKey>
+        </ChoiceButton>
       ))}
     </Flow>
   );

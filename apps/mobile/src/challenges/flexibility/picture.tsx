@@ -27,7 +27,7 @@ export function FlexibilityPicture({ trial, answer }: PictureProps<FlexibilityTr
       >
         <CardSymbols card={trial.card} margin={space.xs} />
       </View>
-      <KeyRow trial={trial} moment={{ phase: 'verdict', answer, correct }} />
+      <KeyRow trial={trial} moment={{ phase: 'verdict', answer, reactionMs: null, correct }} />
     </View>
   );
 }

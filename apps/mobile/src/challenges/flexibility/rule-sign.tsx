@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { space, TYPE_SCALE, type TypeVariant } from '@/theme/tokens';
 
 import type { SortingRule } from './cards';
@@ -19,10 +19,10 @@ export function RuleSign({ rule, variant }: { rule: SortingRule; variant: TypeVa
   const { t } = useTranslation();
   return (
     <View style={[layout.tightRow, styles.sign]}>
-      <Glyph icon={RULE_ICONS[rule]} color="flexibility" size={TYPE_SCALE[variant].line} />
-      <Txt testID="rule" variant={variant} maxScale={1.2} style={layout.shrink}>
+      <Icon icon={RULE_ICONS[rule]} color="flexibility" size={TYPE_SCALE[variant].line} />
+      <Text testID="rule" variant={variant} maxScale={1.2} style={layout.shrink}>
         {t(`flexibility.rules.${rule}.order`)}
-      </Txt>
+      </Text>
     </View>
   );
 }

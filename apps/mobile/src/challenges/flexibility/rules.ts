@@ -40,7 +40,7 @@ export const flexibilityRules: ChallengeRules<FlexibilityParams, FlexibilityTria
   })),
   quickFire: true,
 
-  deal({ trials, params: { ruleCount, ruleSwitchEvery } }, random) {
+  generateTrials({ trials, params: { ruleCount, ruleSwitchEvery } }, { random }) {
     const rules = SORTING_RULES.slice(0, ruleCount);
     const session: FlexibilityTrial[] = [{ card: drawCard(random), rule: random.pick(rules), kind: 'first' }];
     while (session.length < trials) {
@@ -57,10 +57,10 @@ export const flexibilityRules: ChallengeRules<FlexibilityParams, FlexibilityTria
 
   judge: ({ card, rule }, answer) => answer === matchingPlace(card, rule),
 
-  beats: ({ kind }, relaxed) =>
+  getSteps: ({ kind }, relaxed) =>
     kind === 'repeat' ? [] : [{ ms: RULE_BEAT_MS[relaxed ? 'relaxed' : 'usual'], cue: 'switch' }],
 
-  example: (session) => session.filter(({ kind }) => kind !== 'repeat').slice(0, 2),
+  selectExamples: (session) => session.filter(({ kind }) => kind !== 'repeat').slice(0, 2),
 
   /** The cost of a switch, in milliseconds. */
   measure(attempts) {

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { Appear } from '@/components/appear';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { useDigitKeys } from '../use-stage-keys';
 import { CardSymbols } from './card-symbols';
 import { cardInWords, KEY_CARDS } from './cards';
 import { KeyRow } from './key-row';
@@ -25,9 +25,8 @@ export function FlexibilityStage({
 }: StageProps<FlexibilityTrial, number>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  useDigitKeys(KEY_CARDS.length, onAnswer);
 
-  const faceDown = moment.phase === 'beat';
+  const faceDown = moment.phase === 'step';
   const heading = t(trial.kind === 'switch' ? 'flexibility.headings.switch' : 'flexibility.headings.first');
   const order = t(`flexibility.rules.${trial.rule}.order`);
   const card = cardInWords(trial.card, t);
@@ -36,18 +35,25 @@ export function FlexibilityStage({
     <View style={[layout.fill, styles.stage]}>
       <Announced
         message={faceDown ? `${heading}. ${order}` : `${order}. ${card}`}
-        style={[layout.fill, layout.centered, styles.table, { backgroundColor: wash(palette.flexibility) }]}
+        style={[
+          layout.fill,
+          layout.centered,
+          styles.table,
+          { backgroundColor: withOpacity(palette.flexibility) },
+        ]}
       >
         <RuleSign rule={trial.rule} variant="heading" />
         <View style={styles.deck}>
-          <View style={[styles.card, styles.beneath, { backgroundColor: wash(palette.flexibility, 0.3) }]} />
+          <View
+            style={[styles.card, styles.beneath, { backgroundColor: withOpacity(palette.flexibility, 0.3) }]}
+          />
           {faceDown ? (
             <View style={[styles.card, layout.centered, { backgroundColor: palette.flexibility }]}>
               <Appear fromScale={0.6} fromOpacity={1} style={styles.back}>
-                <Glyph icon={RULE_ICONS[trial.rule]} color="onBrand" size={88} />
-                <Txt variant="title" color="onBrand" align="center" maxScale={1}>
+                <Icon icon={RULE_ICONS[trial.rule]} color="onBrand" size={88} />
+                <Text variant="title" color="onBrand" align="center" maxScale={1}>
                   {heading}
-                </Txt>
+                </Text>
               </Appear>
             </View>
           ) : (

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { radius, space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
-import { markFor } from '../marks';
+import { getChoiceMark } from '../marks';
 import type { LanguageTrial } from './items';
 
 /** The words sorted under the names of their two groups. */
 export function LanguagePicture({ trial, answer }: PictureProps<LanguageTrial, string>): ReactNode {
   const { outsider } = trial;
-  const verdict = { phase: 'verdict', answer, correct: answer === outsider } as const;
+  const verdict = { phase: 'verdict', answer, reactionMs: null, correct: answer === outsider } as const;
   const groups = [
     { name: trial.sharedGroup, words: trial.words.filter((word) => word !== outsider) },
     { name: trial.outsiderGroup, words: [outsider] },
@@ -22,21 +22,21 @@ export function LanguagePicture({ trial, answer }: PictureProps<LanguageTrial, s
     <View style={styles.groups}>
       {groups.map(({ name, words }) => (
         <View key={name} style={styles.close}>
-          <Txt variant="label" color="language" align="center" maxScale={1.2}>
+          <Text variant="label" color="language" align="center" maxScale={1.2}>
             {name}
-          </Txt>
+          </Text>
           <View style={[layout.wrap, layout.centered, styles.close]}>
             {words.map((word) => (
-              <AnswerKey
+              <ChoiceButton
                 key={word}
                 hue="language"
-                mark={markFor(verdict, word, outsider)}
+                mark={getChoiceMark(verdict, word, outsider)}
                 style={styles.word}
               >
-                <Txt variant="label" maxScale={1.3}>
+                <Text variant="label" maxScale={1.3}>
                   {word}
-                </Txt>
-              </AnswerKey>
+                </Text>
+              </ChoiceButton>
             ))}
           </View>
         </View>

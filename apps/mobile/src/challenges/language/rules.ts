@@ -17,7 +17,7 @@ export const languageRules: ChallengeRules<LanguageParams, LanguageTrial, string
     params: { words: WORDS[index], near: NEAR_ITEMS[index] },
   })),
 
-  deal(level, random, language) {
+  generateTrials(level, { random, language }) {
     const groups = wordGroupsFor(language);
     for (let tries = 0; tries < MOST_TRIES; tries += 1) {
       const session = tryWordSession(groups, level, random);

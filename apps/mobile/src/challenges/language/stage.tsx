@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, TOUCH_SIZE, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { markFor } from '../marks';
-import { useDigitKeys } from '../use-stage-keys';
+import { getChoiceMark } from '../marks';
 import type { LanguageTrial } from './items';
 import { Bookshelf } from './shelf';
 
@@ -26,44 +26,48 @@ export function LanguageStage({ trial, moment, onAnswer }: StageProps<LanguageTr
   const judged = moment.phase === 'verdict';
   const roomy = height / words.length >= ROOMY_HEIGHT_PER_WORD;
   const keyHeight = Math.max(TOUCH_SIZE, Math.min(height / 13, 68));
-  useDigitKeys(words.length, (place) => onAnswer(words[place]));
   return (
     <View style={[layout.fill, styles.stage]}>
       <View
-        style={[layout.fill, layout.centered, styles.sign, { backgroundColor: wash(palette.language, 0.1) }]}
+        style={[
+          layout.fill,
+          layout.centered,
+          styles.sign,
+          { backgroundColor: withOpacity(palette.language, 0.1) },
+        ]}
       >
         {roomy && <Bookshelf />}
         <View style={[layout.centered, styles.caption]}>
           {judged && (
-            <Txt variant="caption" align="center" maxScale={1}>
+            <Text variant="caption" align="center" maxScale={1}>
               {t('language.others')}
-            </Txt>
+            </Text>
           )}
-          <Txt
+          <Text
             variant="heading"
             color={judged ? 'language' : 'ink'}
             align="center"
             maxScale={roomy ? 1.2 : 1}
           >
             {judged ? sharedGroup : t('language.question')}
-          </Txt>
+          </Text>
         </View>
       </View>
       <Announced message={words.join(', ')} style={styles.words}>
         {words.map((word, place) => (
-          <AnswerKey
+          <ChoiceButton
             key={word}
             testID={`option-${place}`}
             hue="language"
-            mark={markFor(moment, word, outsider)}
+            mark={getChoiceMark(moment, word, outsider)}
             disabled={moment.phase !== 'answer'}
-            onPress={() => onAnswer(word)}
+            onTap={(touchTimeMs) => onAnswer(word, touchTimeMs)}
             style={[{ height: keyHeight }, judged && word === outsider && styles.askew]}
           >
-            <Txt variant="heading" align="center" maxScale={1.3}>
+            <Text variant="heading" align="center" maxScale={1.3}>
               {word}
-            </Txt>
-          </AnswerKey>
+            </Text>
+          </ChoiceButton>
         ))}
       </Announced>
     </View>

@@ -3,12 +3,13 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { useTextScale } from '@/theme/text-scale';
-import { radius, space, TOUCH_SIZE, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { ClueCard } from './clue-card';
 import type { OrderClue } from './clues';
@@ -31,7 +32,7 @@ export function ClueBoard({ clues, answer }: { clues: OrderClue[]; answer: ItemI
   const [contentHeight, setContentHeight] = useState(0);
   const [offset, setOffset] = useState(0);
   return (
-    <View style={[layout.fill, styles.board, { backgroundColor: wash(palette.logic, 0.09) }]}>
+    <View style={[layout.fill, styles.board, { backgroundColor: withOpacity(palette.logic, 0.09) }]}>
       <ScrollView
         ref={scroller}
         role="group"
@@ -48,9 +49,9 @@ export function ClueBoard({ clues, answer }: { clues: OrderClue[]; answer: ItemI
         contentContainerStyle={[styles.content, roomy && styles.roomyContent]}
       >
         {roomy && (
-          <Txt variant="heading" color="logic" align="center">
+          <Text variant="heading" color="logic" align="center">
             {t('logic.task')}
-          </Txt>
+          </Text>
         )}
         <View role="list" style={{ gap: roomy ? space.sm : space.xs }}>
           {clues.map((clue, index) => (
@@ -66,10 +67,10 @@ export function ClueBoard({ clues, answer }: { clues: OrderClue[]; answer: ItemI
           style={({ pressed }) => [styles.moreTarget, pressed && styles.pressed]}
         >
           <View style={[layout.tightRow, styles.more, { backgroundColor: palette.logic }]}>
-            <Txt variant="caption" bold color="card" maxScale={1.3}>
+            <Text variant="caption" bold color="card" maxScale={1.3}>
               {t('logic.moreClues')}
-            </Txt>
-            <Glyph icon={ChevronDown} color="card" size={16} />
+            </Text>
+            <Icon icon={ChevronDown} color="card" size={16} />
           </View>
         </Pressable>
       )}

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { MarkBadge } from '@/components/answer-key';
-import { Glyph } from '@/components/glyph';
-import { Txt } from '@/components/txt';
+import { MarkBadge } from '@/components/ui/choice-button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { useTextScale } from '@/theme/text-scale';
-import { radius, space, TYPE_SCALE, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space, TYPE_SCALE } from '@/theme/tokens';
 
 import { isBrokenBy, type OrderClue } from './clues';
 import { ITEM_LOOKS } from './item-looks';
@@ -23,15 +24,15 @@ function Mention({ item }: { item: ItemId }): ReactNode {
   const { t } = useTranslation();
   const size = 18 * Math.min(useTextScale(), TYPE_SCALE.body.maxScale);
   return (
-    <Txt bold color={ITEM_LOOKS[item].color} style={UNBROKEN}>
+    <Text bold color={ITEM_LOOKS[item].color} style={UNBROKEN}>
       {/* Shorter than its icon, which so hangs a little below the baseline, level with the letters. */}
       <View style={{ width: size, height: size * 0.8 }}>
         <View style={StyleSheet.absoluteFill}>
-          <Glyph {...ITEM_LOOKS[item]} size={size} />
+          <Icon {...ITEM_LOOKS[item]} size={size} />
         </View>
       </View>
       {NARROW_NO_BREAK_SPACE + nameOf(t, item)}
-    </Txt>
+    </Text>
   );
 }
 
@@ -54,12 +55,15 @@ export function ClueCard({ clue, answer, roomy }: ClueCardProps): ReactNode {
       style={[
         styles.card,
         roomy && styles.roomy,
-        { backgroundColor: palette.card, borderColor: broken ? palette.bad : wash(palette.logic, 0.2) },
+        {
+          backgroundColor: palette.card,
+          borderColor: broken ? palette.bad : withOpacity(palette.logic, 0.2),
+        },
       ]}
     >
-      <Txt>
+      <Text>
         {parts.map((part, index) => (index % 2 === 0 ? part : <Mention key={index} item={part as ItemId} />))}
-      </Txt>
+      </Text>
       {answer && (
         <View
           accessible

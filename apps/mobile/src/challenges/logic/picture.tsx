@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
@@ -23,15 +23,15 @@ export function LogicPicture({ trial, answer }: PictureProps<LogicTrial, ItemId[
       </View>
       {answer && !logicRules.judge(trial, answer) && (
         <>
-          <Txt variant="caption" color="muted">
+          <Text variant="caption" color="muted">
             {t('logic.yourOrder')}
-          </Txt>
+          </Text>
           <SlotRow selectedItems={answer} correctOrder={order} judged />
         </>
       )}
-      <Txt variant="caption" color="muted">
+      <Text variant="caption" color="muted">
         {t('logic.rightOrder')}
-      </Txt>
+      </Text>
       <SlotRow selectedItems={order} correctOrder={order} />
     </View>
   );

@@ -71,7 +71,7 @@ function drawOutlines(level: LevelConfig<LogicParams>, random: Random): Outline[
 export const logicRules: ChallengeRules<LogicParams, LogicTrial, ItemId[]> = {
   levels: LEVEL_PARAMS.map((params, index) => ({ trials: index < 2 ? 10 : 7, timeLimitMs: null, params })),
 
-  deal(level, random) {
+  generateTrials(level, { random }) {
     const orders = drawDistinct(
       level.trials,
       () => random.sample(ITEM_PAIRS, level.params.itemCount).map((pair) => random.pick<ItemId>(pair)),

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MARK_LOOKS, type Mark } from '@/components/answer-key';
+import { MARK_LOOKS, type Mark } from '@/components/ui/choice-button';
 import { Flow } from '@/components/flow';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
 import { ITEM_LOOKS } from './item-looks';
 import type { ItemId } from './items';
@@ -29,10 +30,10 @@ function Slot({ index, item, isNext, mark }: SlotProps): ReactNode {
   function getStateStyle(): ViewStyle {
     if (mark || isNext) {
       const accentColor = palette[mark ? MARK_LOOKS[mark].color : 'logic'];
-      return { borderColor: accentColor, backgroundColor: wash(accentColor) };
+      return { borderColor: accentColor, backgroundColor: withOpacity(accentColor) };
     }
     if (item) return { borderColor: palette.line, backgroundColor: palette.card };
-    return { borderColor: wash(palette.muted, 0.4), borderStyle: 'dashed' };
+    return { borderColor: withOpacity(palette.muted, 0.4), borderStyle: 'dashed' };
   }
 
   return (
@@ -42,12 +43,12 @@ function Slot({ index, item, isNext, mark }: SlotProps): ReactNode {
       aria-label={writePlace(t, index, item)}
       style={[layout.fill, layout.centered, styles.slot, getStateStyle()]}
     >
-      {item && <Glyph {...ITEM_LOOKS[item]} size={24} />}
+      {item && <Icon {...ITEM_LOOKS[item]} size={24} />}
       <View style={styles.number}>
-        <Txt variant={item ? 'micro' : 'label'} bold color={mark || isNext ? 'ink' : 'muted'} maxScale={1.3}>
+        <Text variant={item ? 'micro' : 'label'} bold color={mark || isNext ? 'ink' : 'muted'} maxScale={1.3}>
           {index + 1}
-        </Txt>
-        {mark && <Glyph {...MARK_LOOKS[mark]} size={16} />}
+        </Text>
+        {mark && <Icon {...MARK_LOOKS[mark]} size={16} />}
       </View>
     </View>
   );

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { Flow } from '@/components/flow';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { radius, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { useDigitKeys, useStageKeys } from '../use-stage-keys';
 import { ClueBoard } from './clue-board';
 import { ITEM_LOOKS } from './item-looks';
 import type { ItemId } from './items';
@@ -27,10 +26,10 @@ function ItemLabel({ item, iconSize }: { item: ItemId; iconSize: number }): Reac
   const { t } = useTranslation();
   return (
     <>
-      <Glyph {...ITEM_LOOKS[item]} size={iconSize} />
-      <Txt variant="caption" bold align="center" maxScale={1.25}>
+      <Icon {...ITEM_LOOKS[item]} size={iconSize} />
+      <Text variant="caption" bold align="center" maxScale={1.25}>
         {nameOf(t, item)}
-      </Txt>
+      </Text>
     </>
   );
 }
@@ -46,11 +45,11 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
   const canUndo = !judged && placed.length > 0;
   const keyHeight = (tall ? 68 : 56) + (tray.length === 3 ? space.xl : 0);
 
-  function place(item: ItemId): void {
+  function place(item: ItemId, touchTimeMs: number): void {
     if (placed.includes(item)) return;
     const longer = [...placed, item];
     setPlaced(longer);
-    if (longer.length === tray.length) onAnswer(longer);
+    if (longer.length === tray.length) onAnswer(longer, touchTimeMs);
     else onCue('tap');
   }
 
@@ -58,12 +57,6 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
     setPlaced(placed.slice(0, -1));
     onCue('tap');
   }
-
-  useDigitKeys(tray.length, (index) => place(tray[index]));
-  useStageKeys((key) => {
-    if (key === 'Backspace' && canUndo) undo();
-    return key === 'Backspace';
-  });
 
   return (
     <View style={[layout.fill, styles.stage]}>
@@ -75,25 +68,25 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
         >
           <SlotRow selectedItems={placed} correctOrder={order} judged={judged} />
         </Announced>
-        <AnswerKey
+        <ChoiceButton
           testID="undo"
           aria-label={t('logic.undo')}
           hue="logic"
           disabled={!canUndo}
-          onPress={undo}
+          onTap={undo}
           style={[styles.undo, !canUndo && styles.spent]}
         >
-          <Glyph icon={Undo2} />
-        </AnswerKey>
+          <Icon icon={Undo2} />
+        </ChoiceButton>
       </Flow>
       <Flow direction="ltr" style={[layout.wrap, styles.row]}>
         {tray.map((item, index) => (
-          <AnswerKey
+          <ChoiceButton
             key={item}
             testID={`option-${index}`}
             hue="logic"
             disabled={placed.includes(item)}
-            onPress={() => place(item)}
+            onTap={(touchTimeMs) => place(item, touchTimeMs)}
             style={[
               layout.grow,
               { height: keyHeight, flexBasis: tray.length === 4 ? '40%' : '30%' },
@@ -101,7 +94,7 @@ export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicT
             ]}
           >
             <ItemLabel item={item} iconSize={Math.round(keyHeight * 0.42)} />
-          </AnswerKey>
+          </ChoiceButton>
         ))}
       </Flow>
     </View>

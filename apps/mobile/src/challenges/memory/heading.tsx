@@ -7,19 +7,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { Flow } from '@/components/flow';
-import { Emblem } from '@/components/glyph';
-import { Txt } from '@/components/txt';
+import { IconTile } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
-import type { StageMoment } from '../challenge';
+import type { TrialPhase } from '../challenge';
 
-const ICONS = { beat: Eye, answer: Pointer, verdict: Route };
+const ICONS = { step: Eye, answer: Pointer, verdict: Route };
 const ROOM_FOR_TITLE = { width: 380, height: 640 };
 
 interface TurnHeadingProps {
-  phase: StageMoment['phase'];
+  phase: TrialPhase['phase'];
   /** Lights shown so far, or repeated so far. */
   done: number;
   total: number;
@@ -33,19 +34,19 @@ export function TurnHeading({ phase, done, total }: TurnHeadingProps): ReactNode
   const roomy = width >= ROOM_FOR_TITLE.width && height >= ROOM_FOR_TITLE.height;
   const words = t(`memory.heading.${phase}`, { done, total });
   const filled = { backgroundColor: palette.memory, borderColor: palette.memory };
-  const hollow = { borderColor: wash(palette.muted, 0.45) };
+  const hollow = { borderColor: withOpacity(palette.muted, 0.45) };
   return (
     <>
-      <Emblem icon={ICONS[phase]} color={phase === 'answer' ? 'memory' : 'muted'} />
+      <IconTile icon={ICONS[phase]} color={phase === 'answer' ? 'memory' : 'muted'} />
       <Announced message={phase === 'verdict' ? null : words}>
-        <Txt
+        <Text
           variant={roomy ? 'title' : 'heading'}
           color={phase === 'answer' ? 'memory' : 'ink'}
           align="center"
           maxScale={1}
         >
           {words}
-        </Txt>
+        </Text>
       </Announced>
       <Flow direction="ltr" aria-hidden style={styles.dots}>
         {range(total).map((step) => (

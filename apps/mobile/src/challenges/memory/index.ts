@@ -1,5 +1,5 @@
 import type { Challenge } from '../challenge';
-import { placeOf } from '../square-grid';
+import { getCellPosition } from '../square-grid';
 import { MemoryPicture } from './picture';
 import { lightsFollowed, memoryRules, type MemoryParams, type MemoryTrial } from './rules';
 import { MemoryStage } from './stage';
@@ -18,7 +18,7 @@ export const memory: Challenge<MemoryParams, MemoryTrial, number[]> = {
       return { given: whole, right: whole, why: [tip] };
     }
     const step = followed + 1;
-    const name = (tile: number): string => t('common.place', placeOf(tile, trial.side));
+    const name = (tile: number): string => t('common.place', getCellPosition(tile, trial.side));
     const slip = taps?.at(followed);
     return {
       given: slip === undefined ? null : name(slip),

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerKey } from '@/components/answer-key';
+import { ChoiceButton } from '@/components/ui/choice-button';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
@@ -24,9 +24,9 @@ function Stop({ step, reached }: { step: number; reached: boolean }): ReactNode 
         { borderColor: memory, backgroundColor: reached ? memory : card },
       ]}
     >
-      <Txt variant="micro" bold color={reached ? 'card' : 'memory'} maxScale={1}>
+      <Text variant="micro" bold color={reached ? 'card' : 'memory'} maxScale={1}>
         {step + 1}
-      </Txt>
+      </Text>
     </View>
   );
 }
@@ -36,7 +36,9 @@ export function MemoryPicture({ trial, answer }: PictureProps<MemoryTrial, numbe
   const lights = trial.strokes.flat();
   const taps = answer ?? [];
   const followed = lightsFollowed(trial, taps);
-  const tiles = range(side * side).map((tile) => <AnswerKey key={tile} hue="memory" style={styles.tile} />);
+  const tiles = range(side * side).map((tile) => (
+    <ChoiceButton key={tile} hue="memory" style={styles.tile} />
+  ));
   return (
     <View aria-hidden style={styles.board}>
       <SquareGrid side={side} gap={space.xs} cells={tiles}>

@@ -40,7 +40,7 @@ export const memoryRules: ChallengeRules<MemoryParams, MemoryTrial, number[]> = 
     params: { length: index + 3, side: index < 3 ? 3 : 4, lightMs },
   })),
 
-  deal: ({ trials, params: { length, side, lightMs } }, random) =>
+  generateTrials: ({ trials, params: { length, side, lightMs } }, { random }) =>
     drawDistinct(trials, () => drawStrokes(length, side, random), String).map((strokes) => ({
       side,
       lightMs,
@@ -50,7 +50,7 @@ export const memoryRules: ChallengeRules<MemoryParams, MemoryTrial, number[]> = 
   judge: ({ strokes }, taps) => String(taps) === String(strokes.flat()),
 
   // No gap follows the last light, so an eager first tap is never lost.
-  beats({ strokes, lightMs }, relaxed) {
+  getSteps({ strokes, lightMs }, relaxed) {
     const slowing = relaxed ? RELAXED_SLOWING : 1;
     return strokes
       .flat()
@@ -60,7 +60,7 @@ export const memoryRules: ChallengeRules<MemoryParams, MemoryTrial, number[]> = 
       ]);
   },
 
-  onResume: 'redeal',
+  onResume: 'replace',
 
   measure: (attempts) => Math.max(0, ...attempts.map(({ trial, answer }) => lightsFollowed(trial, answer))),
 };

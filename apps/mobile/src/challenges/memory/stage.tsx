@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Mark } from '@/components/answer-key';
+import type { Mark } from '@/components/ui/choice-button';
 import { range } from '@/rules/arithmetic';
 import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
 import { SquareStage } from '../square-fit';
-import { placeOf, SquareGrid } from '../square-grid';
-import { useDigitKeys } from '../use-stage-keys';
+import { getCellPosition, SquareGrid } from '../square-grid';
 import { TurnHeading } from './heading';
 import { lightsAt, lightsFollowed, type MemoryTrial } from './rules';
 import { LightTile } from './tile';
@@ -31,8 +30,8 @@ export function MemoryStage({
   const { side } = trial;
   const lights = trial.strokes.flat();
   const { shown, lit } =
-    moment.phase === 'beat'
-      ? lightsAt(trial, moment.beat)
+    moment.phase === 'step'
+      ? lightsAt(trial, moment.stepIndex)
       : { shown: lightsFollowed(trial, taps), lit: taps.at(-1) };
 
   // No tile lights twice in a row, so a second tap on one can only be a bounce.
@@ -41,16 +40,12 @@ export function MemoryStage({
     if (!isBounce(tile)) onCue(tile);
   };
   // A tile counts on release, so a finger that slides off, or scrolls the page, costs nothing.
-  const enter = (tile: number): void => {
+  const enter = (tile: number, touchTimeMs: number): void => {
     if (isBounce(tile)) return;
     const entered = [...taps, tile];
     setTapsSoFar(entered);
-    if (tile !== lights[taps.length] || entered.length === lights.length) onAnswer(entered);
+    if (tile !== lights[taps.length] || entered.length === lights.length) onAnswer(entered, touchTimeMs);
   };
-  useDigitKeys(side === 3 ? 9 : 0, (tile) => {
-    sound(tile);
-    enter(tile);
-  });
 
   return (
     <SquareStage heading={<TurnHeading phase={moment.phase} done={shown} total={lights.length} />}>
@@ -61,7 +56,7 @@ export function MemoryStage({
           <LightTile
             key={tile}
             tile={tile}
-            label={t('common.place', placeOf(tile, side))}
+            label={t('common.place', getCellPosition(tile, side))}
             lit={tile === lit}
             open={moment.phase === 'answer'}
             mark={moment.phase === 'verdict' ? lastTapMark(trial, taps, tile) : undefined}

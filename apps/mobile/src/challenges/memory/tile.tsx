@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MARK_LOOKS, NO_PRESS_DELAY, type Mark } from '@/components/answer-key';
+import { MARK_LOOKS, type Mark } from '@/components/ui/choice-button';
 import { Appear } from '@/components/appear';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
+import { TouchTarget } from '@/components/ui/touch-target';
 import { layout } from '@/components/layout';
 import { usePalette } from '@/theme/scheme';
-import { radius, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius } from '@/theme/tokens';
 
 const BORDER = 2;
 
@@ -18,7 +20,7 @@ interface LightTileProps {
   open: boolean;
   mark?: Mark;
   onTouch(tile: number): void;
-  onTap(tile: number): void;
+  onTap(tile: number, touchTimeMs: number): void;
 }
 
 export function LightTile({ tile, label, lit, open, mark, onTouch, onTap }: LightTileProps): ReactNode {
@@ -27,28 +29,30 @@ export function LightTile({ tile, label, lit, open, mark, onTouch, onTap }: Ligh
   const shining = lit || mark !== undefined;
   const dark: ViewStyle = open
     ? { backgroundColor: palette.tint, borderColor: palette.memory }
-    : { backgroundColor: palette.card, borderColor: wash(palette.muted, 0.45) };
+    : { backgroundColor: palette.card, borderColor: withOpacity(palette.muted, 0.45) };
   return (
-    <Pressable
+    <TouchTarget
       testID={`cell-${tile}`}
       role="button"
       aria-label={label}
       disabled={!open}
-      {...NO_PRESS_DELAY}
-      onPressIn={() => onTouch(tile)}
-      onPress={() => onTap(tile)}
-      style={({ pressed }) => [
+      onTouchDown={() => onTouch(tile)}
+      onTap={(touchTimeMs) => onTap(tile, touchTimeMs)}
+      style={(pressed) => [
         layout.centered,
         styles.tile,
         shining || pressed ? { backgroundColor: light, borderColor: light, zIndex: 1 } : dark,
       ]}
     >
       {shining && (
-        <Appear durationMs={120} style={[styles.glow, { boxShadow: `0 0 32px 2px ${wash(light, 0.55)}` }]} />
+        <Appear
+          durationMs={120}
+          style={[styles.glow, { boxShadow: `0 0 32px 2px ${withOpacity(light, 0.55)}` }]}
+        />
       )}
-      {mark && <Glyph icon={MARK_LOOKS[mark].icon} color="card" size={36} />}
+      {mark && <Icon icon={MARK_LOOKS[mark].icon} color="card" size={36} />}
       {open && <View style={[styles.spot, { backgroundColor: palette.memory }]} />}
-    </Pressable>
+    </TouchTarget>
   );
 }
 

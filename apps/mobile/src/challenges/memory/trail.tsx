@@ -3,7 +3,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/theme/scheme';
 
-import { placeOf } from '../square-grid';
+import { getCellPosition } from '../square-grid';
 import { lightsFollowed, type MemoryTrial } from './rules';
 
 /** From one tile's centre to the next, in the drawing's units. */
@@ -11,7 +11,7 @@ const PITCH = 60;
 const BOW = 0.25;
 
 function centreOf(tile: number, side: number): [number, number] {
-  const { row, column } = placeOf(tile, side);
+  const { row, column } = getCellPosition(tile, side);
   return [(column - 0.5) * PITCH, (row - 0.5) * PITCH];
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/flow';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
@@ -14,13 +14,13 @@ export function NumericPicture({ trial }: PictureProps<NumericTrial, number>): R
   const steps = workOut(trial);
   return (
     <Flow direction="ltr" style={styles.lines}>
-      <Txt variant="heading" align="center">
+      <Text variant="heading" align="center">
         {writeSum(trial)} = {trial.answer}
-      </Txt>
+      </Text>
       {(steps.length > 1 ? steps : easierSteps(steps[0])).map((step, index) => (
-        <Txt key={index} variant="label" color="numeric" align="center">
+        <Text key={index} variant="label" color="numeric" align="center">
           {writeSum(step)} = {step.result}
-        </Txt>
+        </Text>
       ))}
     </Flow>
   );

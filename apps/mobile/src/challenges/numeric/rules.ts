@@ -61,7 +61,7 @@ export const numericRules: ChallengeRules<NumericParams, NumericTrial, number> =
     params: { kind, step: index < 2 ? 1 : 10 },
   })),
 
-  deal({ trials, params: { kind, step } }, random) {
+  generateTrials({ trials, params: { kind, step } }, { random }) {
     const draw = (): NumericTrial | null => {
       const sum: Sum = KINDS[kind](random);
       const [{ result: answer }] = workOut(sum).slice(-1);

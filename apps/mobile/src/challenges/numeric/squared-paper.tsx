@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
-import { wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
 
 const SQUARE = 28;
 const SQUARES = 40;
@@ -21,7 +21,7 @@ export function SquaredPaper(): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
-        <Path d={RULING} stroke={wash(palette.numeric)} />
+        <Path d={RULING} stroke={withOpacity(palette.numeric)} />
       </Svg>
     </View>
   );

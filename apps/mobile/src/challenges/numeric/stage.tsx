@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/announced';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
@@ -25,13 +25,13 @@ export function NumericStage({ trial, moment, onAnswer }: StageProps<NumericTria
       >
         <SquaredPaper />
         <Announced message={sum}>
-          <Txt testID="prompt" variant={trial.operators.length === 1 ? 'hero' : 'title'} align="center">
+          <Text testID="prompt" variant={trial.operators.length === 1 ? 'hero' : 'title'} align="center">
             {sum}
-          </Txt>
+          </Text>
         </Announced>
-        <Txt aria-hidden variant="hero" color="numeric">
+        <Text aria-hidden variant="hero" color="numeric">
           = {moment.phase === 'verdict' ? trial.answer : '?'}
-        </Txt>
+        </Text>
       </Flow>
       <NumberChoices
         options={trial.options}

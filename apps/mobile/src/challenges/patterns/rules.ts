@@ -58,6 +58,6 @@ export const patternsRules: ChallengeRules<PatternsParams, PatternsTrial, number
     timeLimitMs: index < 5 ? 20_000 : 30_000,
     params: { family, earlier: index < 2 ? [] : FAMILIES_BY_LEVEL.slice(0, index) },
   })),
-  deal: drawSession,
+  generateTrials: (level, { random }) => drawSession(level, random),
   judge: (trial, answer) => answer === trial.answer,
 };

@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { SchemeContext } from '@/theme/scheme';
-import { PALETTES, radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { PALETTES, radius, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
 import { NumberChoices } from '../number-choices';
@@ -20,7 +21,7 @@ export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTr
   const stoneSize = Math.round(Math.min(width / 5.8, Math.max(height / 12, 54), LARGEST_STONE));
   const backgroundOpacity = use(SchemeContext) === 'dark' ? 0.07 : 0.18;
   // Uses the dark palette's yellow in both themes: the light palette's brown looks grey at low opacity.
-  const backgroundColor = wash(PALETTES.dark.patterns, backgroundOpacity);
+  const backgroundColor = withOpacity(PALETTES.dark.patterns, backgroundOpacity);
   // Deferred, so that rendering the solution does not delay the verdict.
   const showsSolution = useDeferredValue(moment.phase === 'verdict');
   return (

@@ -1,12 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
 import type { PatternsTrial } from './rules';
 import { unfold, writeMove, type Hop } from './series';
@@ -38,19 +39,19 @@ function Stone({ index, text, size, digits, goal }: StoneProps): ReactNode {
     width: size,
     height: size,
     backgroundColor: palette[goal ? 'patterns' : 'card'],
-    borderColor: wash(palette.patterns, 0.35),
+    borderColor: withOpacity(palette.patterns, 0.35),
   };
   return (
     <CentredOn spot={spotOf(index)}>
       <View style={[layout.centered, styles.stone, look]}>
-        <Txt
+        <Text
           bold
           align="center"
           color={goal ? 'card' : 'ink'}
           style={{ fontSize, lineHeight: fontSize * 1.3 }}
         >
           {text}
-        </Txt>
+        </Text>
       </View>
     </CentredOn>
   );
@@ -63,9 +64,9 @@ function HopLabel({ hop, aside }: { hop: Hop; aside: boolean }): ReactNode {
   return (
     <CentredOn spot={hopShape(hop).peak}>
       <View style={[styles.step, { backgroundColor: palette[aside ? 'muted' : 'patterns'] }]}>
-        <Txt variant={text.length > 3 ? 'micro' : 'caption'} bold color="card" align="center" maxScale={1}>
+        <Text variant={text.length > 3 ? 'micro' : 'caption'} bold color="card" align="center" maxScale={1}>
           {text}
-        </Txt>
+        </Text>
       </View>
     </CentredOn>
   );

@@ -19,9 +19,9 @@ const VIOLET_ONE_IN = 3;
 export const speedRules: ChallengeRules<null, SpeedTrial, 'tap'> = {
   levels: TIME_LIMITS_MS.map((timeLimitMs) => ({ trials: 36, timeLimitMs, params: null })),
   quickFire: true,
-  onResume: 'rewind',
+  onResume: 'reshuffle',
 
-  deal: ({ trials }, random) =>
+  generateTrials: ({ trials }, { random }) =>
     random.shuffle(
       range(trials).map((index) => ({
         signal: index % VIOLET_ONE_IN === 0 ? 'violet' : 'cyan',
@@ -31,9 +31,10 @@ export const speedRules: ChallengeRules<null, SpeedTrial, 'tap'> = {
 
   judge: ({ signal }, answer) => (signal === 'cyan') === (answer === 'tap'),
 
-  beats: ({ waitMs }) => [{ ms: waitMs }],
+  getSteps: ({ waitMs }) => [{ ms: waitMs }],
 
-  example: (session) => SIGNALS.flatMap((signal) => session.find((trial) => trial.signal === signal) ?? []),
+  selectExamples: (session) =>
+    SIGNALS.flatMap((signal) => session.find((trial) => trial.signal === signal) ?? []),
 
   /** False taps. */
   measure: (attempts) => attempts.filter(({ answer, correct }) => answer === 'tap' && !correct).length,

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { MARK_LOOKS } from '@/components/answer-key';
-import { Glyph } from '@/components/glyph';
+import { MARK_LOOKS } from '@/components/ui/choice-button';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { SchemeContext } from '@/theme/scheme';
-import { PALETTES, radius, SIGNAL_HUES, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { PALETTES, radius, SIGNAL_HUES, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
 import { Ripple } from './ripple';
@@ -31,9 +32,9 @@ function Legend(): ReactNode {
       {SIGNALS.map((signal) => (
         <View key={signal} accessible style={[layout.tightRow, styles.entry]}>
           <SignalShape signal={signal} size={14} />
-          <Txt variant="caption" bold color="muted" maxScale={1.3} style={layout.shrink}>
+          <Text variant="caption" bold color="muted" maxScale={1.3} style={layout.shrink}>
             {t(`speed.${signal}.action`)}
-          </Txt>
+          </Text>
         </View>
       ))}
     </View>
@@ -51,12 +52,12 @@ function Afterimage({
   correct: boolean;
 }): ReactNode {
   const { icon, color } = MARK_LOOKS[correct ? 'right' : 'wrong'];
-  const tint = { borderColor: NIGHT[color], backgroundColor: wash(NIGHT[color]) };
+  const tint = { borderColor: NIGHT[color], backgroundColor: withOpacity(NIGHT[color]) };
   return (
     <>
       {correct && signal === 'cyan' && <Ripple size={size} color={SIGNAL_HUES.cyan} />}
       <View style={[layout.centered, styles.afterimage, signalOutline(signal, size), tint]}>
-        <Glyph icon={icon} color={color} size={size / 3} />
+        <Icon icon={icon} color={color} size={size / 3} />
       </View>
     </>
   );
@@ -70,12 +71,12 @@ export function SpeedStage({
   const { t } = useTranslation();
   const size = Math.min(Math.round(useWindowDimensions().width * SIGNAL_SHARE_OF_WIDTH), LARGEST_SIGNAL);
   const [earlyTouches, setEarlyTouches] = useState(0);
-  const waiting = moment.phase === 'beat';
+  const waiting = moment.phase === 'step';
   const showing = moment.phase === 'answer';
 
   function touch(): void {
     // The runner decides whether it counts: it knows the phase before this render does.
-    onAnswer('tap');
+    onAnswer('tap', performance.now());
     if (waiting) setEarlyTouches((count) => count + 1);
   }
 
@@ -90,9 +91,9 @@ export function SpeedStage({
           {waiting && earlyTouches > 0 && (
             <>
               <Ripple key={earlyTouches} size={space.xl} color={NIGHT.muted} />
-              <Txt variant="caption" color="muted" align="center" maxScale={1.3} style={styles.early}>
+              <Text variant="caption" color="muted" align="center" maxScale={1.3} style={styles.early}>
                 {t('speed.early')}
-              </Txt>
+              </Text>
             </>
           )}
           <Announced role="alert" message={showing ? t(`speed.${signal}.name`) : null}>

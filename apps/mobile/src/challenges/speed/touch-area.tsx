@@ -5,15 +5,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { radius } from '@/theme/tokens';
 
-import { useStageKeys } from '../use-stage-keys';
-
 /** Covers its parent and reports each finger as it lands, Space, and a screen reader's activation. */
 export function TouchArea({ onTouch }: { onTouch(): void }): ReactNode {
   const { t } = useTranslation();
-  useStageKeys((key) => {
-    if (key === ' ') onTouch();
-    return key === ' ';
-  });
 
   // Unlike Tap, a manual gesture outlasts a long hold and still hears a second finger.
   const landing = Gesture.Manual().runOnJS(true).onTouchesDown(onTouch);

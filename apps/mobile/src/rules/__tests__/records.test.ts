@@ -2,11 +2,11 @@ import { played } from '../../../test/played';
 import { ACHIEVEMENT_IDS } from '../achievements';
 import { range } from '../arithmetic';
 import { CATEGORY_IDS } from '../categories';
-import { streakOn } from '../daily-points';
+import { getStreakLength } from '../daily-points';
 import { daysUpTo } from '../dates';
 import { gainsFrom } from '../gains';
 import { accessTo, bestIn, progressAt } from '../levels';
-import { rankAt } from '../ranks';
+import { getRank } from '../ranks';
 import { applySessions, NO_RECORDS } from '../records';
 
 const after = (...sessions) => applySessions(NO_RECORDS, sessions);
@@ -64,12 +64,12 @@ test.each([
   [39_999, 'master'],
   [40_000, 'grandmaster'],
 ])('%i points rank as %s', (points, id) => {
-  expect(rankAt(points).id).toBe(id);
+  expect(getRank(points).id).toBe(id);
 });
 
 test('a rank says how far the next one is', () => {
-  expect(rankAt(1250)).toEqual({ id: 'apprentice', next: { id: 'adept', pointsToGo: 750 }, fraction: 0.5 });
-  expect(rankAt(50_000)).toEqual({ id: 'grandmaster', next: null, fraction: 1 });
+  expect(getRank(1250)).toEqual({ id: 'apprentice', next: { id: 'adept', pointsToGo: 750 }, fraction: 0.5 });
+  expect(getRank(50_000)).toEqual({ id: 'grandmaster', next: null, fraction: 1 });
 });
 
 test.each([
@@ -79,7 +79,7 @@ test.each([
   ['meets a day without points', { '2026-06-08': 10, '2026-06-09': 0, '2026-06-10': 10 }, 1],
   ['has a date after today', { '2026-06-09': 10, '2026-06-10': 10, '2026-06-12': 10 }, 2],
 ])('a streak that %s', (_, dailyPoints, days) => {
-  expect(streakOn(dailyPoints, '2026-06-10')).toBe(days);
+  expect(getStreakLength(dailyPoints, '2026-06-10')).toBe(days);
 });
 
 describe('gains', () => {

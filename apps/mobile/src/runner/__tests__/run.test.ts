@@ -7,10 +7,10 @@ import { exampleScript, practiceScript, sessionScript } from '../scripts';
 /** A game of repeating a number. */
 const echo = {
   levels: range(10).map(() => ({ trials: 2, timeLimitMs: 5000, params: {} })),
-  deal: ({ trials }, random) => range(trials).map(() => random.int(1, 1e6)),
+  generateTrials: ({ trials }, { random }) => range(trials).map(() => random.int(1, 1e6)),
   judge: (trial, answer) => trial === answer,
 };
-const withBeats = { ...echo, beats: () => [{ ms: 500, cue: 3 }, { ms: 500 }] };
+const withBeats = { ...echo, getSteps: () => [{ ms: 500, cue: 3 }, { ms: 500 }] };
 
 const session = (rules = echo, options) => fakeRun(rules, (dealer) => sessionScript(dealer, 1), options);
 const wait = (ms) => jest.advanceTimersByTime(ms);
@@ -46,7 +46,7 @@ describe('a session', () => {
     const { run, cues } = session(withBeats);
     wait(3700);
     run.answer(1);
-    expect(run.snapshot()).toMatchObject({ moment: { phase: 'beat', beat: 1 }, attempts: [] });
+    expect(run.snapshot()).toMatchObject({ moment: { phase: 'step', stepIndex: 1 }, attempts: [] });
     expect(cues.at(-1)).toBe(3);
   });
 
@@ -90,9 +90,9 @@ describe('a pause', () => {
   });
 
   test.each([
-    ['rewind', 'answer', 4200, { phase: 'beat', beat: 0 }, true],
-    ['redeal', 'beats', 3700, { phase: 'beat', beat: 0 }, false],
-    ['redeal', 'answer', 4200, { phase: 'answer' }, true],
+    ['reshuffle', 'answer', 4200, { phase: 'step', stepIndex: 0 }, true],
+    ['replace', 'beats', 3700, { phase: 'step', stepIndex: 0 }, false],
+    ['replace', 'answer', 4200, { phase: 'answer' }, true],
   ])('in a game that asks to %s, during its %s', (onResume, _, ms, moment, sameTrial) => {
     const { run } = session({ ...withBeats, onResume });
     wait(ms);

@@ -3,29 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Page } from '@/components/page';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { ACHIEVEMENT_IDS, headwayOn } from '@/rules/achievements';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { useToday } from '../use-today';
 import { Badge } from './badge';
 
 export function Achievements(): ReactNode {
   const { t } = useTranslation();
-  const records = usePlayer((state) => state.records);
+  const records = useAppSelector((state) => state.records);
   const today = useToday();
   return (
     <Page inTabs>
       <View>
-        <Txt role="heading" variant="title">
+        <Text role="heading" variant="title">
           {t('tabs.achievements')}
-        </Txt>
-        <Txt variant="caption" color="muted">
+        </Text>
+        <Text variant="caption" color="muted">
           {t('achievements.earnedOf', {
             earned: Object.keys(records.achievements).length,
             total: ACHIEVEMENT_IDS.length,
           })}
-        </Txt>
+        </Text>
       </View>
       {ACHIEVEMENT_IDS.map((id) => {
         const earnedAt = records.achievements[id];

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Emblem, Glyph } from '@/components/glyph';
+import { IconTile, Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Meter } from '@/components/meter';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
 import { GOALS, type AchievementId } from '@/rules/achievements';
 import { space } from '@/theme/tokens';
@@ -23,38 +23,38 @@ interface BadgeProps {
 export function Badge({ id, status }: BadgeProps): ReactNode {
   const { t } = useTranslation();
   const { date } = useLocale();
-  const cramped = useCramped();
+  const isNarrow = useIsNarrow();
   const { gauge, target } = GOALS[id];
   const earned = 'earnedAt' in status;
   return (
-    <Panel testID={`achievement-${id}`} contentStyle={!cramped && layout.row}>
-      <Emblem icon={ACHIEVEMENT_ICONS[id]} color={earned ? 'warn' : 'muted'} size={56} />
-      <View accessible style={[!cramped && layout.fill, styles.words]}>
+    <Card testID={`achievement-${id}`} style={!isNarrow && layout.row}>
+      <IconTile icon={ACHIEVEMENT_ICONS[id]} color={earned ? 'warn' : 'muted'} size={56} />
+      <View accessible style={[!isNarrow && layout.fill, styles.words]}>
         <View>
-          <Txt variant="label" color={earned ? 'ink' : 'muted'}>
+          <Text variant="label" color={earned ? 'ink' : 'muted'}>
             {t(`achievements.${id}.name`)}
-          </Txt>
-          <Txt variant="caption" color="muted">
+          </Text>
+          <Text variant="caption" color="muted">
             {t(`achievements.${id}.condition`)}
-          </Txt>
+          </Text>
         </View>
         {earned ? (
           <View style={layout.tightRow}>
-            <Glyph icon={Check} color="good" size={16} />
-            <Txt variant="caption" bold color="good" style={layout.shrink}>
+            <Icon icon={Check} color="good" size={16} />
+            <Text variant="caption" bold color="good" style={layout.shrink}>
               {t('achievements.earnedOn', { date: date(status.earnedAt, 'full') })}
-            </Txt>
+            </Text>
           </View>
         ) : (
           <>
-            <Meter fraction={Math.min(1, status.headway / target)} />
-            <Txt variant="micro" color="muted">
+            <ProgressBar fraction={Math.min(1, status.headway / target)} />
+            <Text variant="micro" color="muted">
               {t(`achievements.headway.${gauge}`, { current: status.headway, count: target })}
-            </Txt>
+            </Text>
           </>
         )}
       </View>
-    </Panel>
+    </Card>
   );
 }
 

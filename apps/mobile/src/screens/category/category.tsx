@@ -6,22 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { CategoryHeading } from '@/components/category-heading';
 import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
 import { LEVEL_NUMBERS } from '@/rules/categories';
 import { selectHighestPlayable } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
 import { LevelRow } from './level-row';
 
 function LevelList({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
-  const frontier = usePlayer((state) => selectHighestPlayable(state, categoryId));
+  const frontier = useAppSelector((state) => selectHighestPlayable(state, categoryId));
   return (
     <Page>
       <TopBar>
-        <Pill
+        <Button
           testID="how-to-play"
           compact
           tone="soft"

@@ -6,20 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
+import { Card } from '@/components/ui/card';
 import { PremiumTag } from '@/components/premium-tag';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
 import type { LevelRef } from '@/rules/categories';
 import { progressAt } from '@/rules/levels';
 import { isPass, PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { radius, space } from '@/theme/tokens';
 
 import { playHref } from '../level-links';
 
@@ -32,10 +33,10 @@ function PassedScore({ accuracy }: { accuracy: number }): ReactNode {
       aria-label={`${t('category.passed')}. ${t('category.best', { accuracy })}`}
       style={layout.tightRow}
     >
-      <Glyph icon={Check} color="good" size={16} />
-      <Txt variant="label" color="good">
+      <Icon icon={Check} color="good" size={16} />
+      <Text variant="label" color="good">
         {percent(accuracy)}
-      </Txt>
+      </Text>
     </View>
   );
 }
@@ -44,55 +45,55 @@ function PassedScore({ accuracy }: { accuracy: number }): ReactNode {
 export function LevelRow({ categoryId, level, isFrontier }: LevelRef & { isFrontier: boolean }): ReactNode {
   const { t } = useTranslation();
   const hue = usePalette()[categoryId];
-  const cramped = useCramped();
+  const isNarrow = useIsNarrow();
   const target = { categoryId, level };
-  const access = usePlayer((state) => selectAccess(state, target));
-  const best = usePlayer((state) => progressAt(state.records.levels, target)?.bestAccuracy);
+  const access = useAppSelector((state) => selectAccess(state, target));
+  const best = useAppSelector((state) => progressAt(state.records.levels, target)?.bestAccuracy);
   const passed = best !== undefined && isPass(best);
   const isNext = isFrontier && !passed;
   const challenge = CHALLENGES[categoryId];
   const open = (): void => router.navigate(access === 'open' ? playHref(target) : '/paywall');
 
   return (
-    <Panel
+    <Card
       testID={`level-${level}`}
       onPress={access === 'unearned' ? undefined : open}
-      contentStyle={[cramped ? styles.stacked : layout.row, styles.row, isNext && { borderColor: hue }]}
+      style={[isNarrow ? styles.stacked : layout.row, styles.row, isNext && { borderColor: hue }]}
     >
-      {!cramped && (
-        <View aria-hidden style={[layout.centered, styles.number, { backgroundColor: wash(hue) }]}>
-          <Txt variant="label" color={categoryId} maxScale={1.3}>
+      {!isNarrow && (
+        <View aria-hidden style={[layout.centered, styles.number, { backgroundColor: withOpacity(hue) }]}>
+          <Text variant="label" color={categoryId} maxScale={1.3}>
             {level}
-          </Txt>
+          </Text>
         </View>
       )}
-      <View style={cramped ? styles.wide : layout.fill}>
-        <Txt variant="label">{t('common.level', { level })}</Txt>
-        <Txt variant="caption" color="muted">
+      <View style={isNarrow ? styles.wide : layout.fill}>
+        <Text variant="label">{t('common.level', { level })}</Text>
+        <Text variant="caption" color="muted">
           {challenge.summarize(challenge.levels[level - 1], t)}
-        </Txt>
+        </Text>
         {access === 'unearned' && (
-          <Txt variant="caption" color="muted">
+          <Text variant="caption" color="muted">
             {t('category.unearned', { mark: PASS_MARK, level: level - 1 })}
-          </Txt>
+          </Text>
         )}
         {best !== undefined && !passed && (
-          <Txt variant="caption" color="muted">
+          <Text variant="caption" color="muted">
             {t('category.best', { accuracy: best })}
-          </Txt>
+          </Text>
         )}
       </View>
       {access === 'premium' && <PremiumTag />}
-      {access === 'unearned' && !cramped && <Glyph icon={Lock} color="muted" size={18} />}
+      {access === 'unearned' && !isNarrow && <Icon icon={Lock} color="muted" size={18} />}
       {access === 'open' && passed && <PassedScore accuracy={best} />}
       {isNext && (
         <View style={[styles.play, { backgroundColor: hue }]}>
-          <Txt variant="label" color="onBrand">
+          <Text variant="label" color="onBrand">
             {t('common.play')}
-          </Txt>
+          </Text>
         </View>
       )}
-    </Panel>
+    </Card>
   );
 }
 

@@ -9,11 +9,11 @@ import { layout } from '@/components/layout';
 import { RowGroup } from '@/components/icon-row';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
-import { Txt } from '@/components/txt';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import type { LevelRef } from '@/rules/categories';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { StreakFigure } from '../progress/streak-figure';
 import { useLatestSessions } from '../use-latest-sessions';
@@ -26,9 +26,9 @@ function LatestScore({ categoryId, level }: LevelRef): ReactNode {
   const latest = useLatestSessions(categoryId).sessions?.findLast((session) => session.level === level);
   return (
     latest && (
-      <Txt variant="label" maxScale={1.3}>
+      <Text variant="label" maxScale={1.3}>
         {percent(latest.accuracy)}
-      </Txt>
+      </Text>
     )
   );
 }
@@ -37,12 +37,12 @@ export function CircuitSummary(): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
   const today = useToday();
-  const points = usePlayer((state) => state.records.dailyPoints[today] ?? 0);
+  const points = useAppSelector((state) => state.records.dailyPoints[today] ?? 0);
   const steps = useCircuit();
   const done = steps.filter((step) => step.done).length;
   const complete = done === steps.length;
   return (
-    <Page footer={<Pill label={t('common.done')} onPress={() => router.dismissTo('/')} />}>
+    <Page footer={<Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}>
       <Notice
         icon={Trophy}
         title={t(complete ? 'circuit.complete' : 'circuit.title')}

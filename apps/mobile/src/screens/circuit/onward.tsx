@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 
 import { levelTitle, playHref } from '../level-links';
 import { useCircuit } from './use-circuit';
@@ -12,7 +12,7 @@ export function Onward(): ReactNode {
   const { t } = useTranslation();
   const next = useCircuit().find((step) => !step.done);
   return (
-    <Pill
+    <Button
       testID="onward"
       label={next ? t('circuit.next', { level: levelTitle(t, next) }) : t('circuit.finish')}
       onPress={() => router.replace(next ? playHref(next, 'circuit') : '/circuit')}

@@ -1,11 +1,11 @@
 import { circuitOn, type CircuitStep } from '@/rules/circuit';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { useToday } from '../use-today';
 
 export function useCircuit(): CircuitStep[] {
   const today = useToday();
-  const records = usePlayer((state) => state.records);
-  const entitlement = usePlayer((state) => state.entitlement);
+  const records = useAppSelector((state) => state.records);
+  const entitlement = useAppSelector((state) => state.entitlement);
   return circuitOn(records, entitlement, today);
 }

@@ -4,44 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
-import { Emblem } from '@/components/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { LevelPips } from '@/components/level-pips';
-import { Panel } from '@/components/panel';
+import { Card } from '@/components/ui/card';
 import { PremiumTag } from '@/components/premium-tag';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { freeMaxLevel } from '@/rules/categories';
 import { highestUnlocked } from '@/rules/levels';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';
 
 import type { InCategory } from '../category-route';
 
 export function CategoryTile({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
-  const cramped = useCramped();
-  const level = usePlayer((state) => highestUnlocked(state.records.levels, categoryId));
-  const premium = usePlayer((state) => state.entitlement.premium);
+  const isNarrow = useIsNarrow();
+  const level = useAppSelector((state) => highestUnlocked(state.records.levels, categoryId));
+  const premium = useAppSelector((state) => state.entitlement.premium);
   return (
-    <Panel
+    <Card
       testID={`tile-${categoryId}`}
-      style={cramped ? styles.whole : styles.half}
-      contentStyle={styles.content}
+      style={[isNarrow ? styles.whole : styles.half, styles.content]}
       onPress={() => router.navigate(`/category/${categoryId}`)}
     >
       <View style={[layout.spread, styles.top]}>
-        <Emblem icon={CATEGORY_ICONS[categoryId]} color={categoryId} />
+        <IconTile icon={CATEGORY_ICONS[categoryId]} color={categoryId} />
         {!premium && freeMaxLevel(categoryId) === 0 && <PremiumTag />}
       </View>
       <View style={layout.grow}>
-        <Txt variant="label">{t(`categories.${categoryId}.name`)}</Txt>
-        <Txt variant="caption" color="muted">
+        <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
+        <Text variant="caption" color="muted">
           {t('home.levelOfTen', { level })}
-        </Txt>
+        </Text>
       </View>
       <LevelPips categoryId={categoryId} level={level} />
-    </Panel>
+    </Card>
   );
 }
 

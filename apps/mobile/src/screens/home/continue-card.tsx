@@ -4,37 +4,32 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import type { LevelRef } from '@/rules/categories';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { levelTitle, playHref } from '../level-links';
 
 export function ContinueCard(): ReactNode {
   const { t } = useTranslation();
-  const cramped = useCramped();
-  const { lastCategoryId, lastLevel } = usePlayer((state) => state.settings);
+  const isNarrow = useIsNarrow();
+  const { lastCategoryId, lastLevel } = useAppSelector((state) => state.settings);
   const target: LevelRef = { categoryId: lastCategoryId ?? 'memory', level: lastLevel ?? 1 };
   return (
-    <Panel
-      testID="continue"
-      fill="brand"
-      contentStyle={layout.row}
-      onPress={() => router.navigate(playHref(target))}
-    >
+    <Card testID="continue" fill="brand" style={layout.row} onPress={() => router.navigate(playHref(target))}>
       <View style={layout.fill}>
-        <Txt variant="caption" color="onBrand">
+        <Text variant="caption" color="onBrand">
           {t(lastCategoryId ? 'home.continue' : 'home.firstSession')}
-        </Txt>
-        <Txt variant="heading" color="onBrand">
+        </Text>
+        <Text variant="heading" color="onBrand">
           {lastCategoryId ? levelTitle(t, target) : t('home.startWithMemory')}
-        </Txt>
+        </Text>
       </View>
-      {!cramped && <Glyph icon={CirclePlay} color="onBrand" size={40} />}
-    </Panel>
+      {!isNarrow && <Icon icon={CirclePlay} color="onBrand" size={40} />}
+    </Card>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { CATEGORY_IDS } from '@/rules/categories';
 
 import { CircuitCard } from '../circuit/circuit-card';
@@ -16,9 +16,9 @@ export function Home(): ReactNode {
   return (
     <Page inTabs>
       <View style={layout.spread}>
-        <Txt role="heading" variant="title">
+        <Text role="heading" variant="title">
           Eightwits
-        </Txt>
+        </Text>
         <StreakChip />
       </View>
       <TodayCard />

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
-import { usePlayer } from '@/state/hooks';
+import { Text } from '@/components/ui/text';
+import { useAppSelector } from '@/state/hooks';
 import { selectStreak } from '@/state/stats';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
@@ -17,7 +17,7 @@ export function StreakChip(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
-  const streak = usePlayer((state) => selectStreak(state, today));
+  const streak = useAppSelector((state) => selectStreak(state, today));
   if (streak === 0) return null;
   const days = t('common.days', { count: streak });
   return (
@@ -27,10 +27,10 @@ export function StreakChip(): ReactNode {
       aria-label={`${t('common.streak')}: ${days}`}
       style={[layout.tightRow, styles.chip, { backgroundColor: palette.tint }]}
     >
-      <Glyph icon={Flame} color="brand" size={16} />
-      <Txt variant="caption" bold color="brand">
+      <Icon icon={Flame} color="brand" size={16} />
+      <Text variant="caption" bold color="brand">
         {days}
-      </Txt>
+      </Text>
     </View>
   );
 }

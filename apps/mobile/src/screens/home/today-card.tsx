@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { Meter } from '@/components/meter';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectRank } from '@/state/stats';
 
 import { useToday } from '../use-today';
@@ -17,33 +17,33 @@ export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
   const today = useToday();
-  const points = usePlayer((state) => state.records.dailyPoints[today] ?? 0);
-  const { id, next, fraction } = usePlayer(selectRank);
-  const cramped = useCramped();
-  const rankSide = cramped ? 'start' : 'end';
+  const points = useAppSelector((state) => state.records.dailyPoints[today] ?? 0);
+  const { id, next, fraction } = useAppSelector(selectRank);
+  const isNarrow = useIsNarrow();
+  const rankSide = isNarrow ? 'start' : 'end';
   return (
-    <Panel>
-      <View style={!cramped && layout.row}>
+    <Card>
+      <View style={!isNarrow && layout.row}>
         <View accessible style={layout.grow}>
-          <Txt variant="caption" color="muted">
+          <Text variant="caption" color="muted">
             {t('home.todaysPoints')}
-          </Txt>
-          <Txt testID="points-today" variant="title">
+          </Text>
+          <Text testID="points-today" variant="title">
             {number(points)}
-          </Txt>
+          </Text>
         </View>
         <View accessible style={layout.shrink}>
-          <Txt variant="label" align={rankSide}>
+          <Text variant="label" align={rankSide}>
             {t(`ranks.${id}`)}
-          </Txt>
-          <Txt variant="caption" color="muted" align={rankSide}>
+          </Text>
+          <Text variant="caption" color="muted" align={rankSide}>
             {next
               ? t('home.toNextRank', { points: next.pointsToGo, rank: t(`ranks.${next.id}`) })
               : t('home.topRank')}
-          </Txt>
+          </Text>
         </View>
       </View>
-      <Meter fraction={fraction} />
-    </Panel>
+      <ProgressBar fraction={fraction} />
+    </Card>
   );
 }

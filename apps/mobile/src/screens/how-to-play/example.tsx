@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { LiveStage } from '@/runner/live-stage';
 import { exampleScript } from '@/runner/scripts';
 import { Solution } from '@/runner/solution';
@@ -25,7 +25,7 @@ export function Example({ categoryId, serial, bringIntoView, onAnother }: Exampl
   const { t } = useTranslation();
   const challenge = CHALLENGES[categoryId];
   const [run, state] = useRun(challenge, useRunPreferences(), exampleScript);
-  const playsByItself = state.round.beats.length > 0;
+  const playsByItself = state.round.steps.length > 0;
   // Lights and signals would go by while the player is still reading the rule, so they wait for a tap.
   const [begun, setBegun] = useState(serial > 0 || !playsByItself);
   useEffect(() => {
@@ -45,7 +45,7 @@ export function Example({ categoryId, serial, bringIntoView, onAnother }: Exampl
           title={t(state.explaining.correct ? 'howTo.gotIt' : 'howTo.notQuite')}
           {...state.explaining}
         />
-        <Pill
+        <Button
           tone="soft"
           label={t(isLast ? 'howTo.another' : 'common.next')}
           onPress={isLast ? onAnother : run.proceed}
@@ -58,7 +58,7 @@ export function Example({ categoryId, serial, bringIntoView, onAnother }: Exampl
       {begun ? (
         <VerdictLine state={state} caption={t('howTo.example')} />
       ) : (
-        <Pill
+        <Button
           testID="begin-example"
           compact
           tone="soft"

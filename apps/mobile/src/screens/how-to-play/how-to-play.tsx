@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { selectHighestPlayable } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
 import { playHref } from '../level-links';
@@ -12,16 +12,16 @@ import { Lesson } from './lesson';
 
 function LessonOnRequest({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
-  const level = usePlayer((state) => selectHighestPlayable(state, categoryId));
+  const level = useAppSelector((state) => selectHighestPlayable(state, categoryId));
   const action =
     level > 0 ? (
-      <Pill
+      <Button
         testID="start"
         label={t('howTo.start')}
         onPress={() => router.replace(playHref({ categoryId, level }, 'lesson'))}
       />
     ) : (
-      <Pill label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
+      <Button label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
     );
   return <Lesson categoryId={categoryId} action={action} />;
 }

@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
 import { TopBar } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 
 import type { InCategory } from '../category-route';
 import { Example } from './example';
@@ -20,11 +20,11 @@ export function Lesson({ categoryId, action }: InCategory & { action: ReactNode 
   return (
     <Page scrollRef={scroller} alwaysPinned footer={action}>
       <TopBar>
-        <Txt role="heading" variant="heading" maxScale={1.2} style={layout.fill}>
+        <Text role="heading" variant="heading" maxScale={1.2} style={layout.fill}>
           {t(`categories.${categoryId}.name`)}
-        </Txt>
+        </Text>
       </TopBar>
-      <Txt>{t(`categories.${categoryId}.rule`)}</Txt>
+      <Text>{t(`categories.${categoryId}.rule`)}</Text>
       {focused && (
         <Example
           key={examplesDone}

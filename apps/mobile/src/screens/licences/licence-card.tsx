@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { LanguageContext } from '@/i18n/use-locale';
 import { radius, space } from '@/theme/tokens';
 
@@ -28,20 +28,20 @@ function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
       <Flow direction="ltr" style={styles.text}>
         {credits.map(({ libraries, copyright }) => (
           <View key={copyright}>
-            <Txt variant="caption" bold>
+            <Text variant="caption" bold>
               {libraries.join(', ')}
-            </Txt>
+            </Text>
             {copyright !== '' && (
-              <Txt variant="caption" color="muted">
+              <Text variant="caption" color="muted">
                 {copyright}
-              </Txt>
+              </Text>
             )}
           </View>
         ))}
         {terms.split('\n').map((paragraph, place) => (
-          <Txt key={place} variant="caption">
+          <Text key={place} variant="caption">
             {paragraph}
-          </Txt>
+          </Text>
         ))}
       </Flow>
     </LanguageContext>
@@ -54,7 +54,7 @@ export function LicenceCard({ name, credits, terms }: Licence): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const libraries = [...new Set(credits.flatMap((credit) => credit.libraries))];
   return (
-    <Panel contentStyle={styles.card}>
+    <Card style={styles.card}>
       <TouchableRipple
         role="button"
         aria-expanded={isOpen}
@@ -64,18 +64,18 @@ export function LicenceCard({ name, credits, terms }: Licence): ReactNode {
       >
         <View style={layout.row}>
           <View style={layout.fill}>
-            <Txt variant="label">{name}</Txt>
-            <Txt variant="caption" color="muted">
+            <Text variant="label">{name}</Text>
+            <Text variant="caption" color="muted">
               {libraries.length > MOST_NAMED
                 ? t('about.projects', { count: libraries.length })
                 : libraries.join(', ')}
-            </Txt>
+            </Text>
           </View>
-          <Glyph icon={isOpen ? ChevronUp : ChevronDown} color="muted" size={18} />
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" size={18} />
         </View>
       </TouchableRipple>
       {isOpen && <LicenceText credits={credits} terms={terms} />}
-    </Panel>
+    </Card>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/page';
 import { TopBar } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 
 import { LicenceCard } from './licence-card';
 import licences from './licences.json';
@@ -13,10 +13,10 @@ export function Licences(): ReactNode {
   return (
     <Page>
       <TopBar />
-      <Txt role="heading" variant="title">
+      <Text role="heading" variant="title">
         {t('about.licences')}
-      </Txt>
-      <Txt color="muted">{t('about.licencesIntro')}</Txt>
+      </Text>
+      <Text color="muted">{t('about.licencesIntro')}</Text>
       {licences.map((licence, place) => (
         <LicenceCard key={place} {...licence} />
       ))}

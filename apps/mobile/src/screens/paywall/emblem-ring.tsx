@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
-import { Emblem, Glyph } from '@/components/glyph';
+import { IconTile, Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { usePalette } from '@/theme/scheme';
@@ -18,7 +18,7 @@ export function EmblemRing({ icon, size }: { icon: LucideIcon; size: number }): 
     <View style={[layout.centered, styles.ring, { width: size, height: size }]}>
       <View style={[styles.round, { padding: size * 0.05, backgroundColor: palette.tint }]}>
         <View style={[styles.round, { padding: size * 0.08, backgroundColor: palette.brand }]}>
-          <Glyph icon={icon} color="onBrand" size={size * 0.16} />
+          <Icon icon={icon} color="onBrand" size={size * 0.16} />
         </View>
       </View>
       {CATEGORY_IDS.map((id, index) => {
@@ -26,7 +26,7 @@ export function EmblemRing({ icon, size }: { icon: LucideIcon; size: number }): 
         const transform = [{ translateX: orbit * Math.sin(angle) }, { translateY: -orbit * Math.cos(angle) }];
         return (
           <View key={id} style={[styles.orbiting, { transform }]}>
-            <Emblem icon={CATEGORY_ICONS[id]} color={id} size={emblemSize} />
+            <IconTile icon={CATEGORY_ICONS[id]} color={id} size={emblemSize} />
           </View>
         );
       })}
@@ -39,7 +39,7 @@ export function EmblemStrip(): ReactNode {
   return (
     <View style={styles.strip}>
       {CATEGORY_IDS.map((id) => (
-        <Emblem key={id} icon={CATEGORY_ICONS[id]} color={id} size={33} />
+        <IconTile key={id} icon={CATEGORY_ICONS[id]} color={id} size={33} />
       ))}
     </View>
   );

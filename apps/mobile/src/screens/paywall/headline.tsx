@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GlyphButton } from '@/components/glyph-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/layout';
 import { leaveScreen } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useTextScale } from '@/theme/text-scale';
 import { space } from '@/theme/tokens';
 
@@ -25,15 +25,15 @@ export function Headline({ owned }: { owned: boolean }): ReactNode {
   const spare = useSafeAreaFrame().height - top - bottom - TEXT_HEIGHT * useTextScale();
   const hasRoom = spare >= RING_SIZE.min;
   const align = hasRoom ? 'center' : 'start';
-  const close = <GlyphButton icon={X} label={t('common.close')} onPress={leaveScreen} />;
+  const close = <IconButton icon={X} label={t('common.close')} onPress={leaveScreen} />;
   const words = (
     <View style={!hasRoom && layout.fill}>
-      <Txt role="heading" variant={hasRoom ? 'title' : 'heading'} align={align}>
+      <Text role="heading" variant={hasRoom ? 'title' : 'heading'} align={align}>
         {t(owned ? 'paywall.owned' : 'paywall.title')}
-      </Txt>
-      <Txt variant={hasRoom ? 'body' : 'caption'} color="muted" align={align}>
+      </Text>
+      <Text variant={hasRoom ? 'body' : 'caption'} color="muted" align={align}>
         {t(owned ? 'paywall.ownedBody' : 'paywall.subtitle')}
-      </Txt>
+      </Text>
     </View>
   );
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 
 import { StoreNote } from './store-note';
 import type { Offer } from './use-offer';
@@ -20,7 +20,7 @@ export function OfferActions({ state, buy, tryAgain, restoring, restore }: Offer
       ) : state.step === 'unavailable' ? (
         <StoreNote icon={CloudOff} title={t('paywall.unavailable')} body={t('paywall.unavailableBody')} />
       ) : (
-        <Pill
+        <Button
           testID="buy"
           label={'price' in state ? t('paywall.buyFor', { price: state.price }) : t('paywall.buy')}
           busy={state.step !== 'ready'}
@@ -30,9 +30,9 @@ export function OfferActions({ state, buy, tryAgain, restoring, restore }: Offer
       )}
       <View style={layout.wrap}>
         {state.step === 'unavailable' && (
-          <Pill compact label={t('common.tryAgain')} onPress={tryAgain} style={layout.grow} />
+          <Button compact label={t('common.tryAgain')} onPress={tryAgain} style={layout.grow} />
         )}
-        <Pill
+        <Button
           compact
           tone="soft"
           label={t('paywall.restore')}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { ToastOutlet } from '@/components/toasts';
 import { leaveScreen } from '@/components/top-bar';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { Benefits } from './benefits';
 import { Headline } from './headline';
@@ -34,7 +34,7 @@ function ForSale({ sold }: { sold: boolean }): ReactNode {
 function AlreadyOwned(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page footer={<Pill label={t('common.done')} onPress={leaveScreen} />}>
+    <Page footer={<Button label={t('common.done')} onPress={leaveScreen} />}>
       <Headline owned />
       <Benefits />
     </Page>
@@ -42,7 +42,7 @@ function AlreadyOwned(): ReactNode {
 }
 
 export function Paywall(): ReactNode {
-  const premium = usePlayer((state) => state.entitlement.premium);
+  const premium = useAppSelector((state) => state.entitlement.premium);
   const [ownedOnOpening] = useState(premium);
   // A native modal has insets of its own, and hides the root's toasts.
   return (

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
-import { useCramped } from '@/components/use-cramped';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
@@ -19,19 +19,19 @@ interface StoreNoteProps {
 /** Says why there is no Buy button. */
 export function StoreNote({ icon, title, body }: StoreNoteProps): ReactNode {
   const palette = usePalette();
-  const cramped = useCramped();
+  const isNarrow = useIsNarrow();
   return (
     <Announced
       role="alert"
       message={title}
       style={[layout.row, styles.note, { backgroundColor: palette.card, borderColor: palette.warn }]}
     >
-      {!cramped && <Glyph icon={icon} color="warn" />}
+      {!isNarrow && <Icon icon={icon} color="warn" />}
       <View style={layout.fill}>
-        <Txt variant="label">{title}</Txt>
-        <Txt variant="caption" color="muted">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="muted">
           {body}
-        </Txt>
+        </Text>
       </View>
     </Announced>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toast } from '@/components/toasts';
-import { usePlayerDispatch } from '@/state/hooks';
+import { useAppDispatch } from '@/state/hooks';
 import { buyPremium, fetchPremiumProduct } from '@/state/purchase-actions';
 
 type OfferState =
@@ -17,7 +17,7 @@ export interface Offer {
 /** The way from fetching the price to the store's answer. */
 export function useOffer(): Offer {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const [state, setState] = useState<OfferState>({ step: 'loading' });
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toast } from '@/components/toasts';
-import { usePlayerDispatch } from '@/state/hooks';
+import { useAppDispatch } from '@/state/hooks';
 import { restorePremium } from '@/state/purchase-actions';
 
 const REPORTS = {
@@ -19,7 +19,7 @@ export interface Restorer {
 /** Restores the purchase, and says in a toast how it went. */
 export function useRestore(): Restorer {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const [restoring, setRestoring] = useState(false);
   const restore = async (): Promise<void> => {
     setRestoring(true);

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
 import type { LevelRef } from '@/rules/categories';
 import { playedIn } from '@/rules/levels';
 import { PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { Lesson } from '../how-to-play/lesson';
 
@@ -19,8 +19,8 @@ function LockedLevel({ categoryId, level, needsPremium }: LevelRef & { needsPrem
   const { t } = useTranslation();
   const footer = (
     <>
-      {needsPremium && <Pill label={t('howTo.unlock')} onPress={() => router.replace('/paywall')} />}
-      <Pill
+      {needsPremium && <Button label={t('howTo.unlock')} onPress={() => router.replace('/paywall')} />}
+      <Button
         tone="soft"
         label={t('result.backToCategory')}
         onPress={() => router.dismissTo(`/category/${categoryId}`)}
@@ -42,8 +42,8 @@ function LockedLevel({ categoryId, level, needsPremium }: LevelRef & { needsPrem
 export function Admission({ children, ...target }: LevelRef & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { from } = useLocalSearchParams();
-  const access = usePlayer((state) => selectAccess(state, target));
-  const hasPlayed = usePlayer((state) => playedIn(state.records.levels, target.categoryId).length > 0);
+  const access = useAppSelector((state) => selectAccess(state, target));
+  const hasPlayed = useAppSelector((state) => playedIn(state.records.levels, target.categoryId).length > 0);
   const [ready, setReady] = useState(hasPlayed || from === 'lesson');
 
   if (access !== 'open') return <LockedLevel {...target} needsPremium={access === 'premium'} />;
@@ -51,7 +51,7 @@ export function Admission({ children, ...target }: LevelRef & { children: ReactN
   return (
     <Lesson
       categoryId={target.categoryId}
-      action={<Pill testID="start" label={t('howTo.start')} onPress={() => setReady(true)} />}
+      action={<Button testID="start" label={t('howTo.start')} onPress={() => setReady(true)} />}
     />
   );
 }

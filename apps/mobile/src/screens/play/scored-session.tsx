@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { CHALLENGES } from '@/challenges/catalog';
 import { Flow } from '@/components/flow';
 import { leaveScreen } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import type { LevelRef } from '@/rules/categories';
 import { Arena } from '@/runner/arena';
 import { TrialBar } from '@/runner/bars';
 import { sessionScript } from '@/runner/scripts';
 import { tally } from '@/runner/tally';
 import { useRun } from '@/runner/use-run';
-import { usePlayerDispatch } from '@/state/hooks';
+import { useAppDispatch } from '@/state/hooks';
 import { finishSession } from '@/state/progress-actions';
 
 import { levelTitle } from '../level-links';
@@ -21,7 +21,7 @@ import { useRunPreferences } from '../use-run-preferences';
 export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
   const { t } = useTranslation();
   const { from } = useLocalSearchParams();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const challenge = CHALLENGES[categoryId];
   const preferences = useRunPreferences();
   const [run, state] = useRun(challenge, preferences, (dealer) => sessionScript(dealer, level));
@@ -52,9 +52,9 @@ export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
     >
       <TrialBar fraction={attempts.length / total} hue={categoryId} />
       <Flow direction="ltr" accessible role="group" aria-label={t('play.trialOf', { current, total })}>
-        <Txt testID="trial-count" variant="label" maxScale={1.4}>
+        <Text testID="trial-count" variant="label" maxScale={1.4}>
           {current}/{total}
-        </Txt>
+        </Text>
       </Flow>
     </Arena>
   );

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { GlyphButton } from '@/components/glyph-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/layout';
 import { LevelPips } from '@/components/level-pips';
 import { leaveScreen } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { Arena } from '@/runner/arena';
 import { practiceScript } from '@/runner/scripts';
 import { tally } from '@/runner/tally';
@@ -45,12 +45,12 @@ export function PracticeRun({ categoryId, ceiling, onFinish }: PracticeRunProps)
       wayOut={{ label: t('practice.finish'), note: t('practice.unscored'), onPress: finish }}
     >
       <View style={[layout.fill, styles.level]}>
-        <Txt testID="practice-level" variant="caption" bold maxScale={1.3}>
+        <Text testID="practice-level" variant="caption" bold maxScale={1.3}>
           {t('common.level', { level })}
-        </Txt>
+        </Text>
         <LevelPips categoryId={categoryId} level={level} />
       </View>
-      <GlyphButton testID="finish" icon={Flag} label={t('practice.finish')} onPress={finish} />
+      <IconButton testID="finish" icon={Flag} label={t('practice.finish')} onPress={finish} />
     </Arena>
   );
 }

@@ -8,7 +8,7 @@ import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import type { LevelRef } from '@/rules/categories';
 import type { Tally } from '@/runner/tally';
 
@@ -20,11 +20,11 @@ export function PracticeSummary({ categoryId, level, correct, total }: PracticeO
   const { t } = useTranslation();
   const footer = (
     <>
-      <Pill
+      <Button
         label={t('practice.playLevel', { level })}
         onPress={() => router.replace(playHref({ categoryId, level }))}
       />
-      <Pill
+      <Button
         testID="to-category"
         tone="soft"
         label={t('result.backToCategory')}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { selectHighestPlayable } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
 import { Admission } from '../play/admission';
@@ -9,7 +9,7 @@ import { PracticeRun } from './practice-run';
 import { PracticeSummary, type PracticeOutcome } from './practice-summary';
 
 function PracticeFlow({ categoryId }: InCategory): ReactNode {
-  const ceiling = usePlayer((state) => selectHighestPlayable(state, categoryId));
+  const ceiling = useAppSelector((state) => selectHighestPlayable(state, categoryId));
   const [outcome, setOutcome] = useState<PracticeOutcome | null>(null);
   if (outcome) return <PracticeSummary {...outcome} />;
   return (

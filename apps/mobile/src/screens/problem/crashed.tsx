@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 
 export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
     void retry();
   };
   return (
-    <Page footer={<Pill label={t('common.goHome')} onPress={goHome} />}>
+    <Page footer={<Button label={t('common.goHome')} onPress={goHome} />}>
       <Notice icon={TriangleAlert} title={t('problem.crashed')} body={t('problem.crashedBody')} />
     </Page>
   );

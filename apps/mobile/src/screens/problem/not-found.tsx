@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 
 export function DeadEnd({ title, body }: { title: string; body: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page footer={<Pill label={t('common.goHome')} onPress={() => router.dismissTo('/')} />}>
+    <Page footer={<Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />}>
       <Notice icon={Compass} title={title} body={body} />
     </Page>
   );

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
 import { IconRow, RowGroup } from '@/components/icon-row';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { bestIn } from '@/rules/levels';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 export function Bests(): ReactNode {
   const { t } = useTranslation();
   const { percent } = useLocale();
-  const levels = usePlayer((state) => state.records.levels);
+  const levels = useAppSelector((state) => state.records.levels);
   return (
     <RowGroup title={t('progress.bests')}>
       {CATEGORY_IDS.map((categoryId) => {
@@ -33,9 +33,9 @@ export function Bests(): ReactNode {
             }
           >
             {best && (
-              <Txt variant="label" maxScale={1.3}>
+              <Text variant="label" maxScale={1.3}>
                 {percent(best.bestAccuracy)}
-              </Txt>
+              </Text>
             )}
           </IconRow>
         );

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { daysUpTo, type DayKey } from '@/rules/dates';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/scheme';
-import { space, wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
+import { space } from '@/theme/tokens';
 
 const DAYS_SHOWN = 14;
 const TALLEST_BAR = 120;
@@ -20,19 +21,19 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();
   const { date } = useLocale();
   const palette = usePalette();
-  const dailyPoints = usePlayer((state) => state.records.dailyPoints);
+  const dailyPoints = useAppSelector((state) => state.records.dailyPoints);
   const days = daysUpTo(today, DAYS_SHOWN).map((day) => ({ day, points: dailyPoints[day] ?? 0 }));
   const most = Math.max(...days.map(({ points }) => points));
 
   return (
-    <Panel>
+    <Card>
       <View style={layout.spread}>
-        <Txt role="heading" variant="label">
+        <Text role="heading" variant="label">
           {t('progress.lastDays')}
-        </Txt>
-        <Txt variant="caption" color="muted">
+        </Text>
+        <Text variant="caption" color="muted">
           {t('progress.bestDay', { points: most })}
-        </Txt>
+        </Text>
       </View>
       <Flow direction="ltr" style={styles.days}>
         {days.map(({ day, points }) => (
@@ -51,11 +52,11 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
                   ? { height: EMPTY_BAR, backgroundColor: palette.line }
                   : {
                       height: Math.max(2 * EMPTY_BAR, (TALLEST_BAR * points) / most),
-                      backgroundColor: day === today ? palette.brand : wash(palette.brand, 0.65),
+                      backgroundColor: day === today ? palette.brand : withOpacity(palette.brand, 0.65),
                     },
               ]}
             />
-            <Txt
+            <Text
               variant="micro"
               bold={day === today}
               color={day === today ? 'ink' : 'muted'}
@@ -63,11 +64,11 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
               maxScale={1}
             >
               {date(day, 'weekdayInitial')}
-            </Txt>
+            </Text>
           </View>
         ))}
       </Flow>
-    </Panel>
+    </Card>
   );
 }
 

@@ -9,11 +9,11 @@ import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
-import { Txt } from '@/components/txt';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { countPlays } from '@/rules/levels';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectTotalPoints } from '@/state/stats';
 
 import { useToday } from '../use-today';
@@ -27,7 +27,7 @@ function Overview(): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
   const today = useToday();
-  const totalPoints = usePlayer(selectTotalPoints);
+  const totalPoints = useAppSelector(selectTotalPoints);
   return (
     <>
       <View style={layout.wrap}>
@@ -46,17 +46,17 @@ function Overview(): ReactNode {
 
 export function Progress(): ReactNode {
   const { t } = useTranslation();
-  const hasPlayed = usePlayer((state) => countPlays(state.records.levels) > 0);
+  const hasPlayed = useAppSelector((state) => countPlays(state.records.levels) > 0);
   return (
     <Page inTabs>
-      <Txt role="heading" variant="title">
+      <Text role="heading" variant="title">
         {t('tabs.progress')}
-      </Txt>
+      </Text>
       {hasPlayed ? (
         <Overview />
       ) : (
         <Notice icon={ChartColumn} title={t('progress.empty')} body={t('progress.emptyBody')}>
-          <Pill label={t('home.startWithMemory')} onPress={() => router.navigate('/play/memory/1')} />
+          <Button label={t('home.startWithMemory')} onPress={() => router.navigate('/play/memory/1')} />
         </Notice>
       )}
     </Page>

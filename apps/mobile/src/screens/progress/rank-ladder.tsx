@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconRow, RowGroup } from '@/components/icon-row';
 import { RANKS } from '@/rules/ranks';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectRank } from '@/state/stats';
 
 const RUNGS = {
@@ -17,7 +17,7 @@ const RUNGS = {
 
 export function RankLadder(): ReactNode {
   const { t } = useTranslation();
-  const standing = usePlayer(selectRank);
+  const standing = useAppSelector(selectRank);
   const reached = RANKS.findIndex(({ id }) => id === standing.id);
   return (
     <RowGroup title={t('progress.ranks')}>

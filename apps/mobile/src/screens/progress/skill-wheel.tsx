@@ -5,15 +5,15 @@ import Svg, { Circle, Line, Polygon } from 'react-native-svg';
 
 import { CATEGORY_ICONS } from '@/components/category-icons';
 import { Flow } from '@/components/flow';
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { CATEGORY_IDS, TOP_LEVEL } from '@/rules/categories';
 import { highestPassed } from '@/rules/levels';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/scheme';
-import { wash } from '@/theme/tokens';
+import { withOpacity } from '@/theme/colors';
 
 const RINGS = [0, 5, TOP_LEVEL];
 const LABEL_LEVEL = 13.4;
@@ -36,16 +36,16 @@ function outline(levels: number[]): string {
 export function SkillWheel(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const levels = usePlayer((state) => state.records.levels);
+  const levels = useAppSelector((state) => state.records.levels);
   const passed = CATEGORY_IDS.map((categoryId) => highestPassed(levels, categoryId));
   const inWords = CATEGORY_IDS.map(
     (categoryId, spoke) => `${t(`categories.${categoryId}.name`)}: ${passed[spoke]}`,
   );
   return (
-    <Panel>
-      <Txt role="heading" variant="label">
+    <Card>
+      <Text role="heading" variant="label">
         {t('trends.skills')}
-      </Txt>
+      </Text>
       <Flow
         direction="ltr"
         accessible
@@ -79,7 +79,7 @@ export function SkillWheel(): ReactNode {
           })}
           <Polygon
             points={outline(passed)}
-            fill={wash(palette.brand, 0.2)}
+            fill={withOpacity(palette.brand, 0.2)}
             stroke={palette.brand}
             strokeWidth={0.7}
             strokeLinejoin="round"
@@ -97,15 +97,15 @@ export function SkillWheel(): ReactNode {
           const { x, y } = spot(spoke, LABEL_LEVEL);
           return (
             <View key={categoryId} style={[layout.centered, styles.label, { left: `${x}%`, top: `${y}%` }]}>
-              <Glyph icon={CATEGORY_ICONS[categoryId]} color={categoryId} size={20} />
-              <Txt variant="micro" bold color={categoryId} maxScale={1.2}>
+              <Icon icon={CATEGORY_ICONS[categoryId]} color={categoryId} size={20} />
+              <Text variant="micro" bold color={categoryId} maxScale={1.2}>
                 {passed[spoke]}
-              </Txt>
+              </Text>
             </View>
           );
         })}
       </Flow>
-    </Panel>
+    </Card>
   );
 }
 

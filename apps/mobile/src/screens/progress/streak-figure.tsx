@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Figure } from '@/components/figure';
 import type { DayKey } from '@/rules/dates';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectStreak } from '@/state/stats';
 
 export function StreakFigure({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();
-  const streak = usePlayer((state) => selectStreak(state, today));
+  const streak = useAppSelector((state) => selectStreak(state, today));
   return <Figure testID="streak" label={t('common.streak')} value={t('common.days', { count: streak })} />;
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { highestUnlocked } from '@/rules/levels';
 import type { Session } from '@/rules/session';
 import { selectAccess } from '@/state/access';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { Onward } from '../circuit/onward';
 import { playHref } from '../level-links';
@@ -17,8 +17,10 @@ export function NextSteps({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { categoryId } = session;
   const next = { categoryId, level: session.level + 1 };
-  const nextIsEarned = usePlayer((state) => highestUnlocked(state.records.levels, categoryId) >= next.level);
-  const nextIsOpen = usePlayer((state) => selectAccess(state, next) === 'open');
+  const nextIsEarned = useAppSelector(
+    (state) => highestUnlocked(state.records.levels, categoryId) >= next.level,
+  );
+  const nextIsOpen = useAppSelector((state) => selectAccess(state, next) === 'open');
   const from = useLocalSearchParams().from === 'circuit' ? 'circuit' : undefined;
 
   const climb = nextIsOpen
@@ -31,10 +33,10 @@ export function NextSteps({ session }: { session: Session }): ReactNode {
   ];
   return (
     <>
-      {from ? <Onward /> : <Pill {...actions[0]} />}
+      {from ? <Onward /> : <Button {...actions[0]} />}
       <View style={layout.wrap}>
         {actions.slice(from ? 0 : 1).map((action) => (
-          <Pill key={action.label} compact tone="soft" style={layout.grow} {...action} />
+          <Button key={action.label} compact tone="soft" style={layout.grow} {...action} />
         ))}
       </View>
     </>

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import type { LastResult } from '@/state/last-result';
 
 import { DeadEnd } from '../problem/not-found';
@@ -10,7 +10,7 @@ import { DeadEnd } from '../problem/not-found';
 export function resultRoute(Screen: ComponentType<LastResult>): ComponentType {
   return function ResultRoute(): ReactNode {
     const { t } = useTranslation();
-    const result = usePlayer((state) => state.lastResult);
+    const result = useAppSelector((state) => state.lastResult);
     if (!result) return <DeadEnd title={t('result.none')} body={t('result.noneBody')} />;
     return <Screen key={result.session.id} {...result} />;
   };

@@ -11,12 +11,12 @@ import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
 import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { TOP_LEVEL } from '@/rules/categories';
 import { isPass, PASS_MARK, type Session } from '@/rules/session';
 import { cuePlayer } from '@/services/cue-player';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import type { LastResult } from '@/state/last-result';
 import { space } from '@/theme/tokens';
 
@@ -34,7 +34,7 @@ function headlineFor({ accuracy, level }: Session, t: TFunction): string {
 function Scorecard({ session, gains, misses }: LastResult): ReactNode {
   const { t } = useTranslation();
   const { percent } = useLocale();
-  const settings = usePlayer((state) => state.settings);
+  const settings = useAppSelector((state) => state.settings);
   const { previousBest, isNewBest } = gains;
   const headline = headlineFor(session, t);
 
@@ -47,19 +47,19 @@ function Scorecard({ session, gains, misses }: LastResult): ReactNode {
 
   return (
     <Page footer={<NextSteps session={session} />}>
-      <Txt variant="caption" color="muted" align="center">
+      <Text variant="caption" color="muted" align="center">
         {levelTitle(t, session)}
-      </Txt>
+      </Text>
       <Announced role="alert" message={`${percent(session.accuracy)}. ${headline}`} style={styles.score}>
         <ScoreRing session={session} />
         <Appear fromScale={gains.openedLevel ? 0.6 : 1} delayMs={RING_FILL_MS / 2}>
-          <Txt role="heading" variant="title" align="center">
+          <Text role="heading" variant="title" align="center">
             {headline}
-          </Txt>
+          </Text>
           {!isPass(session.accuracy) && (
-            <Txt color="muted" align="center">
+            <Text color="muted" align="center">
               {t('result.needed', { mark: PASS_MARK })}
-            </Txt>
+            </Text>
           )}
         </Appear>
       </Announced>

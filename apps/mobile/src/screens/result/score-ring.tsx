@@ -5,7 +5,7 @@ import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle } from 'react-native-svg';
 
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { isPass, PASS_MARK, type Session } from '@/rules/session';
 import { usePalette } from '@/theme/scheme';
@@ -50,12 +50,12 @@ export function ScoreRing({ session: { accuracy, correct, total } }: { session: 
           />
         </Svg>
       </View>
-      <Txt testID="accuracy" variant="hero" align="center" maxScale={1}>
+      <Text testID="accuracy" variant="hero" align="center" maxScale={1}>
         {percent(accuracy)}
-      </Txt>
-      <Txt variant="caption" color="muted" align="center" maxScale={1.2} style={styles.count}>
+      </Text>
+      <Text variant="caption" color="muted" align="center" maxScale={1.2} style={styles.count}>
         {t('result.correctOf', { correct, total })}
-      </Txt>
+      </Text>
     </View>
   );
 }

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { CHALLENGES } from '@/challenges/catalog';
 import { Deferred } from '@/components/deferred';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { leaveScreen, TopBar } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { Solution } from '@/runner/solution';
 import type { LastResult } from '@/state/last-result';
 
@@ -26,15 +26,15 @@ function Mistakes({ session, misses }: LastResult): ReactNode {
     />
   ));
   return (
-    <Page footer={<Pill label={t('common.done')} onPress={leaveScreen} />}>
+    <Page footer={<Button label={t('common.done')} onPress={leaveScreen} />}>
       <TopBar />
       <View>
-        <Txt role="heading" variant="title">
+        <Text role="heading" variant="title">
           {t('review.title')}
-        </Txt>
-        <Txt variant="caption" color="muted">
+        </Text>
+        <Text variant="caption" color="muted">
           {levelTitle(t, session)}
-        </Txt>
+        </Text>
       </View>
       {firstSolution}
       <Deferred>{otherSolutions}</Deferred>

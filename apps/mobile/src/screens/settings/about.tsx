@@ -7,7 +7,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { IconRow, RowGroup } from '@/components/icon-row';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { space } from '@/theme/tokens';
 
 const STATEMENTS = ['privacy', 'notMedical'] as const;
@@ -20,21 +20,21 @@ export function About(): ReactNode {
         <View style={layout.row}>
           <Image aria-hidden source={require('../../../assets/images/about.png')} style={styles.mark} />
           <View style={layout.fill}>
-            <Txt role="heading" variant="heading">
+            <Text role="heading" variant="heading">
               {t('settings.about')}
-            </Txt>
-            <Txt variant="caption" color="muted">
+            </Text>
+            <Text variant="caption" color="muted">
               {t('about.version', { version: Constants.expoConfig?.version })}
-            </Txt>
+            </Text>
           </View>
         </View>
-        <Txt>{t('about.summary')}</Txt>
+        <Text>{t('about.summary')}</Text>
         {STATEMENTS.map((statement) => (
           <View key={statement}>
-            <Txt variant="label">{t(`about.${statement}`)}</Txt>
-            <Txt variant="caption" color="muted">
+            <Text variant="label">{t(`about.${statement}`)}</Text>
+            <Text variant="caption" color="muted">
               {t(`about.${statement}Body`)}
-            </Txt>
+            </Text>
           </View>
         ))}
       </View>

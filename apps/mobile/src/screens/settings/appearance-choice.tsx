@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { IconRow } from '@/components/icon-row';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { APPEARANCES, changeSettings } from '@/state/settings';
 import { usePalette } from '@/theme/scheme';
 import { space } from '@/theme/tokens';
@@ -14,9 +14,9 @@ import { RadioOption } from './radio-option';
 
 export function AppearanceChoice(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const palette = usePalette();
-  const chosen = usePlayer((state) => state.settings.appearance);
+  const chosen = useAppSelector((state) => state.settings.appearance);
   return (
     <>
       <IconRow icon={SunMoon} title={t('settings.appearance')} />

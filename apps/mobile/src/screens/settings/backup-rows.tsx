@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconRow } from '@/components/icon-row';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { ExportRow } from './export-row';
 import { ImportRow } from './import-row';
 
 export function BackupRows(): ReactNode {
   const { t } = useTranslation();
-  const fault = usePlayer((state) => state.saving.fault);
+  const fault = useAppSelector((state) => state.saving.fault);
   return (
     <>
       {fault && (

@@ -2,11 +2,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirm } from '@/components/confirm';
+import { Dialog } from '@/components/ui/dialog';
 import { IconRow } from '@/components/icon-row';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { handOverJsonFile } from '@/services/files';
-import { usePlayerDispatch } from '@/state/hooks';
+import { useAppDispatch } from '@/state/hooks';
 import { packProgress, type OutgoingProgress } from '@/state/transfer-actions';
 
 import { HeadwayDialog } from './headway-dialog';
@@ -14,7 +14,7 @@ import { useErrand } from './use-errand';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const [headway, run] = useErrand();
   const [withGaps, setWithGaps] = useState<OutgoingProgress | null>(null);
 
@@ -40,14 +40,14 @@ export function ExportRow(): ReactNode {
       />
       {headway && <HeadwayDialog {...headway} />}
       {withGaps && (
-        <Confirm
+        <Dialog
           title={t('storage.export.gapsTitle')}
           action={t('storage.export.action')}
           onConfirm={() => goOn(withGaps)}
           onCancel={() => setWithGaps(null)}
         >
-          <Txt color="muted">{t('storage.export.gapsBody', { count: withGaps.missing })}</Txt>
-        </Confirm>
+          <Text color="muted">{t('storage.export.gapsBody', { count: withGaps.missing })}</Text>
+        </Dialog>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import type { IncomingProgress } from '@/state/transfer-actions';
 import { space } from '@/theme/tokens';
@@ -23,12 +23,12 @@ export function FileFindings({ sessions, newCount }: IncomingProgress): ReactNod
       <View style={styles.findings}>
         {findings.map(([label, value]) => (
           <View key={label} accessible style={[layout.spread, styles.finding]}>
-            <Txt style={layout.shrink}>{label}</Txt>
-            <Txt variant="label">{value}</Txt>
+            <Text style={layout.shrink}>{label}</Text>
+            <Text variant="label">{value}</Text>
           </View>
         ))}
       </View>
-      <Txt color="muted">{t('storage.import.note')}</Txt>
+      <Text color="muted">{t('storage.import.note')}</Text>
     </>
   );
 }

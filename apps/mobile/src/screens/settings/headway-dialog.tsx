@@ -3,9 +3,9 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
-import { Meter } from '@/components/meter';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 
 import type { Headway } from './use-errand';
@@ -16,7 +16,7 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
   return (
     <Portal>
       <Modal visible dismissable={false} contentContainerStyle={[layout.column, { boxShadow: 'none' }]}>
-        <Panel>
+        <Card>
           <Announced
             message={title}
             accessible
@@ -27,13 +27,13 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
             aria-valuemax={100}
             style={layout.spread}
           >
-            <Txt variant="label" style={layout.shrink}>
+            <Text variant="label" style={layout.shrink}>
               {title}
-            </Txt>
-            <Txt color="muted">{percent(done)}</Txt>
+            </Text>
+            <Text color="muted">{percent(done)}</Text>
           </Announced>
-          <Meter fraction={fraction} />
-        </Panel>
+          <ProgressBar fraction={fraction} />
+        </Card>
       </Modal>
     </Portal>
   );

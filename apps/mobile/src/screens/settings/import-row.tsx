@@ -2,12 +2,12 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirm } from '@/components/confirm';
+import { Dialog } from '@/components/ui/dialog';
 import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
 import { chooseJsonFile } from '@/services/file-choice';
 import { mergeSessions } from '@/state/history';
-import { usePlayerDispatch } from '@/state/hooks';
+import { useAppDispatch } from '@/state/hooks';
 import { inspectProgressFile, type IncomingProgress } from '@/state/transfer-actions';
 
 import { FileFindings } from './file-findings';
@@ -16,7 +16,7 @@ import { useErrand } from './use-errand';
 
 export function ImportRow(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const [headway, run] = useErrand();
   const [offered, setOffered] = useState<IncomingProgress | null>(null);
 
@@ -47,14 +47,14 @@ export function ImportRow(): ReactNode {
       />
       {headway && <HeadwayDialog {...headway} />}
       {offered && (
-        <Confirm
+        <Dialog
           title={t('storage.import.question')}
           action={t('storage.import.action')}
           onConfirm={() => accept(offered)}
           onCancel={() => setOffered(null)}
         >
           <FileFindings {...offered} />
-        </Confirm>
+        </Dialog>
       )}
     </>
   );

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/page';
-import { Panel } from '@/components/panel';
+import { Card } from '@/components/ui/card';
 import { leaveScreen, TopBar } from '@/components/top-bar';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space } from '@/theme/tokens';
 
 import { RadioOption } from './radio-option';
 
 function LanguageOption({ language, label }: { language: string; label: string }): ReactNode {
-  const dispatch = usePlayerDispatch();
-  const checked = usePlayer((state) => state.settings.language === language);
+  const dispatch = useAppDispatch();
+  const checked = useAppSelector((state) => state.settings.language === language);
   const choose = (): void => {
     dispatch(changeSettings({ language }));
     leaveScreen();
@@ -28,17 +28,17 @@ export function LanguagePicker(): ReactNode {
   return (
     <Page>
       <TopBar />
-      <Txt role="heading" variant="title">
+      <Text role="heading" variant="title">
         {t('settings.language')}
-      </Txt>
-      <Panel contentStyle={styles.list}>
+      </Text>
+      <Card style={styles.list}>
         <View role="radiogroup" aria-label={t('settings.language')}>
           <LanguageOption language="system" label={t('settings.system')} />
           {LANGUAGE_CODES.map((code) => (
             <LanguageOption key={code} language={code} label={LANGUAGES[code].name} />
           ))}
         </View>
-      </Panel>
+      </Card>
     </Page>
   );
 }

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { IconRow } from '@/components/icon-row';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/scheme';
 
 import { useRestore } from '../paywall/use-restore';
@@ -16,13 +16,13 @@ import { useRestore } from '../paywall/use-restore';
 export function PurchaseRows(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const premium = usePlayer((state) => state.entitlement.premium);
+  const premium = useAppSelector((state) => state.entitlement.premium);
   const { restoring, restore } = useRestore();
   return (
     <>
       {premium ? (
         <IconRow icon={Crown} title={t('paywall.owned')} detail={t('paywall.ownedBody')}>
-          <Glyph icon={CircleCheck} color="good" />
+          <Icon icon={CircleCheck} color="good" />
         </IconRow>
       ) : (
         <IconRow

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
@@ -29,10 +29,10 @@ export function RadioOption({ label, checked, onPress, style }: RadioOptionProps
         (checked || pressed) && { backgroundColor: palette.tint },
       ]}
     >
-      <Txt bold={checked} color={checked ? 'brand' : 'ink'} style={layout.shrink}>
+      <Text bold={checked} color={checked ? 'brand' : 'ink'} style={layout.shrink}>
         {label}
-      </Txt>
-      {checked && <Glyph icon={Check} color="brand" size={18} />}
+      </Text>
+      {checked && <Icon icon={Check} color="brand" size={18} />}
     </Pressable>
   );
 }

@@ -2,18 +2,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirm } from '@/components/confirm';
+import { Dialog } from '@/components/ui/dialog';
 import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
-import { Txt } from '@/components/txt';
-import { usePlayerDispatch } from '@/state/hooks';
+import { Text } from '@/components/ui/text';
+import { useAppDispatch } from '@/state/hooks';
 import { resetProgress } from '@/state/progress-actions';
 
 import { whyItStopped } from './failure-message';
 
 export function ResetRow(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
+  const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
   const reset = (): void => {
     setAsking(false);
@@ -32,15 +32,15 @@ export function ResetRow(): ReactNode {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Confirm
+        <Dialog
           destructive
           title={t('settings.resetTitle')}
           action={t('settings.resetAction')}
           onConfirm={reset}
           onCancel={() => setAsking(false)}
         >
-          <Txt color="muted">{t('settings.resetBody')}</Txt>
-        </Confirm>
+          <Text color="muted">{t('settings.resetBody')}</Text>
+        </Dialog>
       )}
     </>
   );

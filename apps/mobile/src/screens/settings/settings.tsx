@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 
 import { About } from './about';
 import { AppearanceChoice } from './appearance-choice';
@@ -22,12 +22,12 @@ import { SwitchRow } from './switch-row';
 export function SettingsTab(): ReactNode {
   const { t } = useTranslation();
   const { language, name } = useLocale();
-  const isChosen = usePlayer((state) => state.settings.language === language);
+  const isChosen = useAppSelector((state) => state.settings.language === language);
   return (
     <Page inTabs>
-      <Txt role="heading" variant="title">
+      <Text role="heading" variant="title">
         {t('tabs.settings')}
-      </Txt>
+      </Text>
       <RowGroup>
         <IconRow
           testID="language"

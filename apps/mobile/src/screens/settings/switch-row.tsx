@@ -6,7 +6,7 @@ import { Switch } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
 import { IconRow } from '@/components/icon-row';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 
 interface SwitchRowProps {
@@ -17,8 +17,8 @@ interface SwitchRowProps {
 
 export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
-  const isOn = usePlayer((state) => state.settings[setting]);
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector((state) => state.settings[setting]);
   const title = t(`settings.${setting}`);
   const turn = (on: boolean): void => void dispatch(changeSettings({ [setting]: on }));
   return (

@@ -9,10 +9,11 @@ import { PaperProvider } from 'react-native-paper';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { ToastOutlet } from '@/components/toasts';
+import { TouchSurface } from '@/components/ui/touch-surface';
 import { LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { translatorFor } from '@/i18n/translator';
 import { LanguageContext } from '@/i18n/use-locale';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { createPaperTheme } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
@@ -31,7 +32,7 @@ function LocalizedProviders({
   language: LanguageCode;
   children: ReactNode;
 }): ReactNode {
-  const appearance = usePlayer((state) => state.settings.appearance);
+  const appearance = useAppSelector((state) => state.settings.appearance);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? deviceScheme : appearance;
   const translator = useMemo(() => translatorFor(language), [language]);
@@ -47,11 +48,13 @@ function LocalizedProviders({
       <LanguageContext value={language}>
         <I18nextProvider i18n={translator}>
           <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
-            <PaperProvider theme={createPaperTheme(scheme)}>
-              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-              {children}
-              <RootToasts />
-            </PaperProvider>
+            <TouchSurface>
+              <PaperProvider theme={createPaperTheme(scheme)}>
+                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+                {children}
+                <RootToasts />
+              </PaperProvider>
+            </TouchSurface>
           </Flow>
         </I18nextProvider>
       </LanguageContext>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { toast } from '@/components/toasts';
-import { usePlayer, usePlayerDispatch } from '@/state/hooks';
+import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { syncWithStorage } from '@/state/saver';
 import type { FaultKind } from '@/state/stored/shelf';
 
@@ -11,15 +11,15 @@ const RETRY_MS = 5000;
 
 /** Leaves the splash screen up until the first read has ended, so that no screen flashes its defaults. */
 export function WhenLoaded({ children }: { children: ReactNode }): ReactNode {
-  return usePlayer((state) => state.saving.loaded) ? children : null;
+  return useAppSelector((state) => state.saving.loaded) ? children : null;
 }
 
 /** Tells the player of storage faults, and keeps trying until they have passed. */
 export function StorageNotices(): null {
   const { t } = useTranslation();
-  const dispatch = usePlayerDispatch();
-  const fault = usePlayer((state) => state.saving.fault);
-  const foundDamage = usePlayer((state) => state.saving.foundDamage);
+  const dispatch = useAppDispatch();
+  const fault = useAppSelector((state) => state.saving.fault);
+  const foundDamage = useAppSelector((state) => state.saving.foundDamage);
   const tell = useEffectEvent((kind: FaultKind | 'damaged') => toast('error', t(`storage.fault.${kind}`)));
 
   useEffect(() => {

@@ -8,9 +8,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
@@ -49,10 +49,10 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
                 (selected || pressed) && { backgroundColor: palette.tint },
               ]}
             >
-              <Glyph icon={icon} color={color} />
-              <Txt variant="micro" color={color} align="center" maxScale={1}>
+              <Icon icon={icon} color={color} />
+              <Text variant="micro" color={color} align="center" maxScale={1}>
                 {t(`tabs.${name}`)}
-              </Txt>
+              </Text>
             </Pressable>
           );
         })}

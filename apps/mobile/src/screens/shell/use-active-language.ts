@@ -3,12 +3,12 @@ import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import { languageFor, LANGUAGES, type LanguageCode } from '@/i18n/languages';
-import { usePlayer } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { TYPEFACES } from '@/theme/fonts';
 
 /** Returns the selected language once its font has loaded: the previous one until then, or null at launch. */
 export function useActiveLanguage(): LanguageCode | null {
-  const setting = usePlayer((state) => state.settings.language);
+  const setting = useAppSelector((state) => state.settings.language);
   const deviceCodes = useLocales().map(({ languageCode }) => languageCode);
   const selectedLanguage = languageFor(setting, deviceCodes);
   const [activeLanguage, setActiveLanguage] = useState<LanguageCode | null>(null);

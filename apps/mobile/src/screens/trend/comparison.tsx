@@ -7,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/glyph';
+import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { useLocale, type ActiveLocale } from '@/i18n/use-locale';
 import { mean } from '@/rules/arithmetic';
 import type { Session } from '@/rules/session';
@@ -57,16 +57,16 @@ function ReadingRow({
   const { icon, color } = VERDICT_LOOKS[verdict];
   return (
     <View testID={`trend-${yardstick}`}>
-      <Txt variant="caption" color="muted">
+      <Text variant="caption" color="muted">
         {t(`trends.yardsticks.${yardstick}`)}
-      </Txt>
+      </Text>
       <View style={layout.spread}>
-        <Txt variant="heading">{lately !== null && write(lately)}</Txt>
+        <Text variant="heading">{lately !== null && write(lately)}</Text>
         <View style={layout.tightRow}>
-          <Glyph icon={icon} color={color} size={16} />
-          <Txt variant="caption" bold color={color} style={layout.shrink}>
+          <Icon icon={icon} color={color} size={16} />
+          <Text variant="caption" bold color={color} style={layout.shrink}>
             {t(`trends.verdicts.${verdict}`)}
-          </Txt>
+          </Text>
         </View>
       </View>
       {verdict !== 'tooFew' && new Set(values).size > 1 && (
@@ -82,26 +82,26 @@ export function Comparison({ sessions }: { sessions: Session[] }): ReactNode {
   const { level, relaxed, sessionCount, readings } = compareAlike(sessions);
   const missing = SESSIONS_FOR_A_TREND - sessionCount;
   return (
-    <Panel>
+    <Card>
       <View>
-        <Txt role="heading" variant="label">
+        <Text role="heading" variant="label">
           {t('trends.title', { level })}
           {relaxed && ` · ${t('settings.relaxed')}`}
-        </Txt>
-        <Txt variant="caption" color="muted">
+        </Text>
+        <Text variant="caption" color="muted">
           {missing > 0
             ? t('trends.needMore', { count: missing })
             : t('trends.basis', { count: sessionCount })}
-        </Txt>
+        </Text>
       </View>
       {readings.map((reading) => (
         <ReadingRow key={reading.yardstick} reading={reading} hue={sessions[0].categoryId} />
       ))}
       {sessionCount > 1 && (
-        <Txt variant="micro" color="muted">
+        <Text variant="micro" color="muted">
           {t('trends.averages')}
-        </Txt>
+        </Text>
       )}
-    </Panel>
+    </Card>
   );
 }

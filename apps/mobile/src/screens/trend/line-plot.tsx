@@ -5,7 +5,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { space, type ColorName } from '@/theme/tokens';
 
@@ -66,9 +66,9 @@ export function LinePlot({ values, scale, height, hue, write }: LinePlotProps): 
       </View>
       <View style={styles.scale}>
         {[top, bottom].map((end, index) => (
-          <Txt key={index} variant="micro" color="muted" align="end" maxScale={1.2}>
+          <Text key={index} variant="micro" color="muted" align="end" maxScale={1.2}>
             {write(end)}
-          </Txt>
+          </Text>
         ))}
       </View>
     </Flow>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
-import { Panel } from '@/components/panel';
-import { Txt } from '@/components/txt';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { TOP_LEVEL } from '@/rules/categories';
 import type { Session } from '@/rules/session';
@@ -16,10 +16,10 @@ export function OverTime({ sessions }: { sessions: Session[] }): ReactNode {
   const { number, percent, date, rightToLeft } = useLocale();
   const hue = sessions[0].categoryId;
   return (
-    <Panel>
-      <Txt role="heading" variant="label">
+    <Card>
+      <Text role="heading" variant="label">
         {t('trends.accuracyOverTime')}
-      </Txt>
+      </Text>
       <LinePlot
         values={sessions.map(({ accuracy }) => accuracy)}
         scale={[0, 100]}
@@ -27,9 +27,9 @@ export function OverTime({ sessions }: { sessions: Session[] }): ReactNode {
         hue={hue}
         write={percent}
       />
-      <Txt role="heading" variant="label">
+      <Text role="heading" variant="label">
         {t('trends.levelOverTime')}
-      </Txt>
+      </Text>
       <LinePlot
         values={sessions.map(({ level }) => level)}
         scale={[1, TOP_LEVEL]}
@@ -40,12 +40,12 @@ export function OverTime({ sessions }: { sessions: Session[] }): ReactNode {
       <Flow direction="ltr" style={layout.spread}>
         {[sessions[0], sessions[sessions.length - 1]].map((end, index) => (
           <Flow key={index} direction={rightToLeft ? 'rtl' : 'ltr'}>
-            <Txt variant="micro" color="muted">
+            <Text variant="micro" color="muted">
               {date(end.date, 'full')}
-            </Txt>
+            </Text>
           </Flow>
         ))}
       </Flow>
-    </Panel>
+    </Card>
   );
 }

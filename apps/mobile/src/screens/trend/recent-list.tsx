@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconRow, RowGroup } from '@/components/icon-row';
-import { Txt } from '@/components/txt';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { isPass, type Session } from '@/rules/session';
 
@@ -27,9 +27,9 @@ export function RecentList({ sessions }: { sessions: Session[] }): ReactNode {
             title={t('common.level', { level }) + (relaxed ? ` · ${t('settings.relaxed')}` : '')}
             detail={`${locale.date(date, 'dayAndMonth')} · ${t('common.points', { count: points })}`}
           >
-            <Txt variant="label" maxScale={1.3}>
+            <Text variant="label" maxScale={1.3}>
               {locale.percent(accuracy)}
-            </Txt>
+            </Text>
           </IconRow>
         ))}
     </RowGroup>

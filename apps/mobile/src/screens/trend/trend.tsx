@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryHeading } from '@/components/category-heading';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Pill } from '@/components/pill';
+import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
 
 import { categoryRoute, type InCategory } from '../category-route';
@@ -22,7 +22,7 @@ function Findings({ categoryId }: InCategory): ReactNode {
   if (failed) {
     return (
       <Notice icon={TriangleAlert} title={t('trends.failed')}>
-        <Pill label={t('common.tryAgain')} onPress={retry} />
+        <Button label={t('common.tryAgain')} onPress={retry} />
       </Notice>
     );
   }
@@ -43,7 +43,7 @@ function CategoryTrend({ categoryId }: InCategory): ReactNode {
   return (
     <Page>
       <TopBar>
-        <Pill
+        <Button
           compact
           tone="soft"
           label={t('trends.levels')}

@@ -9,7 +9,7 @@ import { keptBy, pastSessions, play, PURCHASE_TIME, storageOf } from '../../../t
 import { loadAllSessions, mergeSessions } from '../history';
 import { resetProgress } from '../progress-actions';
 import { syncWithStorage } from '../saver';
-import type { PlayerStore } from '../store';
+import type { AppStore } from '../store';
 
 type Step = 'play' | 'reset' | 'import';
 
@@ -28,7 +28,7 @@ const idsOf = (sessions: Session[]) =>
     .join();
 
 /** Takes a step, and tells the history that it should leave and whether the app said that it had worked. */
-async function take(step: Step, store: PlayerStore, history: Session[], file: Session[]) {
+async function take(step: Step, store: AppStore, history: Session[], file: Session[]) {
   if (step === 'play') return { next: [...history, await play(store)], worked: true };
   const work = step === 'reset' ? store.dispatch(resetProgress()) : store.dispatch(mergeSessions(file));
   const [{ status }] = await Promise.allSettled([work]);

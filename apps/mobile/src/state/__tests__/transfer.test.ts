@@ -5,14 +5,14 @@ import { fileOf, keptBy, keptIn, pastSessions, play, storageOf } from '../../../
 import { mergeSessions } from '../history';
 import { resetProgress } from '../progress-actions';
 import { progressFileText, readProgressFile } from '../progress-file';
-import type { PlayerStore } from '../store';
+import type { AppStore } from '../store';
 import { inspectProgressFile, packProgress } from '../transfer-actions';
 
 const sessions = pastSessions(250);
 const few = sessions.slice(0, 8);
 const clean = progressFileText(few, new Date(0));
 
-async function importText(store: PlayerStore, text: string) {
+async function importText(store: AppStore, text: string) {
   const found = await store.dispatch(inspectProgressFile(fileOf(text)));
   expect(await store.dispatch(mergeSessions(found.sessions))).toBe(found.newCount);
   return found.newCount;

@@ -7,7 +7,8 @@ import { attentionChecker } from '../../../../test/checkers/attention';
 
 const { t } = translatorFor('en');
 const trial = { side: 4, shape: 'arrow', angle: 10, oddCell: 6, turn: 45 };
-const firstLevel = (seed) => attention.deal(attention.levels[0], seededRandom(seed), 'en');
+const firstLevel = (seed) =>
+  attention.generateTrials(attention.levels[0], { random: seededRandom(seed), language: 'en' });
 
 it('explains where the turned shape was, and how far it was turned', () => {
   expect(attention.explain(trial, 12, t)).toEqual({

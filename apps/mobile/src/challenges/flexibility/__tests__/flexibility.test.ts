@@ -13,7 +13,7 @@ const trial: FlexibilityTrial = {
   kind: 'repeat',
 };
 const deal = (level: number, seed = 1) =>
-  flexibility.deal(flexibility.levels[level - 1], seededRandom(seed), 'en');
+  flexibility.generateTrials(flexibility.levels[level - 1], { random: seededRandom(seed), language: 'en' });
 
 test('each level has its own time limit and summary', () => {
   const summaries = flexibility.levels.map((level) => flexibility.summarize(level, t));
@@ -26,9 +26,9 @@ test('each level has its own time limit and summary', () => {
 });
 
 test('the first rule and each switch get a beat, which Relaxed pace lengthens', () => {
-  expect(flexibility.beats!(trial, false)).toEqual([]);
-  expect(flexibility.beats!({ ...trial, kind: 'first' }, false)).toEqual([{ ms: 900, cue: 'switch' }]);
-  expect(flexibility.beats!({ ...trial, kind: 'switch' }, true)).toEqual([{ ms: 1800, cue: 'switch' }]);
+  expect(flexibility.getSteps!(trial, false)).toEqual([]);
+  expect(flexibility.getSteps!({ ...trial, kind: 'first' }, false)).toEqual([{ ms: 900, cue: 'switch' }]);
+  expect(flexibility.getSteps!({ ...trial, kind: 'switch' }, true)).toEqual([{ ms: 1800, cue: 'switch' }]);
 });
 
 test('with three rules, either of the others may come next', () => {
@@ -39,7 +39,7 @@ test('with three rules, either of the others may come next', () => {
 });
 
 test('the example shows a switch', () => {
-  const example = flexibility.example!(deal(1));
+  const example = flexibility.selectExamples!(deal(1));
   expect(example.map(({ kind }) => kind)).toEqual(['first', 'switch']);
   expect(example[0].rule).not.toBe(example[1].rule);
 });

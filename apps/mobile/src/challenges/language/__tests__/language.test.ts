@@ -12,7 +12,7 @@ import { spellingSinglesOut } from '../spelling';
 
 const { t } = translatorFor('en');
 const deal = (level, seed, code = 'en') =>
-  language.deal(language.levels[level - 1], seededRandom(seed), code);
+  language.generateTrials(language.levels[level - 1], { random: seededRandom(seed), language: code });
 
 /** The last word is the outsider. */
 function item(list, sharedGroup = '', outsiderGroup = '') {

@@ -10,7 +10,8 @@ import { logicChecker } from '../../../../test/checkers/logic';
 import { writeClue } from '../wording';
 
 const { t } = translatorFor('en');
-const deal = (level, seed = 1) => logic.deal(logic.levels[level - 1], seededRandom(seed), 'en');
+const deal = (level, seed = 1) =>
+  logic.generateTrials(logic.levels[level - 1], { random: seededRandom(seed), language: 'en' });
 const check = (session, level) => logicChecker.check(session, { level, language: 'en', judge: logic.judge });
 
 const chain = (first, second, third) => ({

@@ -10,13 +10,13 @@ const trial = { side: 3, lightMs: 760, strokes: [[0, 1], [8], [3], [1]] };
 
 describe('beats', () => {
   it('go dark before each light, and end on the last one', () => {
-    expect(memory.beats(trial, false).map(({ ms }) => ms)).toEqual([
+    expect(memory.getSteps(trial, false).map(({ ms }) => ms)).toEqual([
       700, 760, 200, 760, 200, 760, 200, 760, 200, 760,
     ]);
   });
 
   it('sound the tone of the tile that is lit, and nothing in the dark', () => {
-    const cues = memory.beats(trial, false).map(({ cue }) => cue);
+    const cues = memory.getSteps(trial, false).map(({ cue }) => cue);
     expect(cues.filter((cue) => cue !== undefined)).toEqual([0, 1, 8, 3, 1]);
     expect(cues.map((_, beat) => lightsAt(trial, beat).lit)).toEqual(cues);
   });
@@ -24,7 +24,7 @@ describe('beats', () => {
   it('last half as long again at the relaxed pace', () => {
     expect(
       memory
-        .beats(trial, true)
+        .getSteps(trial, true)
         .slice(0, 3)
         .map(({ ms }) => ms),
     ).toEqual([1050, 1140, 300]);
@@ -66,7 +66,7 @@ describe('an explanation', () => {
 });
 
 describe('the checker', () => {
-  const session = memory.deal(memory.levels[2], seededRandom(1), 'en');
+  const session = memory.generateTrials(memory.levels[2], { random: seededRandom(1), language: 'en' });
   const checkWith = (strokes) => () =>
     memoryChecker.check(session.with(0, { ...trial, strokes }), { level: 3, judge: memory.judge });
 

@@ -34,7 +34,7 @@ const tilesIn = (color) =>
     );
 
 it('lights the tile of the beat, and takes no taps meanwhile', () => {
-  const { onAnswer, onCue } = show({ phase: 'beat', beat: 3 });
+  const { onAnswer, onCue } = show({ phase: 'step', stepIndex: 3 });
   tap(0);
   expect(screen.getByText('Watch the lights')).toBeVisible();
   expect(tilesIn('memory')).toEqual([2]);

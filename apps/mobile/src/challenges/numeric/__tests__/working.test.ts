@@ -31,7 +31,9 @@ test('the working of every dealt sum ends on its answer', () => {
   const trials = numericRules.levels
     .slice(0, 7)
     .flatMap((level) =>
-      [1, 2, 3, 4, 5].flatMap((seed) => numericRules.deal(level, seededRandom(seed), 'en')),
+      [1, 2, 3, 4, 5].flatMap((seed) =>
+        numericRules.generateTrials(level, { random: seededRandom(seed), language: 'en' }),
+      ),
     );
   const astray = trials.filter(
     (trial) => (easierSteps(workOut(trial)[0]).at(-1)?.result ?? trial.answer) !== trial.answer,

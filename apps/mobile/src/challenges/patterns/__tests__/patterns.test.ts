@@ -9,7 +9,8 @@ import { hasRival } from '../rivals';
 import { unfold, writeMove } from '../series';
 
 const { t } = translatorFor('en');
-const deal = (level, seed = 1) => patterns.deal(patterns.levels[level - 1], seededRandom(seed), 'en');
+const deal = (level, seed = 1) =>
+  patterns.generateTrials(patterns.levels[level - 1], { random: seededRandom(seed), language: 'en' });
 const dealt = range(200).flatMap((seed) => deal(1 + (seed % 10), seed));
 
 describe('dealing', () => {

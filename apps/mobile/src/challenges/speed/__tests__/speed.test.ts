@@ -8,7 +8,8 @@ import type { SpeedTrial } from '../rules';
 const { t } = translatorFor('en');
 const cyan: SpeedTrial = { signal: 'cyan', waitMs: 700 };
 const violet: SpeedTrial = { signal: 'violet', waitMs: 1100 };
-const deal = (seed: number) => speed.deal(speed.levels[0], seededRandom(seed), 'en');
+const deal = (seed: number) =>
+  speed.generateTrials(speed.levels[0], { random: seededRandom(seed), language: 'en' });
 
 test('each level says how long it allows', () => {
   const limits = ['1,000', 900, 800, 700, 650, 600, 550, 520, 490, 460];
@@ -18,11 +19,11 @@ test('each level says how long it allows', () => {
 });
 
 test('a trial opens with one silent wait', () => {
-  expect(speed.beats!(violet, false)).toEqual([{ ms: 1100 }]);
+  expect(speed.getSteps!(violet, false)).toEqual([{ ms: 1100 }]);
 });
 
 test.each([1, 2, 3, 4, 5])('the example is cyan, then violet (seed %i)', (seed) => {
-  expect(speed.example!(deal(seed)).map(({ signal }) => signal)).toEqual(['cyan', 'violet']);
+  expect(speed.selectExamples!(deal(seed)).map(({ signal }) => signal)).toEqual(['cyan', 'violet']);
 });
 
 test('the measure counts taps on violet, and not late ones', () => {

@@ -1,0 +1,3 @@
+export function getGradientStyle(gradient: string): { backgroundImage: string } {
+  return { backgroundImage: gradient };
+}

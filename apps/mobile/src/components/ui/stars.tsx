@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { range } from '@/rules/arithmetic';
+import { STARS_PER_LEVEL } from '@/rules/stars';
+import { usePalette } from '@/theme/scheme';
+import type { ColorName } from '@/theme/tokens';
+
+const LARGE_SIZE = 40;
+
+interface StarProps {
+  size?: number;
+  /** An unearned star is an outline, so it differs in shape as well as in colour. */
+  isEarned?: boolean;
+  outlineColor?: ColorName;
+}
+
+function getStarImage(isEarned: boolean, size: number): number {
+  if (!isEarned) return require('../../../assets/images/star-empty.png');
+  return size < LARGE_SIZE
+    ? require('../../../assets/images/star.png')
+    : require('../../../assets/images/star-large.png');
+}
+
+export function Star({ size = 16, isEarned = true, outlineColor = 'muted' }: StarProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Image
+      aria-hidden
+      source={getStarImage(isEarned, size)}
+      tintColor={isEarned ? undefined : palette[outlineColor]}
+      fadeDuration={0}
+      style={{ width: size, height: size, opacity: isEarned ? 1 : 0.45 }}
+    />
+  );
+}
+
+/** A level's three stars. */
+export function StarRow({ count, ...starProps }: Omit<StarProps, 'isEarned'> & { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('stars.earned', { earned: count, total: STARS_PER_LEVEL })}
+      style={styles.row}
+    >
+      {range(STARS_PER_LEVEL).map((index) => (
+        <Star key={index} isEarned={index < count} {...starProps} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 2 },
+});

@@ -1,0 +1,69 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+
+import { getTargetEventProps } from './touch-events';
+import { useTouchTracker } from './touch-surface';
+import type { TouchHandler } from './touch-tracker';
+
+export interface TouchTargetProps extends Omit<ViewProps, 'style'> {
+  /** Overlapping taps can arrive before the next render, so accumulate them in a ref or a state updater. */
+  onTap(touchTimeMs: number): void;
+  /** Called when a finger lands, for immediate feedback. The touch may still be cancelled. */
+  onTouchDown?(): void;
+  /** Calls `onTap` when a finger lands and not when it lifts. */
+  tapsOnTouchDown?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle> | ((isPressed: boolean) => StyleProp<ViewStyle>);
+}
+
+/** A tappable part of a game. Unlike a `Pressable`, it works while other fingers are on the screen. */
+export function TouchTarget({
+  onTap,
+  onTouchDown,
+  tapsOnTouchDown = false,
+  disabled = false,
+  style,
+  ...viewProps
+}: TouchTargetProps): ReactNode {
+  const tracker = useTouchTracker();
+  const [isPressed, setIsPressed] = useState(false);
+  const viewRef = useRef<View>(null);
+  // A touch outlasts the render in which it started, so the handler reads the latest props.
+  const propsRef = useRef({ onTap, onTouchDown, disabled });
+  useLayoutEffect(() => {
+    propsRef.current = { onTap, onTouchDown, disabled };
+  });
+
+  const [handler] = useState<TouchHandler>(() => ({
+    tapsOnTouchDown,
+    containsPoint({ x, y }) {
+      const rect = viewRef.current?.getBoundingClientRect();
+      return rect !== undefined && x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
+    },
+    setPressed(isDown) {
+      setIsPressed(isDown);
+      if (isDown) propsRef.current.onTouchDown?.();
+    },
+    onTap(touchTimeMs) {
+      if (viewRef.current && !propsRef.current.disabled) propsRef.current.onTap(touchTimeMs);
+    },
+  }));
+  useLayoutEffect(() => (disabled ? undefined : tracker.addHandler(handler)), [tracker, handler, disabled]);
+
+  return (
+    <View
+      ref={viewRef}
+      accessible
+      role="button"
+      aria-disabled={disabled}
+      style={[styles.target, typeof style === 'function' ? style(isPressed) : style]}
+      {...(!disabled && getTargetEventProps(tracker, handler))}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // If a child received the touch and then unmounted, the touch would get no end event.
+  target: { pointerEvents: 'box-only', userSelect: 'none' },
+});
