@@ -6,11 +6,13 @@ const games = ['memory', 'logic', 'attention', 'speed', 'numeric', 'language', '
 const presentation = ['components', 'theme', 'i18n', 'rules'];
 const mayImport = {
   app: ['screens'],
-  screens: ['runner', 'challenges', 'state', 'services', ...presentation],
+  screens: ['runner', 'challenges', 'backup', 'state', 'storage', 'services', ...presentation],
   runner: ['challenges', 'services', ...presentation],
   challenges: presentation,
   components: ['theme', 'i18n', 'rules'],
-  state: ['services', 'rules'],
+  backup: ['state', 'storage', 'services', 'rules'],
+  state: ['storage', 'services', 'rules', 'challenges/challenge.ts'],
+  storage: ['services', 'rules'],
   services: ['rules'],
   theme: ['rules'],
   i18n: ['rules'],

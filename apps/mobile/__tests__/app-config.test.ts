@@ -67,6 +67,14 @@ test('results stay out of cloud backups', () => {
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
 });
 
+test("Android's storage limit is raised to 128 MB", () => {
+  expect(config._internal.modResults.android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '128',
+  });
+});
+
 test('no hosted service is configured', () => {
   expect(config.plugins).toContain('expo-iap');
   expect(config.extra).toEqual({ router: {} });

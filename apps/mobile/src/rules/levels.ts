@@ -1,12 +1,19 @@
 import { sum } from './arithmetic';
 import { freeMaxLevel, LEVEL_NUMBERS, TOP_LEVEL, type CategoryId, type LevelRef } from './categories';
-import { isPass } from './session';
+import { isPass, type Session } from './session';
+
+// A faster response is an anticipation, not a reaction.
+const MIN_REACTION_MS = 100;
 
 export interface LevelProgress extends LevelRef {
   bestAccuracy: number;
   bestPoints: number;
   plays: number;
   lastPlayedAt: string;
+  /** The lowest `avgReactionMs` of a passed session, at each pace. */
+  fastestPassMs: { standard: number | null; relaxed: number | null };
+  /** Failed sessions since the last pass. */
+  consecutiveFailures: number;
 }
 
 /** Every level that was played, by `levelKey`. What is unlocked follows from the bests. */
@@ -20,6 +27,31 @@ export function levelKey({ categoryId, level }: LevelRef): string {
 
 export function progressAt(levels: PlayedLevels, ref: LevelRef): LevelProgress | undefined {
   return levels[levelKey(ref)];
+}
+
+function getFastestPassMs(
+  previous: LevelProgress | undefined,
+  session: Session,
+): LevelProgress['fastestPassMs'] {
+  const fastestMs = previous?.fastestPassMs ?? { standard: null, relaxed: null };
+  const { accuracy, avgReactionMs, relaxed } = session;
+  if (!isPass(accuracy) || avgReactionMs === null || avgReactionMs < MIN_REACTION_MS) return fastestMs;
+  const pace = relaxed ? 'relaxed' : 'standard';
+  return { ...fastestMs, [pace]: Math.min(fastestMs[pace] ?? Infinity, avgReactionMs) };
+}
+
+/** The progress on a session's level once that session is counted. */
+export function updateLevelProgress(previous: LevelProgress | undefined, session: Session): LevelProgress {
+  return {
+    categoryId: session.categoryId,
+    level: session.level,
+    bestAccuracy: Math.max(previous?.bestAccuracy ?? 0, session.accuracy),
+    bestPoints: Math.max(previous?.bestPoints ?? 0, session.points),
+    plays: (previous?.plays ?? 0) + 1,
+    lastPlayedAt: session.endedAt,
+    fastestPassMs: getFastestPassMs(previous, session),
+    consecutiveFailures: isPass(session.accuracy) ? 0 : (previous?.consecutiveFailures ?? 0) + 1,
+  };
 }
 
 /** A category's played levels, lowest first. */

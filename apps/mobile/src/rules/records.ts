@@ -1,7 +1,7 @@
 import { newlyEarned, type EarnedAchievements } from './achievements';
 import type { DailyPoints } from './daily-points';
 import type { DayKey } from './dates';
-import { levelKey, progressAt, type PlayedLevels } from './levels';
+import { levelKey, progressAt, updateLevelProgress, type PlayedLevels } from './levels';
 import type { Session } from './session';
 
 /** All that follows from a player's session history. */
@@ -25,15 +25,7 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
 
   for (const session of sessions) {
     if (daybreak?.date !== session.date) daybreak = { date: session.date, levels: { ...levels } };
-    const before = progressAt(levels, session);
-    levels[levelKey(session)] = {
-      categoryId: session.categoryId,
-      level: session.level,
-      bestAccuracy: Math.max(before?.bestAccuracy ?? 0, session.accuracy),
-      bestPoints: Math.max(before?.bestPoints ?? 0, session.points),
-      plays: (before?.plays ?? 0) + 1,
-      lastPlayedAt: session.endedAt,
-    };
+    levels[levelKey(session)] = updateLevelProgress(progressAt(levels, session), session);
     dailyPoints[session.date] = (dailyPoints[session.date] ?? 0) + session.points;
     for (const id of newlyEarned(achievements, { levels, dailyPoints, today: session.date })) {
       achievements[id] = session.endedAt;

@@ -40,9 +40,11 @@ export const entitlementSlice = createSlice({
     }),
     entitlementRead: (_, { payload }: PayloadAction<Entitlement>) => payload,
   },
+  selectors: { selectIsPremium: ({ premium }) => premium },
 });
 
 export const { premiumConfirmed, premiumRefunded } = entitlementSlice.actions;
+export const { selectIsPremium } = entitlementSlice.selectors;
 
 export const ENTITLEMENT_RECORD: SliceRecord<Entitlement> = {
   name: 'entitlement',

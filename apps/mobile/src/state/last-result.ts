@@ -1,20 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Attempt } from '@/challenges/challenge';
 import type { Gains } from '@/rules/gains';
 import type { Session } from '@/rules/session';
 
-export interface Miss {
-  /** Counted from 1. */
-  trialNumber: number;
-  trial: unknown;
-  answer: unknown;
-}
-
-/** The session that Result and its review show. It is never stored. */
+/** The session that Result shows. It is never stored. */
 export interface LastResult {
   session: Session;
   gains: Gains;
-  misses: Miss[];
+  attempts: readonly Attempt[];
 }
 
 export const lastResultSlice = createSlice({

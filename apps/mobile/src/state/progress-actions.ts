@@ -1,10 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import type { Attempt } from '@/challenges/challenge';
 import { dayOf } from '@/rules/dates';
 import { gainsFrom } from '@/rules/gains';
 import { withScore, type SessionFacts } from '@/rules/session';
 
-import { resultChanged, type Miss } from './last-result';
+import { resultChanged } from './last-result';
 import { summaryChanged } from './records';
 import { sessionQueued, sessionsSettled } from './saving';
 import type { Thunk } from './store';
@@ -13,7 +14,7 @@ import { EMPTY_SUMMARY, summaryAfter } from './summary';
 
 export type PlayedSession = Omit<SessionFacts, 'id' | 'endedAt' | 'date'>;
 
-export function finishSession(played: PlayedSession, misses: Miss[]): Thunk {
+export function finishSession(played: PlayedSession, attempts: readonly Attempt[]): Thunk {
   return (dispatch, getState, { usage }) => {
     const endedAt = new Date().toISOString();
     // The clock can be put back during play.
@@ -23,7 +24,7 @@ export function finishSession(played: PlayedSession, misses: Miss[]): Thunk {
     const after = summaryAfter({ ...EMPTY_SUMMARY, ...before }, [session]);
     dispatch(summaryChanged(after));
     dispatch(sessionQueued(session));
-    dispatch(resultChanged({ session, gains: gainsFrom(session, before, after), misses }));
+    dispatch(resultChanged({ session, gains: gainsFrom(session, before, after), attempts }));
     usage.count(session.categoryId);
   };
 }

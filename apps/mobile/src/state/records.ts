@@ -1,5 +1,10 @@
-import { createAction, type Reducer } from '@reduxjs/toolkit';
+import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
 
+import type { EarnedAchievements } from '@/rules/achievements';
+import { getStreakLength, totalOf, type DailyPoints } from '@/rules/daily-points';
+import type { DayKey } from '@/rules/dates';
+import type { PlayedLevels } from '@/rules/levels';
+import { getRank } from '@/rules/ranks';
 import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
 import type { HistorySummary } from './summary';
@@ -14,3 +19,14 @@ export const recordsReducer: Reducer<PlayerRecords> = (records = NO_RECORDS, act
   const isShown = JSON.stringify(levels) === JSON.stringify(records.levels);
   return isShown ? records : { levels, dailyPoints, achievements, daybreak };
 };
+
+interface WithRecords {
+  records: PlayerRecords;
+}
+
+export const selectLevels = ({ records }: WithRecords): PlayedLevels => records.levels;
+export const selectDailyPoints = ({ records }: WithRecords): DailyPoints => records.dailyPoints;
+export const selectAchievements = ({ records }: WithRecords): EarnedAchievements => records.achievements;
+export const selectTotalPoints = createSelector([selectDailyPoints], totalOf);
+export const selectRank = createSelector([selectTotalPoints], getRank);
+export const selectStreak = createSelector([selectDailyPoints, (_, today: DayKey) => today], getStreakLength);

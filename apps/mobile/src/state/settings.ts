@@ -46,9 +46,11 @@ export const settingsSlice = createSlice({
       state.lastCategoryId = lastPlayed?.categoryId ?? null;
       state.lastLevel = lastPlayed?.level ?? null;
     }),
+  selectors: { selectSettings: (settings) => settings },
 });
 
 export const { changeSettings } = settingsSlice.actions;
+export const { selectSettings } = settingsSlice.selectors;
 
 export const SETTINGS_RECORD: SliceRecord<Choices> = {
   name: 'settings',

@@ -11,6 +11,9 @@ import {
 
 import type { Services } from '@/services/services';
 
+import { endlessBestsSlice } from './endless';
+import { recentWordsSlice } from './recent-words';
+import { reviewSlice } from './review';
 import { entitlementSlice, premiumConfirmed, premiumRefunded } from './entitlement';
 import { lastResultSlice } from './last-result';
 import { recordsReducer, summaryChanged } from './records';
@@ -18,9 +21,18 @@ import { Saver } from './saver';
 import { savingSlice, sessionQueued } from './saving';
 import { changeSettings, settingsSlice } from './settings';
 
-const reducer = combineSlices(settingsSlice, entitlementSlice, lastResultSlice, savingSlice, {
-  records: recordsReducer,
-});
+const reducer = combineSlices(
+  settingsSlice,
+  entitlementSlice,
+  lastResultSlice,
+  savingSlice,
+  endlessBestsSlice,
+  recentWordsSlice,
+  reviewSlice,
+  {
+    records: recordsReducer,
+  },
+);
 
 const needsSaving = isAnyOf(sessionQueued, changeSettings, premiumConfirmed, premiumRefunded);
 

@@ -29,10 +29,7 @@ export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
   const { attempts, finished, moment } = state;
 
   const save = useEffectEvent(() => {
-    const misses = attempts.flatMap(({ trial, answer, correct }, index) =>
-      correct ? [] : [{ trialNumber: index + 1, trial, answer }],
-    );
-    dispatch(finishSession({ categoryId, level, ...start, ...tally(challenge, attempts) }, misses));
+    dispatch(finishSession({ categoryId, level, ...start, ...tally(challenge, attempts) }, attempts));
     router.replace(from === 'circuit' ? '/result?from=circuit' : '/result');
   });
   useEffect(() => {

@@ -31,11 +31,12 @@ function headlineFor({ accuracy, level }: Session, t: TFunction): string {
   return level === TOP_LEVEL ? t('result.categoryComplete') : t('result.unlocked', { level: level + 1 });
 }
 
-function Scorecard({ session, gains, misses }: LastResult): ReactNode {
+function Scorecard({ session, gains, attempts }: LastResult): ReactNode {
   const { t } = useTranslation();
   const { percent } = useLocale();
   const settings = useAppSelector((state) => state.settings);
   const { previousBest, isNewBest } = gains;
+  const misses = attempts.filter(({ correct }) => !correct);
   const headline = headlineFor(session, t);
 
   const celebrate = useEffectEvent(() => {

@@ -14,8 +14,11 @@ import type { LastResult } from '@/state/last-result';
 import { levelTitle } from '../level-links';
 import { resultRoute } from '../result/result-route';
 
-function Mistakes({ session, misses }: LastResult): ReactNode {
+function Mistakes({ session, attempts }: LastResult): ReactNode {
   const { t } = useTranslation();
+  const misses = attempts.flatMap((attempt, index) =>
+    attempt.correct ? [] : [{ ...attempt, trialNumber: index + 1 }],
+  );
   const [firstSolution, ...otherSolutions] = misses.map(({ trialNumber, trial, answer }) => (
     <Solution
       key={trialNumber}

@@ -21,6 +21,11 @@ const levelsSchema = v.record(
     bestPoints: countSchema,
     plays: countSchema,
     lastPlayedAt: v.string(),
+    fastestPassMs: v.optional(
+      v.object({ standard: v.nullable(v.number()), relaxed: v.nullable(v.number()) }),
+      { standard: null, relaxed: null },
+    ),
+    consecutiveFailures: v.optional(countSchema, 0),
   }),
 );
 
