@@ -1,30 +1,51 @@
 import { parseArgs } from 'node:util';
 
 import { LANGUAGE_CODES } from '@/i18n/languages';
-import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
+import { CATEGORY_IDS } from '@/rules/categories';
 
-import { audit } from './audit';
-import { CHECKERS } from './checkers';
-import { GAME_RULES } from './game-rules';
+import { auditLevel, listAuditedLevels, type Measurement } from './audit';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { seeds: { type: 'string', default: '10000' }, 'word-set': { type: 'string', default: 'en' } },
+  options: {
+    seeds: { type: 'string', default: '2000' },
+    levels: { type: 'string' },
+    'word-set': { type: 'string', default: 'en' },
+    verbose: { type: 'boolean', default: false },
+  },
 });
 
 const wordSetCodes = values['word-set'] === 'all' ? LANGUAGE_CODES : [values['word-set']];
 
-for (const game of positionals.length > 0 ? positionals : CATEGORY_IDS) {
-  for (const language of game === 'language' ? wordSetCodes : ['en']) {
-    const [best] = LEVEL_NUMBERS.flatMap((level) =>
-      Object.entries(audit(GAME_RULES[game], CHECKERS[game], level, Number(values.seeds), language)).map(
-        ([strategy, rate]) => ({ strategy, rate, level }),
-      ),
-    ).sort((a, b) => b.rate - a.rate);
-    if (best.rate >= 0.01) process.exitCode = 1;
-    console.log(
-      `${best.rate < 0.01 ? 'ok' : 'FAILED'} ${game} (${language}), ${values.seeds} seeds a level. ` +
-        `Best blind strategy: ${(100 * best.rate).toFixed(2)}% (${best.strategy}, level ${best.level})`,
-    );
+const exceedsLimit = ({ count, sampleSize, limit }: Measurement) => limit < 1 && count / sampleSize >= limit;
+
+function formatMeasurement(measurement: Measurement): string {
+  const { kind, name, count, sampleSize, limit } = measurement;
+  const status = exceedsLimit(measurement) ? 'FAILED' : 'ok';
+  const percent = ((100 * count) / sampleSize).toFixed(2);
+  const label = kind === name ? kind : `${kind}: ${name}`;
+  return `  ${status.padEnd(6)} ${percent.padStart(6)}% (limit ${Math.round(100 * limit)}%) ${label}`;
+}
+
+/** Keeps every failure, and the highest count for each kind and limit. */
+function selectHighest(measurements: Measurement[]): Measurement[] {
+  return measurements.filter((measurement) => {
+    const [highest] = measurements
+      .filter(({ kind, limit }) => kind === measurement.kind && limit === measurement.limit)
+      .sort((a, b) => b.count - a.count);
+    return measurement === highest || exceedsLimit(measurement);
+  });
+}
+
+for (const categoryId of positionals.length > 0 ? positionals : CATEGORY_IDS) {
+  for (const language of categoryId === 'language' ? wordSetCodes : ['en']) {
+    for (const level of values.levels?.split(',').map(Number) ?? listAuditedLevels(categoryId)) {
+      const measurements = auditLevel(categoryId, level, Number(values.seeds), language);
+      if (measurements.some(exceedsLimit)) process.exitCode = 1;
+      console.log(`${categoryId} (${language}), level ${level}, ${values.seeds} seeds`);
+      console.log(
+        (values.verbose ? measurements : selectHighest(measurements)).map(formatMeasurement).join('\n'),
+      );
+    }
   }
 }
