@@ -7,12 +7,13 @@ import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { usePalette } from '@/theme/scheme';
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { PictureProps } from '../challenge';
 import { BoardMarks, ShapeBoard } from './board';
 import type { AttentionTrial } from './rules';
-import { outlinePath, turnOutline } from './shapes';
-import { LARGEST_SILHOUETTE, Silhouette } from './silhouette';
+import { getOutlinePath, rotateVertices } from './shapes';
+import { Silhouette } from './silhouette';
 
 const DIAL_RADIUS = 19.5;
 
@@ -20,14 +21,14 @@ interface CloseUpProps extends Pick<AttentionTrial, 'shape' | 'angle' | 'turn'> 
   label: string;
 }
 
-/** One shape enlarged, with a needle that shows how it lies and a wedge for how far it is turned. */
+/** One shape enlarged, with a line at `angle` and a sector that spans `turn`. */
 function CloseUp({ shape, angle, turn, label }: CloseUpProps): ReactNode {
   const { attention, ink } = usePalette();
-  const [from, to] = [angle, angle + turn].map((degrees) => turnOutline([[0, -DIAL_RADIUS]], degrees));
+  const [from, to] = [angle, angle + turn].map((degrees) => rotateVertices([[0, -DIAL_RADIUS]], degrees));
   return (
     <View style={[layout.fill, styles.closeUp]}>
       <View style={styles.dial}>
-        <Silhouette path={outlinePath(shape, angle + turn)} color={attention}>
+        <Silhouette path={getOutlinePath(shape, angle + turn)} color={attention}>
           <Path
             d={`M0,0L${from}A${DIAL_RADIUS},${DIAL_RADIUS} 0 0 ${Number(turn > 0)} ${to}Z`}
             fill={ink}
@@ -47,12 +48,14 @@ function CloseUp({ shape, angle, turn, label }: CloseUpProps): ReactNode {
 
 export function AttentionPicture({ trial, answer }: PictureProps<AttentionTrial, number>): ReactNode {
   const { t } = useTranslation();
+  const { isCompact, sizeScale } = useWindowClass();
   const { shape, angle, turn } = trial;
   return (
-    <View aria-hidden style={styles.picture}>
-      <ShapeBoard trial={trial}>
+    <View aria-hidden style={[styles.picture, { maxWidth: isCompact ? 210 : 280 * sizeScale }]}>
+      <View style={styles.board}>
+        <ShapeBoard trial={trial} />
         <BoardMarks trial={trial} answer={answer} />
-      </ShapeBoard>
+      </View>
       <View style={styles.pair}>
         <CloseUp shape={shape} angle={angle} turn={0} label={t('attention.others')} />
         <CloseUp shape={shape} angle={angle} turn={turn} label={t('attention.turned')} />
@@ -62,8 +65,9 @@ export function AttentionPicture({ trial, answer }: PictureProps<AttentionTrial,
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', maxWidth: 260, alignSelf: 'center', gap: space.md },
+  picture: { width: '100%', alignSelf: 'center', gap: space.md },
+  board: { width: '100%', aspectRatio: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   closeUp: { alignItems: 'center', gap: space.xs },
-  dial: { width: LARGEST_SILHOUETTE, height: LARGEST_SILHOUETTE },
+  dial: { width: 96, height: 96 },
 });

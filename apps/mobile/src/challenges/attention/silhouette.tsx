@@ -2,19 +2,28 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-export const LARGEST_SILHOUETTE = 88;
+import type { Placement } from './rules';
+
+/** A cell's width in outline units, so that a unit is 1 pt in the smallest cell. */
+const CELL_UNITS = 44;
+const CENTERED: Placement = { x: 0, y: 0, sizePercent: 100 };
 
 interface SilhouetteProps {
   path: string;
   color: string;
-  /** More drawing, over the shape. */
+  placement?: Placement;
+  /** Drawn over the shape. */
   children?: ReactNode;
 }
 
-/** A shape that fills its parent. The stroke rounds its corners. */
-export function Silhouette({ path, color, children }: SilhouetteProps): ReactNode {
+/** Draws a shape in its square parent. The stroke rounds its corners. */
+export function Silhouette({ path, color, placement = CENTERED, children }: SilhouetteProps): ReactNode {
+  const { x, y, sizePercent } = placement;
+  const viewBox = [-CELL_UNITS / 2 - x, -CELL_UNITS / 2 - y, CELL_UNITS, CELL_UNITS]
+    .map((units) => (100 * units) / sizePercent)
+    .join(' ');
   return (
-    <Svg width="100%" height="100%" viewBox="-20 -20 40 40" style={styles.drawing}>
+    <Svg width="100%" height="100%" viewBox={viewBox} style={styles.drawing}>
       <Path d={path} fill={color} stroke={color} strokeWidth={2} strokeLinejoin="round" />
       {children}
     </Svg>
@@ -22,10 +31,5 @@ export function Silhouette({ path, color, children }: SilhouetteProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  drawing: {
-    position: 'absolute',
-    maxWidth: LARGEST_SILHOUETTE,
-    maxHeight: LARGEST_SILHOUETTE,
-    pointerEvents: 'none',
-  },
+  drawing: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,29 +1,44 @@
+import { getCellPosition } from '../cell-position';
 import type { Challenge } from '../challenge';
-import { getCellPosition } from '../square-grid';
 import { MemoryPicture } from './picture';
-import { lightsFollowed, memoryRules, type MemoryParams, type MemoryTrial } from './rules';
+import { countCorrectTaps, memoryRules, type MemoryParams, type MemoryTrial } from './rules';
 import { MemoryStage } from './stage';
+import { getMemoryTip } from './tip';
 
 export const memory: Challenge<MemoryParams, MemoryTrial, number[]> = {
   ...memoryRules,
   Stage: MemoryStage,
   Picture: MemoryPicture,
+  getTip: getMemoryTip,
   summarize: ({ params: { length, side } }, t) => t('memory.summary', { count: length, side }),
+
+  describeLevelChange(level, t) {
+    const previous = memoryRules.levels[level - 2].params;
+    const { side, strokeLengths, length } = memoryRules.levels[level - 1].params;
+    if (side > previous.side) return t('memory.changes.board', { side });
+    if (strokeLengths.length > previous.strokeLengths.length)
+      return t('memory.changes.stroke', { total: strokeLengths.length });
+    return t('memory.changes.light', { total: length });
+  },
+
   explain(trial, taps, t) {
     const lights = trial.strokes.flat();
-    const followed = lightsFollowed(trial, taps);
-    const tip = t(trial.strokes.length < lights.length ? 'memory.strokesTip' : 'memory.pathTip');
-    if (followed === lights.length) {
-      const whole = t('memory.wholePath', { count: followed });
-      return { given: whole, right: whole, why: [tip] };
+    const correctCount = countCorrectTaps(trial, taps);
+    const advice = t('memory.strokesTip');
+    if (correctCount === lights.length) {
+      const wholePath = t('memory.wholePath', { count: correctCount });
+      return { given: wholePath, right: wholePath, why: [advice] };
     }
-    const step = followed + 1;
-    const name = (tile: number): string => t('common.place', getCellPosition(tile, trial.side));
-    const slip = taps?.at(followed);
+    const formatTile = (tile: number): string => t('common.place', getCellPosition(tile, trial.side));
+    const wrongTile = taps?.at(correctCount);
+    const mistake =
+      correctCount === 0
+        ? t('memory.wrongStart')
+        : t('memory.leftPath', { step: correctCount + 1, total: lights.length });
     return {
-      given: slip === undefined ? null : name(slip),
-      right: name(lights[followed]),
-      why: [step === 1 ? t('memory.wrongStart') : t('memory.leftPath', { step, total: lights.length }), tip],
+      given: wrongTile === undefined ? null : formatTile(wrongTile),
+      right: formatTile(lights[correctCount]),
+      why: [mistake, advice],
     };
   },
 };

@@ -1,71 +1,57 @@
-import type { ReactNode } from 'react';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceButton } from '@/components/ui/choice-button';
-import { layout } from '@/components/layout';
-import { Text } from '@/components/ui/text';
-import { range } from '@/rules/arithmetic';
-import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { Button } from '@/components/ui/button';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { PictureProps } from '../challenge';
-import { CellRing, OverCell, SquareGrid } from '../square-grid';
-import { lightsFollowed, type MemoryTrial } from './rules';
-import { Trail } from './trail';
+import { LightBoard } from './board';
+import { LightPath } from './light-path';
+import { getPlayback, getSteps, type MemoryTrial } from './rules';
 
-/** A light's number: filled if the player got that far. */
-function Stop({ step, reached }: { step: number; reached: boolean }): ReactNode {
-  const { memory, card } = usePalette();
-  return (
-    <View
-      style={[
-        layout.centered,
-        styles.stop,
-        { borderColor: memory, backgroundColor: reached ? memory : card },
-      ]}
-    >
-      <Text variant="micro" bold color={reached ? 'card' : 'memory'} maxScale={1}>
-        {step + 1}
-      </Text>
-    </View>
-  );
+/** Returns the step that a replay has reached, or null if none is running, and a function that starts one. */
+function useReplay(trial: MemoryTrial): [number | null, () => void] {
+  const [stepIndex, setStepIndex] = useState<number | null>(null);
+  useEffect(() => {
+    if (stepIndex === null) return undefined;
+    const steps = getSteps(trial, false);
+    const nextIndex = stepIndex + 1 < steps.length ? stepIndex + 1 : null;
+    const timer = setTimeout(() => setStepIndex(nextIndex), steps[stepIndex].ms);
+    return () => clearTimeout(timer);
+  }, [trial, stepIndex]);
+  return [stepIndex, () => setStepIndex(0)];
 }
 
+/** The whole path with the player's mistake. Replay draws it again, in the trial's own rhythm. */
 export function MemoryPicture({ trial, answer }: PictureProps<MemoryTrial, number[]>): ReactNode {
-  const { side } = trial;
+  const { t } = useTranslation();
+  const { isCompact, sizeScale } = useWindowClass();
+  const [stepIndex, startReplay] = useReplay(trial);
   const lights = trial.strokes.flat();
-  const taps = answer ?? [];
-  const followed = lightsFollowed(trial, taps);
-  const tiles = range(side * side).map((tile) => (
-    <ChoiceButton key={tile} hue="memory" style={styles.tile} />
-  ));
+  const isReplaying = stepIndex !== null;
+  const lightCount = isReplaying ? getPlayback(trial, stepIndex).shownCount : lights.length;
   return (
-    <View aria-hidden style={styles.board}>
-      <SquareGrid side={side} gap={space.xs} cells={tiles}>
-        <Trail trial={trial} taps={taps} />
-        {followed < taps.length && (
-          <>
-            <CellRing cell={taps[followed]} side={side} mark="wrong" />
-            <CellRing cell={lights[followed]} side={side} mark="right" />
-          </>
-        )}
-        {[...new Set(lights)].map((tile) => (
-          <OverCell key={tile} cell={tile} side={side}>
-            <View style={styles.stops}>
-              {lights.map(
-                (light, step) => light === tile && <Stop key={step} step={step} reached={step < followed} />,
-              )}
-            </View>
-          </OverCell>
-        ))}
-      </SquareGrid>
+    <View style={[styles.picture, { maxWidth: isCompact ? 200 : 280 * sizeScale }]}>
+      <View aria-hidden style={styles.board}>
+        <LightBoard side={trial.side} litTiles={lights.slice(0, lightCount)} />
+        <LightPath trial={trial} lightCount={lightCount} taps={isReplaying ? [] : (answer ?? [])} />
+      </View>
+      <Button
+        testID="replay"
+        compact
+        tone="soft"
+        icon={Play}
+        label={t('memory.replay')}
+        onPress={startReplay}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { width: '100%', maxWidth: 280, alignSelf: 'center' },
-  tile: { flex: 1, borderRadius: radius.sm },
-  stops: { flexDirection: 'row', justifyContent: 'center' },
-  stop: { width: 24, height: 24, borderRadius: radius.pill, borderWidth: 2 },
+  picture: { width: '100%', alignSelf: 'center', gap: space.sm },
+  board: { width: '100%', aspectRatio: 1 },
 });

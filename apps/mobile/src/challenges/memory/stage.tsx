@@ -1,70 +1,71 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { Mark } from '@/components/ui/choice-button';
-import { range } from '@/rules/arithmetic';
-import { space } from '@/theme/tokens';
+import { Appear } from '@/components/appear';
 
 import type { StageProps } from '../challenge';
-import { SquareStage } from '../square-fit';
-import { getCellPosition, SquareGrid } from '../square-grid';
+import { HintText } from '../hint-text';
+import { SquareStage } from '../square-stage';
+import { LightBoard } from './board';
 import { TurnHeading } from './heading';
-import { lightsAt, lightsFollowed, type MemoryTrial } from './rules';
-import { LightTile } from './tile';
-
-/** The last tap decides a trial: this marks the tile that was due, and the tapped one if that was another. */
-function lastTapMark({ strokes }: MemoryTrial, taps: number[], tile: number): Mark | undefined {
-  if (tile === strokes.flat()[taps.length - 1]) return 'right';
-  return tile === taps.at(-1) ? 'wrong' : undefined;
-}
+import { LightPath } from './light-path';
+import { countCorrectTaps, getPlayback, type MemoryTrial } from './rules';
+import { useTileInput } from './use-tile-input';
 
 export function MemoryStage({
   trial,
   moment,
+  hintCount,
+  restartReason,
   onAnswer,
   onCue,
 }: StageProps<MemoryTrial, number[]>): ReactNode {
   const { t } = useTranslation();
-  const [tapsSoFar, setTapsSoFar] = useState<number[]>([]);
-  const taps = moment.phase === 'verdict' ? (moment.answer ?? []) : tapsSoFar;
-  const { side } = trial;
-  const lights = trial.strokes.flat();
-  const { shown, lit } =
-    moment.phase === 'step'
-      ? lightsAt(trial, moment.stepIndex)
-      : { shown: lightsFollowed(trial, taps), lit: taps.at(-1) };
+  const total = trial.strokes.flat().length;
+  const playback = moment.phase === 'step' ? getPlayback(trial, moment.stepIndex) : null;
+  const isWatching = playback !== null && playback.shownCount < total;
+  const [taps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
+  const correctCount = countCorrectTaps(trial, taps);
+  const isJudged = moment.phase === 'verdict';
+  const isPlayersTurn = playback === null || taps.length > 0;
+  // The path has many views, so it renders after the verdict and never delays it.
+  const isPathShown = useDeferredValue(isJudged);
 
-  // No tile lights twice in a row, so a second tap on one can only be a bounce.
-  const isBounce = (tile: number): boolean => tile === taps.at(-1);
-  const sound = (tile: number): void => {
-    if (!isBounce(tile)) onCue(tile);
-  };
-  // A tile counts on release, so a finger that slides off, or scrolls the page, costs nothing.
-  const enter = (tile: number, touchTimeMs: number): void => {
-    if (isBounce(tile)) return;
-    const entered = [...taps, tile];
-    setTapsSoFar(entered);
-    if (tile !== lights[taps.length] || entered.length === lights.length) onAnswer(entered, touchTimeMs);
-  };
+  function getHeadingText(): string {
+    if (isJudged && correctCount === total) return t('memory.heading.complete', { total });
+    if (isJudged) return t('memory.heading.verdict', { done: correctCount, total });
+    if (isPlayersTurn) return t('memory.heading.answer');
+    return t(restartReason === 'pause' ? 'memory.heading.replaced' : 'memory.heading.step');
+  }
 
-  return (
-    <SquareStage heading={<TurnHeading phase={moment.phase} done={shown} total={lights.length} />}>
-      <SquareGrid
-        side={side}
-        gap={space.md}
-        cells={range(side * side).map((tile) => (
-          <LightTile
-            key={tile}
-            tile={tile}
-            label={t('common.place', getCellPosition(tile, side))}
-            lit={tile === lit}
-            open={moment.phase === 'answer'}
-            mark={moment.phase === 'verdict' ? lastTapMark(trial, taps, tile) : undefined}
-            onTouch={sound}
-            onTap={enter}
-          />
-        ))}
+  const heading =
+    hintCount > 0 && !isPlayersTurn ? (
+      <HintText text={t('memory.hint')} />
+    ) : (
+      <TurnHeading
+        text={getHeadingText()}
+        isAnnounced={!isJudged}
+        filledCount={isPlayersTurn ? correctCount : playback.shownCount}
+        total={total}
       />
+    );
+  return (
+    <SquareStage heading={heading}>
+      <LightBoard
+        side={trial.side}
+        litTiles={isPathShown ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1)]}
+        input={input}
+      />
+      {isPathShown && (
+        <Appear fromScale={1} durationMs={120} style={styles.path}>
+          <LightPath trial={trial} lightCount={correctCount} taps={taps} />
+        </Appear>
+      )}
     </SquareStage>
   );
 }
+
+const styles = StyleSheet.create({
+  path: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

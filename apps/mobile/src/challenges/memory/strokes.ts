@@ -1,41 +1,49 @@
 import { range } from '@/rules/arithmetic';
 import type { Random } from '@/rules/random';
 
-// Hardly anyone holds twelve places in mind, but most people hold four things.
-const MOST_STROKES = 4;
-// Any more, and the strokes pile up into a knot.
-const MOST_REVISITS = 2;
+import { getCellPosition } from '../cell-position';
 
-const HEADINGS = [-1, 0, 1]
-  .flatMap((down) => [-1, 0, 1].map((across) => ({ down, across })))
-  .filter(({ down, across }) => down !== 0 || across !== 0);
+const DIRECTIONS = [-1, 0, 1]
+  .flatMap((rowStep) => [-1, 0, 1].map((columnStep) => ({ rowStep, columnStep })))
+  .filter(({ rowStep, columnStep }) => rowStep !== 0 || columnStep !== 0);
 
-function drawStroke(length: number, side: number, random: Random): number[] {
-  const { down, across } = random.pick(HEADINGS);
-  const startFor = (travel: number): number =>
-    random.int(Math.max(0, -travel), side - 1 - Math.max(0, travel));
-  const first = startFor(down * (length - 1)) * side + startFor(across * (length - 1));
-  return range(length).map((step) => first + step * (down * side + across));
-}
+/** If strokes avoided all earlier lights, the end of a long sequence would follow by elimination. */
+const RECENT_LIGHT_COUNT = 10;
 
-/** A tile comes twice in a row or three times in all, or too many come twice. */
-function isTangled(lights: number[]): boolean {
-  const revisits = lights.filter((tile, step) => lights.indexOf(tile) < step);
-  return (
-    lights.some((tile, step) => tile === lights[step - 1]) ||
-    new Set(revisits).size < revisits.length ||
-    revisits.length > MOST_REVISITS
-  );
+const strokeCache: Record<string, number[][]> = {};
+
+/** Returns every straight line of `length` adjacent tiles, in both directions. */
+function listStrokes(length: number, side: number): number[][] {
+  const isOnBoard = (start: number, step: number): boolean => {
+    const end = start + step * (length - 1);
+    return end >= 1 && end <= side;
+  };
+  return (strokeCache[`${length} ${side}`] ??= range(side * side).flatMap((firstTile) => {
+    const { row, column } = getCellPosition(firstTile, side);
+    return DIRECTIONS.filter(
+      ({ rowStep, columnStep }) => isOnBoard(row, rowStep) && isOnBoard(column, columnStep),
+    ).map(({ rowStep, columnStep }) =>
+      range(length).map((index) => firstTile + index * (rowStep * side + columnStep)),
+    );
+  }));
 }
 
 /**
- * `length` lights as straight strokes of near-equal length; up to four lights are single tiles.
- * Null if they came out tangled.
+ * Returns one straight stroke for each of `strokeLengths`, in random order. No tile lights twice in a row, and
+ * each stroke crosses recent lights as little as it can, so that the path stays readable.
  */
-export function drawStrokes(length: number, side: number, random: Random): number[][] | null {
-  const count = Math.min(length, MOST_STROKES);
-  const strokes = random
-    .shuffle(range(count))
-    .map((rank) => drawStroke(Math.floor((length + rank) / count), side, random));
-  return isTangled(strokes.flat()) ? null : strokes;
+export function generateStrokes(strokeLengths: number[], side: number, random: Random): number[][] {
+  const strokes: number[][] = [];
+  let recentLights: number[] = [];
+  for (const length of random.shuffle(strokeLengths)) {
+    const candidates = listStrokes(length, side).filter((candidate) => candidate[0] !== recentLights.at(-1));
+    const overlaps = candidates.map(
+      (candidate) => candidate.filter((tile) => recentLights.includes(tile)).length,
+    );
+    const minOverlap = Math.min(...overlaps);
+    const stroke = random.pick(candidates.filter((_, index) => overlaps[index] === minOverlap));
+    strokes.push(stroke);
+    recentLights = [...recentLights, ...stroke].slice(-RECENT_LIGHT_COUNT);
+  }
+  return strokes;
 }

@@ -1,63 +1,59 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { memo, use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MARK_LOOKS, type Mark } from '@/components/ui/choice-button';
-import { Appear } from '@/components/appear';
-import { Icon } from '@/components/ui/icon';
+import { getLipStyle, LIP_HEIGHT } from '@/components/ui/lip';
 import { TouchTarget } from '@/components/ui/touch-target';
-import { layout } from '@/components/layout';
-import { usePalette } from '@/theme/scheme';
 import { withOpacity } from '@/theme/colors';
-import { radius } from '@/theme/tokens';
+import { SchemeContext, usePalette } from '@/theme/scheme';
 
-const BORDER = 2;
+import { getCellPosition } from '../cell-position';
+import { getCellStyle } from '../square-grid';
 
-interface LightTileProps {
-  tile: number;
-  label: string;
-  lit: boolean;
-  /** It is the player's turn. */
-  open: boolean;
-  mark?: Mark;
-  onTouch(tile: number): void;
+/** Omitted in an explanation. */
+export interface TileInput {
+  isEnabled: boolean;
+  onTouchDown(tile: number): void;
   onTap(tile: number, touchTimeMs: number): void;
 }
 
-export function LightTile({ tile, label, lit, open, mark, onTouch, onTap }: LightTileProps): ReactNode {
+interface LightTileProps {
+  tile: number;
+  side: number;
+  isLit: boolean;
+  input?: TileInput;
+}
+
+export const LightTile = memo(function LightTile({ tile, side, isLit, input }: LightTileProps): ReactNode {
+  const { t } = useTranslation();
   const palette = usePalette();
-  const light = palette[mark ? MARK_LOOKS[mark].color : 'memory'];
-  const shining = lit || mark !== undefined;
-  const dark: ViewStyle = open
-    ? { backgroundColor: palette.tint, borderColor: palette.memory }
-    : { backgroundColor: palette.card, borderColor: withOpacity(palette.muted, 0.45) };
+  const unlitColor = use(SchemeContext) === 'dark' ? palette.tint : palette.card;
+
+  function getStyle(isPressed: boolean): StyleProp<ViewStyle> {
+    const isRaised = input?.isEnabled && !isPressed;
+    const litStyle: ViewStyle = {
+      backgroundColor: palette.memory,
+      boxShadow: [
+        { offsetX: 0, offsetY: isRaised ? LIP_HEIGHT : 0, color: palette.brandLip },
+        { offsetX: 0, offsetY: 0, blurRadius: 24, color: withOpacity(palette.memory, 0.5) },
+      ],
+    };
+    return [
+      input?.isEnabled && getLipStyle(palette.tintLip, isPressed),
+      isLit || isPressed ? litStyle : { backgroundColor: unlitColor },
+      getCellStyle(side),
+    ];
+  }
+
+  if (!input) return <View style={getStyle(false)} />;
   return (
     <TouchTarget
       testID={`cell-${tile}`}
-      role="button"
-      aria-label={label}
-      disabled={!open}
-      onTouchDown={() => onTouch(tile)}
-      onTap={(touchTimeMs) => onTap(tile, touchTimeMs)}
-      style={(pressed) => [
-        layout.centered,
-        styles.tile,
-        shining || pressed ? { backgroundColor: light, borderColor: light, zIndex: 1 } : dark,
-      ]}
-    >
-      {shining && (
-        <Appear
-          durationMs={120}
-          style={[styles.glow, { boxShadow: `0 0 32px 2px ${withOpacity(light, 0.55)}` }]}
-        />
-      )}
-      {mark && <Icon icon={MARK_LOOKS[mark].icon} color="card" size={36} />}
-      {open && <View style={[styles.spot, { backgroundColor: palette.memory }]} />}
-    </TouchTarget>
+      aria-label={t('common.place', getCellPosition(tile, side))}
+      disabled={!input.isEnabled}
+      onTouchDown={() => input.onTouchDown(tile)}
+      onTap={(touchTimeMs) => input.onTap(tile, touchTimeMs)}
+      style={getStyle}
+    />
   );
-}
-
-const styles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: radius.lg, borderWidth: BORDER },
-  glow: { position: 'absolute', inset: -BORDER, borderRadius: radius.lg, pointerEvents: 'none' },
-  spot: { width: 8, height: 8, borderRadius: radius.pill },
 });
