@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-/** The same four in the same places in every trial. No two share a shape, a count or a fill. */
+/** The top card of each pile, in the same order in every trial. No two share a shape, a count or a fill. */
 export const KEY_CARDS = [
   { shape: 'square', count: 1, fill: 'striped' },
   { shape: 'circle', count: 2, fill: 'half' },
@@ -14,15 +14,20 @@ export type SortingRule = keyof KeyCard;
 
 export type SortingCard = { [Rule in SortingRule]: KeyCard[Rule] };
 
-/** In the order that the levels bring them in. */
+/** In the order that the levels introduce them. */
 export const SORTING_RULES: readonly SortingRule[] = ['shape', 'count', 'fill'];
 
-/** The place of the key card that matches by this rule. */
-export function matchingPlace(card: SortingCard, rule: SortingRule): number {
+/** Returns the index of the pile that matches `card` by `rule`. */
+export function findPileIndex(card: SortingCard, rule: SortingRule): number {
   return KEY_CARDS.findIndex((key) => key[rule] === card[rule]);
 }
 
-export function cardInWords({ shape, count, fill }: SortingCard, t: TFunction): string {
+/** Returns the rule by which `card` belongs on the pile at `pileIndex`, if there is one. */
+export function findMatchingRule(card: SortingCard, pileIndex: number | null): SortingRule | undefined {
+  return SORTING_RULES.find((rule) => findPileIndex(card, rule) === pileIndex);
+}
+
+export function describeCard({ shape, count, fill }: SortingCard, t: TFunction): string {
   return t('flexibility.card', {
     shape: t(`flexibility.shapes.${shape}`),
     amount: count,

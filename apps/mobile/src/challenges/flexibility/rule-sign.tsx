@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { space, TYPE_SCALE, type TypeVariant } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { SortingRule } from './cards';
 
@@ -17,10 +18,11 @@ export const RULE_ICONS: Record<SortingRule, LucideIcon> = { shape: Shapes, coun
 
 export function RuleSign({ rule, variant }: { rule: SortingRule; variant: TypeVariant }): ReactNode {
   const { t } = useTranslation();
+  const { sizeScale } = useWindowClass();
   return (
     <View style={[layout.tightRow, styles.sign]}>
-      <Icon icon={RULE_ICONS[rule]} color="flexibility" size={TYPE_SCALE[variant].line} />
-      <Text testID="rule" variant={variant} maxScale={1.2} style={layout.shrink}>
+      <Icon icon={RULE_ICONS[rule]} color="flexibility" size={TYPE_SCALE[variant].size * sizeScale} />
+      <Text testID="rule" variant={variant} color="flexibility" maxScale={1.1} style={layout.shrink}>
         {t(`flexibility.rules.${rule}.order`)}
       </Text>
     </View>

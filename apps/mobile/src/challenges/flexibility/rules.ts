@@ -1,71 +1,97 @@
-import { mean } from '@/rules/arithmetic';
+import { mean, range } from '@/rules/arithmetic';
 import type { Random } from '@/rules/random';
 
 import type { Attempt, ChallengeRules } from '../challenge';
-import { KEY_CARDS, matchingPlace, SORTING_RULES, type SortingCard, type SortingRule } from './cards';
-
-export interface FlexibilityParams {
-  ruleCount: number;
-  ruleSwitchEvery: number;
-}
+import { findPileIndex, KEY_CARDS, SORTING_RULES, type SortingCard, type SortingRule } from './cards';
+import { FLEXIBILITY_LEVELS, getEndlessFlexibilityLevel, type FlexibilityParams } from './levels';
 
 export interface FlexibilityTrial {
   card: SortingCard;
   rule: SortingRule;
-  /** How its rule follows on from the trial before. */
-  kind: 'first' | 'switch' | 'repeat';
+  /** Null on the first card. */
+  previousRule: SortingRule | null;
+  /** How long the rule is shown before the card, if it differs from `previousRule`. */
+  cueMs: number;
 }
 
-const TIME_LIMITS_MS = [5000, 4000, 3500, 3000, 3000, 2600, 2400, 2100, 2100, 1900];
-const SWITCH_EVERY = [6, 4, 3, 2, 3, 3, 2, 2, 1, 1];
-const RULE_BEAT_MS = { usual: 900, relaxed: 1800 };
+const INTRODUCTION_CUE_MS = 3000;
+const MAX_BLOCKS_WITHOUT_RULE = 5;
+const RELAXED_CUE_FACTOR = 2;
 
-/** Takes each feature from a different key card, so that only the rule in force leads to the answer. */
+export function isRuleSwitch({ rule, previousRule }: FlexibilityTrial): boolean {
+  return previousRule !== null && rule !== previousRule;
+}
+
+function isRuleRepeat({ rule, previousRule }: FlexibilityTrial): boolean {
+  return rule === previousRule;
+}
+
+/** Takes each feature from a different pile, so that only the current rule leads to the answer. */
 function drawCard(random: Random, previous?: SortingCard): SortingCard {
   const [{ shape }, { count }, { fill }] = random.sample(KEY_CARDS, SORTING_RULES.length);
   const card = { shape, count, fill };
   return SORTING_RULES.every((rule) => card[rule] === previous?.[rule]) ? drawCard(random, previous) : card;
 }
 
-function meanRightTime(attempts: Attempt<FlexibilityTrial>[], kind: FlexibilityTrial['kind']): number | null {
-  const right = attempts.filter(({ trial, correct }) => correct && trial.kind === kind);
-  return mean(right.flatMap(({ reactionMs }) => reactionMs ?? []));
+/** Brings back a rule that has long been absent, so that alternating between the other two cannot pass. */
+function drawNextRule(rules: SortingRule[], history: SortingRule[], random: Random): SortingRule {
+  const recentRules = history.slice(-MAX_BLOCKS_WITHOUT_RULE);
+  const absentRule = rules.find((rule) => !recentRules.includes(rule));
+  if (absentRule && recentRules.length === MAX_BLOCKS_WITHOUT_RULE) return absentRule;
+  return random.pick(rules.filter((rule) => rule !== history.at(-1)));
+}
+
+function getMeanCorrectMs(
+  attempts: Attempt<FlexibilityTrial>[],
+  predicate: (trial: FlexibilityTrial) => boolean,
+): number | null {
+  const correctAttempts = attempts.filter(({ trial, correct }) => correct && predicate(trial));
+  return mean(correctAttempts.flatMap(({ reactionMs }) => reactionMs ?? []));
 }
 
 export const flexibilityRules: ChallengeRules<FlexibilityParams, FlexibilityTrial, number> = {
-  levels: TIME_LIMITS_MS.map((timeLimitMs, index) => ({
-    trials: 24,
-    timeLimitMs,
-    params: { ruleCount: index < 4 ? 2 : 3, ruleSwitchEvery: SWITCH_EVERY[index] },
-  })),
+  levels: FLEXIBILITY_LEVELS,
+  getEndlessLevel: getEndlessFlexibilityLevel,
   quickFire: true,
+  verdictMs: { right: 380, wrong: 800 },
+  cues: ['switch'],
 
-  generateTrials({ trials, params: { ruleCount, ruleSwitchEvery } }, { random }) {
+  generateTrials({ trials, params: { ruleCount, ruleSwitchEvery, cueMs, introducesRule } }, { random }) {
     const rules = SORTING_RULES.slice(0, ruleCount);
-    const session: FlexibilityTrial[] = [{ card: drawCard(random), rule: random.pick(rules), kind: 'first' }];
-    while (session.length < trials) {
-      const last = session[session.length - 1];
-      const switches = session.length % ruleSwitchEvery === 0;
+    const blockRules = [introducesRule ? rules[ruleCount - 1] : random.pick(rules)];
+    while (blockRules.length * ruleSwitchEvery < trials)
+      blockRules.push(drawNextRule(rules, blockRules, random));
+
+    const session: FlexibilityTrial[] = [];
+    for (const index of range(trials)) {
+      const previous = session.at(-1);
       session.push({
-        card: drawCard(random, last.card),
-        rule: switches ? random.pick(rules.filter((rule) => rule !== last.rule)) : last.rule,
-        kind: switches ? 'switch' : 'repeat',
+        card: drawCard(random, previous?.card),
+        rule: blockRules[Math.floor(index / ruleSwitchEvery)],
+        previousRule: previous?.rule ?? null,
+        cueMs: introducesRule && index === 0 ? INTRODUCTION_CUE_MS : cueMs,
       });
     }
     return session;
   },
 
-  judge: ({ card, rule }, answer) => answer === matchingPlace(card, rule),
+  judge: ({ card, rule }, answer) => answer === findPileIndex(card, rule),
 
-  getSteps: ({ kind }, relaxed) =>
-    kind === 'repeat' ? [] : [{ ms: RULE_BEAT_MS[relaxed ? 'relaxed' : 'usual'], cue: 'switch' }],
+  getSteps: (trial, relaxed) =>
+    isRuleRepeat(trial) ? [] : [{ ms: trial.cueMs * (relaxed ? RELAXED_CUE_FACTOR : 1), cue: 'switch' }],
 
-  selectExamples: (session) => session.filter(({ kind }) => kind !== 'repeat').slice(0, 2),
+  /** One card for each rule, including the one that level 1 does not use. */
+  selectExamples: (session) =>
+    SORTING_RULES.map((rule, index) => ({
+      ...session[index],
+      rule,
+      previousRule: SORTING_RULES[index - 1] ?? null,
+    })),
 
-  /** The cost of a switch, in milliseconds. */
+  /** Returns the switch cost in milliseconds. */
   measure(attempts) {
-    const onSwitch = meanRightTime(attempts, 'switch');
-    const onRepeat = meanRightTime(attempts, 'repeat');
-    return onSwitch === null || onRepeat === null ? null : Math.round(onSwitch - onRepeat);
+    const switchMs = getMeanCorrectMs(attempts, isRuleSwitch);
+    const repeatMs = getMeanCorrectMs(attempts, isRuleRepeat);
+    return switchMs === null || repeatMs === null ? null : Math.round(switchMs - repeatMs);
   },
 };

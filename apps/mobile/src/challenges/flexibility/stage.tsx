@@ -1,22 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { Appear } from '@/components/appear';
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
-import { usePalette } from '@/theme/scheme';
-import { withOpacity } from '@/theme/colors';
-import { radius, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { StageProps } from '../challenge';
-import { CardSymbols } from './card-symbols';
-import { cardInWords, KEY_CARDS } from './cards';
-import { KeyRow } from './key-row';
-import { RULE_ICONS, RuleSign } from './rule-sign';
-import type { FlexibilityTrial } from './rules';
+import { BOARD_FLEX, CardFlight } from './card-flight';
+import { CardFan, CardFront, RuleCard } from './card-sides';
+import { describeCard } from './cards';
+import { PileRow } from './pile-row';
+import { RuleSign } from './rule-sign';
+import { isRuleSwitch, type FlexibilityTrial } from './rules';
+
+/** Limits the board to a size at which the piles keep about the proportions of a card. */
+function useBoardLimits(): ViewStyle {
+  const { width, height } = useWindowDimensions();
+  const maxWidth = Math.min(width, Math.max(320, 0.52 * height));
+  return { maxWidth, maxHeight: 1.05 * maxWidth };
+}
 
 export function FlexibilityStage({
   trial,
@@ -24,66 +29,49 @@ export function FlexibilityStage({
   onAnswer,
 }: StageProps<FlexibilityTrial, number>): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const { isShort, isCompact } = useWindowClass();
+  const boardLimits = useBoardLimits();
 
-  const faceDown = moment.phase === 'step';
-  const heading = t(trial.kind === 'switch' ? 'flexibility.headings.switch' : 'flexibility.headings.first');
-  const order = t(`flexibility.rules.${trial.rule}.order`);
-  const card = cardInWords(trial.card, t);
+  const { card, rule } = trial;
+  const isFaceDown = moment.phase === 'step';
+  const heading = t(isRuleSwitch(trial) ? 'flexibility.headings.switch' : 'flexibility.headings.first');
+  const instruction = t(`flexibility.rules.${rule}.order`);
 
   return (
-    <View style={[layout.fill, styles.stage]}>
+    <View style={[layout.fill, layout.centered, { gap: isCompact ? space.sm : space.xl }]}>
       <Announced
-        message={faceDown ? `${heading}. ${order}` : `${order}. ${card}`}
-        style={[
-          layout.fill,
-          layout.centered,
-          styles.table,
-          { backgroundColor: withOpacity(palette.flexibility) },
-        ]}
+        message={isFaceDown ? `${heading}. ${instruction}` : `${instruction}. ${describeCard(card, t)}`}
+        style={styles.rule}
       >
-        <RuleSign rule={trial.rule} variant="heading" />
-        <View style={styles.deck}>
-          <View
-            style={[styles.card, styles.beneath, { backgroundColor: withOpacity(palette.flexibility, 0.3) }]}
-          />
-          {faceDown ? (
-            <View style={[styles.card, layout.centered, { backgroundColor: palette.flexibility }]}>
-              <Appear fromScale={0.6} fromOpacity={1} style={styles.back}>
-                <Icon icon={RULE_ICONS[trial.rule]} color="onBrand" size={88} />
-                <Text variant="title" color="onBrand" align="center" maxScale={1}>
-                  {heading}
-                </Text>
-              </Appear>
-            </View>
-          ) : (
-            <View
-              accessible
-              testID="dealt-card"
-              role="img"
-              aria-label={card}
-              style={[
-                styles.card,
-                styles.face,
-                { backgroundColor: palette.card, borderColor: palette.flexibility },
-              ]}
-            >
-              <CardSymbols card={trial.card} margin={space.lg} />
-            </View>
-          )}
-        </View>
+        <RuleSign rule={rule} variant={isCompact ? 'heading' : 'title'} />
+        {!isShort && (
+          <Text variant="caption" color="muted" align="center" maxScale={1.1}>
+            {t(`flexibility.rules.${rule}.values`)}
+          </Text>
+        )}
       </Announced>
-      <KeyRow trial={trial} moment={moment} onAnswer={onAnswer} />
+      <View style={[styles.board, boardLimits]}>
+        <View style={styles.cardRow}>
+          <CardFan />
+          <CardFlight pileIndex={moment.phase === 'verdict' ? moment.answer : null}>
+            {isFaceDown ? (
+              <RuleCard rule={rule} heading={heading} />
+            ) : (
+              <CardFront testID="dealt-card" card={card} />
+            )}
+          </CardFlight>
+        </View>
+        <View style={styles.gap} />
+        <PileRow trial={trial} moment={moment} onAnswer={onAnswer} style={styles.pileRow} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { gap: space.lg },
-  table: { gap: space.lg, padding: space.lg, paddingBottom: space.xl, borderRadius: radius.lg },
-  deck: { flex: 1, width: '70%', maxWidth: 240, maxHeight: 300 },
-  card: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.lg },
-  beneath: { transform: [{ rotate: '-4deg' }] },
-  face: { borderWidth: 2 },
-  back: { alignSelf: 'stretch', alignItems: 'center', gap: space.md, padding: space.sm },
+  rule: { alignSelf: 'stretch' },
+  board: { flex: 1, width: '100%' },
+  cardRow: { flex: BOARD_FLEX.card },
+  gap: { flex: BOARD_FLEX.gap },
+  pileRow: { flex: BOARD_FLEX.piles },
 });

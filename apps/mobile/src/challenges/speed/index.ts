@@ -1,17 +1,18 @@
 import type { Challenge } from '../challenge';
+import type { SpeedParams } from './levels';
 import { SpeedPicture } from './picture';
 import { speedRules, type SpeedTrial } from './rules';
 import { SpeedStage } from './stage';
+import { describeSpeedLevelChange, explainSpeedTrial, getSpeedTip, summarizeSpeedLevel } from './wording';
 
-export const speed: Challenge<null, SpeedTrial, 'tap'> = {
+export const speed: Challenge<SpeedParams, SpeedTrial, 'tap'> = {
   ...speedRules,
   blackout: true,
   Stage: SpeedStage,
   Picture: SpeedPicture,
-  summarize: ({ timeLimitMs }, t) => t('speed.summary', { ms: timeLimitMs }),
-  explain: (trial, answer, t) => ({
-    given: answer && t('speed.cyan.action'),
-    right: t(`speed.${trial.signal}.action`),
-    why: [t(`speed.${trial.signal}.${speedRules.judge(trial, answer) ? 'right' : 'wrong'}`)],
-  }),
+  summarize: summarizeSpeedLevel,
+  describeLevelChange: describeSpeedLevelChange,
+  explain: explainSpeedTrial,
+  getTip: getSpeedTip,
+  getMistakeKey: ({ signal }) => signal,
 };

@@ -10,7 +10,7 @@ import { SignalShape } from './signal-shape';
 
 export function SpeedPicture({ trial }: PictureProps<SpeedTrial, 'tap'>): ReactNode {
   return (
-    <View accessible style={[layout.centered, styles.night]}>
+    <View accessible style={[layout.centered, styles.background]}>
       <SignalShape signal={trial.signal} size={64} />
     </View>
   );
@@ -18,5 +18,10 @@ export function SpeedPicture({ trial }: PictureProps<SpeedTrial, 'tap'>): ReactN
 
 const styles = StyleSheet.create({
   // It covers its frame's padding, since the signals need the dark page in both themes.
-  night: { height: 112, margin: -space.md, borderRadius: radius.sm, backgroundColor: PALETTES.dark.page },
+  background: {
+    height: 112,
+    margin: -space.md,
+    borderRadius: radius.sm,
+    backgroundColor: PALETTES.dark.page,
+  },
 });

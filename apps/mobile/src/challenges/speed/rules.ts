@@ -1,6 +1,8 @@
 import { range } from '@/rules/arithmetic';
+import type { Random } from '@/rules/random';
 
 import type { ChallengeRules } from '../challenge';
+import { getEndlessSpeedLevel, SPEED_LEVELS, type SpeedParams } from './levels';
 
 export const SIGNALS = ['cyan', 'violet'] as const;
 
@@ -9,24 +11,43 @@ export type Signal = (typeof SIGNALS)[number];
 export interface SpeedTrial {
   signal: Signal;
   waitMs: number;
+  /** From -1 to 1 on each axis of the field. */
+  offset: { x: number; y: number };
+  /** A fraction of the full size. */
+  scale: number;
 }
 
-const TIME_LIMITS_MS = [1000, 900, 800, 700, 650, 600, 550, 520, 490, 460];
+// One in three is violet. At 30%, tapping every signal would score exactly the pass mark.
+const VIOLET_PERIOD = 3;
+const WAIT_MS = { min: 350, max: 800 };
 
-// At 30% violet, tapping everything would score exactly the pass mark.
-const VIOLET_ONE_IN = 3;
+function drawFraction(min: number, max: number, random: Random): number {
+  return random.int(Math.round(100 * min), Math.round(100 * max)) / 100;
+}
 
-export const speedRules: ChallengeRules<null, SpeedTrial, 'tap'> = {
-  levels: TIME_LIMITS_MS.map((timeLimitMs) => ({ trials: 36, timeLimitMs, params: null })),
+function generateTrial(signal: Signal, { maxOffset, minScale }: SpeedParams, random: Random): SpeedTrial {
+  const drawOffset = (): number => drawFraction(-maxOffset, maxOffset, random);
+  return {
+    signal,
+    waitMs: random.int(WAIT_MS.min, WAIT_MS.max),
+    offset: { x: drawOffset(), y: drawOffset() },
+    scale: drawFraction(minScale, 1, random),
+  };
+}
+
+export const speedRules: ChallengeRules<SpeedParams, SpeedTrial, 'tap'> = {
+  levels: SPEED_LEVELS,
+  getEndlessLevel: getEndlessSpeedLevel,
   quickFire: true,
   onResume: 'reshuffle',
+  onEarlyAnswer: 'reshuffle',
+  verdictMs: { right: 300, wrong: 550 },
 
-  generateTrials: ({ trials }, { random }) =>
+  generateTrials: ({ trials, params }, { random }) =>
     random.shuffle(
-      range(trials).map((index) => ({
-        signal: index % VIOLET_ONE_IN === 0 ? 'violet' : 'cyan',
-        waitMs: random.int(600, 1200),
-      })),
+      range(trials).map((index) =>
+        generateTrial(index % VIOLET_PERIOD === 0 ? 'violet' : 'cyan', params, random),
+      ),
     ),
 
   judge: ({ signal }, answer) => (signal === 'cyan') === (answer === 'tap'),
@@ -36,6 +57,6 @@ export const speedRules: ChallengeRules<null, SpeedTrial, 'tap'> = {
   selectExamples: (session) =>
     SIGNALS.flatMap((signal) => session.find((trial) => trial.signal === signal) ?? []),
 
-  /** False taps. */
+  /** Counts the taps on violet. */
   measure: (attempts) => attempts.filter(({ answer, correct }) => answer === 'tap' && !correct).length,
 };

@@ -1,131 +1,133 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { MARK_LOOKS } from '@/components/ui/choice-button';
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
-import { SchemeContext } from '@/theme/scheme';
+import { TouchTarget } from '@/components/ui/touch-target';
 import { withOpacity } from '@/theme/colors';
-import { PALETTES, radius, SIGNAL_HUES, space } from '@/theme/tokens';
+import { GAME_COLORS, PALETTES, radius, space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { StageProps } from '../challenge';
-import { Ripple } from './ripple';
-import { SIGNALS, type Signal, type SpeedTrial } from './rules';
-import { signalOutline, SignalShape } from './signal-shape';
-import { TouchArea } from './touch-area';
+import { SignalLegend } from './legend';
+import type { SpeedTrial } from './rules';
+import { SignalShape } from './signal-shape';
+import { SignalVerdict } from './signal-verdict';
 
-const NIGHT = PALETTES.dark;
-const LARGEST_SIGNAL = 184;
-const SIGNAL_SHARE_OF_WIDTH = 0.47;
-const SIGHT_RINGS = [
-  { scale: 1.32, opacity: 1 },
-  { scale: 1.64, opacity: 0.5 },
+const MAX_SIGNAL_SIZE = 176;
+/** The field's longest side, in signal sizes. It keeps a level about as hard in every window. */
+const MAX_FIELD_SCALE = 3;
+const RING_COLOR = GAME_COLORS.speed.light;
+const RINGS = [
+  { scale: 1.3, borderWidth: 3, opacity: 0.9 },
+  { scale: 1.7, borderWidth: 2, opacity: 0.6 },
+  { scale: 2.1, borderWidth: 1.5, opacity: 0.35 },
 ];
 
-function Legend(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={[layout.wrap, styles.legend]}>
-      {SIGNALS.map((signal) => (
-        <View key={signal} accessible style={[layout.tightRow, styles.entry]}>
-          <SignalShape signal={signal} size={14} />
-          <Text variant="caption" bold color="muted" maxScale={1.3} style={layout.shrink}>
-            {t(`speed.${signal}.action`)}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
+function useSignalSize(): number {
+  const { width, height } = useWindowDimensions();
+  const { sizeScale } = useWindowClass();
+  return Math.round(Math.min(0.4 * width, 0.27 * height, MAX_SIGNAL_SIZE * sizeScale));
 }
 
-/** The outline that a signal leaves behind, holding a tick or a cross. */
-function Afterimage({
-  signal,
-  size,
-  correct,
-}: {
-  signal: Signal;
-  size: number;
-  correct: boolean;
-}): ReactNode {
-  const { icon, color } = MARK_LOOKS[correct ? 'right' : 'wrong'];
-  const tint = { borderColor: NIGHT[color], backgroundColor: withOpacity(NIGHT[color]) };
+/** Positions a square of side `size` so that it touches the field's edge at an offset of -1 or 1. */
+function getPositionStyle({ x, y }: SpeedTrial['offset'], size: number): ViewStyle {
+  const [left, top] = [(x + 1) / 2, (y + 1) / 2];
+  return {
+    position: 'absolute',
+    width: size,
+    height: size,
+    left: `${100 * left}%`,
+    top: `${100 * top}%`,
+    marginLeft: -size * left,
+    marginTop: -size * top,
+  };
+}
+
+function FocusRings({ size }: { size: number }): ReactNode {
+  return RINGS.map(({ scale, ...style }) => (
+    <View key={scale} style={[styles.ring, style, { width: size * scale, height: size * scale }]} />
+  ));
+}
+
+/** The fixation point, or the reason why the wait started again. */
+function WaitPrompt({ restartReason }: Pick<StageProps, 'restartReason'>): ReactNode {
+  const { t } = useTranslation();
+  const message = restartReason && t(restartReason === 'pause' ? 'speed.reshuffled' : 'speed.early');
   return (
-    <>
-      {correct && signal === 'cyan' && <Ripple size={size} color={SIGNAL_HUES.cyan} />}
-      <View style={[layout.centered, styles.afterimage, signalOutline(signal, size), tint]}>
-        <Icon icon={icon} color={color} size={size / 3} />
-      </View>
-    </>
+    <Announced message={message}>
+      {message ? (
+        <Text
+          variant="heading"
+          color={restartReason === 'pause' ? 'ink' : 'warn'}
+          align="center"
+          maxScale={1.2}
+        >
+          {message}
+        </Text>
+      ) : (
+        <View style={styles.fixationPoint} />
+      )}
+    </Announced>
   );
 }
 
 export function SpeedStage({
-  trial: { signal },
+  trial,
   moment,
+  restartReason,
   onAnswer,
 }: StageProps<SpeedTrial, 'tap'>): ReactNode {
   const { t } = useTranslation();
-  const size = Math.min(Math.round(useWindowDimensions().width * SIGNAL_SHARE_OF_WIDTH), LARGEST_SIGNAL);
-  const [earlyTouches, setEarlyTouches] = useState(0);
-  const waiting = moment.phase === 'step';
-  const showing = moment.phase === 'answer';
-
-  function touch(): void {
-    // The runner decides whether it counts: it knows the phase before this render does.
-    onAnswer('tap', performance.now());
-    if (waiting) setEarlyTouches((count) => count + 1);
-  }
+  const size = useSignalSize();
+  const { signal, offset, scale } = trial;
+  const isSignalShown = moment.phase === 'answer';
+  const maxFieldSide = size * MAX_FIELD_SCALE;
 
   return (
-    <SchemeContext value="dark">
-      <View style={[layout.fill, styles.stage]}>
-        <View style={[layout.fill, layout.centered]}>
-          {SIGHT_RINGS.map(({ scale, opacity }) => (
-            <View key={scale} style={[styles.ring, { width: size * scale, height: size * scale, opacity }]} />
-          ))}
-          {waiting && <View style={styles.dot} />}
-          {waiting && earlyTouches > 0 && (
-            <>
-              <Ripple key={earlyTouches} size={space.xl} color={NIGHT.muted} />
-              <Text variant="caption" color="muted" align="center" maxScale={1.3} style={styles.early}>
-                {t('speed.early')}
-              </Text>
-            </>
+    <View style={[layout.fill, layout.centered, styles.stage]}>
+      <View style={[layout.centered, styles.field, { maxWidth: maxFieldSide, maxHeight: maxFieldSide }]}>
+        <FocusRings size={size} />
+        {moment.phase === 'step' && <WaitPrompt restartReason={restartReason} />}
+        <Announced
+          role="alert"
+          message={isSignalShown ? t(`speed.${signal}.name`) : null}
+          style={[layout.centered, getPositionStyle(offset, size)]}
+        >
+          {isSignalShown && <SignalShape testID={`signal-${signal}`} signal={signal} size={size * scale} />}
+          {moment.phase === 'verdict' && (
+            <SignalVerdict
+              signal={signal}
+              size={size}
+              correct={moment.correct}
+              reactionMs={moment.reactionMs}
+            />
           )}
-          <Announced role="alert" message={showing ? t(`speed.${signal}.name`) : null}>
-            {showing && <SignalShape testID={`signal-${signal}`} signal={signal} size={size} />}
-          </Announced>
-          {moment.phase === 'verdict' && <Afterimage signal={signal} size={size} correct={moment.correct} />}
-        </View>
-        <Legend />
-        <TouchArea onTouch={touch} />
+        </Announced>
       </View>
-    </SchemeContext>
+      <SignalLegend />
+      {/* The runner decides from the timestamp whether a tap is early, so the target is never disabled. */}
+      <TouchTarget
+        tapsOnTouchDown
+        testID="touch-area"
+        aria-label={t('speed.touchArea')}
+        onTap={(touchTimeMs) => onAnswer('tap', touchTimeMs)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    padding: space.md,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: NIGHT.line,
-    backgroundColor: NIGHT.page,
-  },
-  ring: { position: 'absolute', borderRadius: radius.pill, borderWidth: 2, borderColor: NIGHT.line },
-  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill, backgroundColor: NIGHT.muted },
-  early: { position: 'absolute', top: '50%', marginTop: space.xl },
-  afterimage: { borderWidth: 3 },
-  legend: { justifyContent: 'center', gap: space.sm },
-  entry: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+  stage: { gap: space.sm, padding: space.md },
+  field: { flex: 1, width: '100%' },
+  ring: {
+    position: 'absolute',
     borderRadius: radius.pill,
-    backgroundColor: NIGHT.card,
+    borderColor: RING_COLOR,
+    backgroundColor: withOpacity(RING_COLOR, 0.14),
   },
+  fixationPoint: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: PALETTES.dark.muted },
 });

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { CardSymbols } from '../card-symbols';
 import { KEY_CARDS } from '../cards';
 
-test('case 1: all 64 cards are drawn differently, in a single colour', () => {
+test('all 64 cards are drawn differently, in a single colour', () => {
   const cards = KEY_CARDS.flatMap(({ shape }) =>
     KEY_CARDS.flatMap(({ count }) => KEY_CARDS.map(({ fill }) => ({ shape, count, fill }))),
   );

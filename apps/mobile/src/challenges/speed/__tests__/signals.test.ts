@@ -1,12 +1,12 @@
 import { sum } from '@/rules/arithmetic';
 import { PALETTES, SIGNAL_HUES } from '@/theme/tokens';
 
-import { signalOutline } from '../signal-shape';
+import { getSignalOutline } from '../signal-shape';
 
 const LUMINANCE = [0.2126, 0.7152, 0.0722];
 
 // On linear RGB. The three deficiencies are Machado, Oliveira and Fernandes's (2009), at full severity.
-const SIGHTS = {
+const VISION_MATRICES = {
   grey: [LUMINANCE, LUMINANCE, LUMINANCE],
   protanopia: [
     [0.152286, 1.052583, -0.204868],
@@ -25,26 +25,30 @@ const SIGHTS = {
   ],
 };
 
-const weigh = (weights: number[], values: number[]) => sum(weights.map((weight, at) => weight * values[at]));
+const getDotProduct = (weights: number[], values: number[]) =>
+  sum(weights.map((weight, index) => weight * values[index]));
 
-function brightness(hex: string, sight: number[][]) {
+function getOffsetLuminance(hex: string, matrix: number[][]) {
   const linear = [1, 3, 5]
-    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map((offset) => parseInt(hex.slice(offset, offset + 2), 16) / 255)
     .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
-  const seen = sight.map((row) => Math.min(1, Math.max(0, weigh(row, linear))));
-  return weigh(LUMINANCE, seen) + 0.05;
+  const perceived = matrix.map((row) => Math.min(1, Math.max(0, getDotProduct(row, linear))));
+  return getDotProduct(LUMINANCE, perceived) + 0.05;
 }
 
-test.each(Object.entries(SIGHTS))('case 1: the signals stand apart, and off the stage, in %s', (_, sight) => {
-  const violet = brightness(SIGNAL_HUES.violet, sight);
-  const apart = brightness(SIGNAL_HUES.cyan, sight) / violet;
-  // To four decimals, since deuteranopia sits on the line at 3.399995.
-  expect(Number(apart.toFixed(4))).toBeGreaterThanOrEqual(3.4);
-  expect(violet / brightness(PALETTES.dark.page, sight)).toBeGreaterThanOrEqual(3);
-});
+test.each(Object.entries(VISION_MATRICES))(
+  'the signals contrast with each other and with the page in %s',
+  (_, matrix) => {
+    const violet = getOffsetLuminance(SIGNAL_HUES.violet, matrix);
+    const contrast = getOffsetLuminance(SIGNAL_HUES.cyan, matrix) / violet;
+    // To four decimals, since deuteranopia sits on the line at 3.399995.
+    expect(Number(contrast.toFixed(4))).toBeGreaterThanOrEqual(3.4);
+    expect(violet / getOffsetLuminance(PALETTES.dark.page, matrix)).toBeGreaterThanOrEqual(3);
+  },
+);
 
-test('case 1: the signals differ in shape too', () => {
-  const [circle, square] = [signalOutline('cyan', 100), signalOutline('violet', 100)];
+test('the signals differ in shape', () => {
+  const [circle, square] = [getSignalOutline('cyan', 100), getSignalOutline('violet', 100)];
   expect(circle.borderRadius).toBe(Number(circle.width) / 2);
   expect(square.borderRadius).toBeLessThan(Number(square.width) / 8);
 });

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/components/layout';
+import { getCoverBackground } from '@/components/ui/cover';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { withOpacity } from '@/theme/colors';
+import { usePalette } from '@/theme/scheme';
+import { radius, space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
+
+import { CardSymbols } from './card-symbols';
+import { describeCard, type SortingCard, type SortingRule } from './cards';
+import { RULE_ICONS } from './rule-sign';
+
+// Each of these takes its parent's height, and is centred in it.
+
+export function CardFront({ card, testID }: { card: SortingCard; testID?: string }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View
+      accessible
+      testID={testID}
+      role="img"
+      aria-label={describeCard(card, t)}
+      style={[
+        styles.card,
+        layout.centered,
+        styles.front,
+        { backgroundColor: palette.card, borderColor: palette.flexibility },
+      ]}
+    >
+      <View style={styles.symbols}>
+        <CardSymbols card={card} />
+      </View>
+    </View>
+  );
+}
+
+/** Announces `rule` while the card is face down. */
+export function RuleCard({ rule, heading }: { rule: SortingRule; heading: string }): ReactNode {
+  const { isCompact, sizeScale } = useWindowClass();
+  return (
+    <View style={[styles.card, layout.centered, styles.back, getCoverBackground('flexibility')]}>
+      <Icon icon={RULE_ICONS[rule]} color="onCover" size={(isCompact ? 52 : 88) * sizeScale} />
+      <Text variant={isCompact ? 'label' : 'title'} color="onCover" align="center" maxScale={1}>
+        {heading}
+      </Text>
+    </View>
+  );
+}
+
+/** The rest of the deck, fanned out behind the current card. */
+export function CardFan(): ReactNode {
+  const backgroundColor = withOpacity(usePalette().flexibility, 0.16);
+  return [-1, 1].map((side) => (
+    <View
+      key={side}
+      style={[
+        styles.card,
+        {
+          backgroundColor,
+          transform: [{ translateX: `${18 * side}%` }, { rotate: `${11 * side}deg` }, { scale: 0.88 }],
+        },
+      ]}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    height: '100%',
+    aspectRatio: 0.8,
+    alignSelf: 'center',
+    borderRadius: radius.lg,
+  },
+  front: { borderWidth: 2 },
+  back: { gap: space.sm, padding: space.xs },
+  symbols: { width: '88%', height: '88%' },
+});
