@@ -7,6 +7,7 @@ const ATTACK_SECONDS = 0.004;
 interface Note {
   /** Semitones above middle C. */
   pitch: number;
+  /** Start time in seconds. */
   at?: number;
   seconds: number;
   gain?: number;
@@ -20,13 +21,16 @@ const SOUNDS: Record<string, Note[]> = {
   tick: [{ pitch: 12, seconds: 0.12, gain: 0.25 }],
   switch: [0, 0.09].map((at) => ({ pitch: 21, at, seconds: 0.1 })),
   right: [16, 24].map((pitch, step) => ({ pitch, at: step * 0.07, seconds: 0.18 })),
+  streak: [19, 24, 28].map((pitch, step) => ({ pitch, at: step * 0.05, seconds: 0.16, gain: 0.25 })),
+  'long-streak': [24, 28, 31].map((pitch, step) => ({ pitch, at: step * 0.05, seconds: 0.16, gain: 0.22 })),
+  star: [28, 36].map((pitch, step) => ({ pitch, at: step * 0.03, seconds: 0.18, gain: 0.18 })),
   wrong: [1, -3].map((pitch, step) => ({ pitch, at: step * 0.1, seconds: 0.2 })),
   reward: [12, 16, 19, 24].map((pitch, step) => ({ pitch, at: step * 0.09, seconds: 0.45 })),
   ...Object.fromEntries(TILE_PITCHES.map((pitch, tile) => [`tone-${tile}`, [{ pitch, seconds: 0.32 }]])),
 };
 
-/** A soft mallet: a sine and its octave, dying away. */
-function amplitude({ pitch, at = 0, seconds, gain = 0.3 }: Note, time: number): number {
+/** A sine wave and its octave, with a quadratic decay. */
+function getAmplitude({ pitch, at = 0, seconds, gain = 0.3 }: Note, time: number): number {
   const age = time - at;
   if (age < 0 || age > seconds) return 0;
   const phase = 2 * Math.PI * 261.63 * 2 ** (pitch / 12) * age;
@@ -34,7 +38,7 @@ function amplitude({ pitch, at = 0, seconds, gain = 0.3 }: Note, time: number): 
   return gain * envelope * (Math.sin(phase) + 0.3 * Math.sin(2 * phase));
 }
 
-function monoWav(notes: Note[]): Buffer {
+function encodeWav(notes: Note[]): Buffer {
   const samples = Math.ceil(SAMPLE_RATE * Math.max(...notes.map(({ at = 0, seconds }) => at + seconds)));
   const wav = Buffer.alloc(44 + 2 * samples);
   wav.write('RIFF', 0);
@@ -50,12 +54,12 @@ function monoWav(notes: Note[]): Buffer {
   wav.write('data', 36);
   wav.writeUInt32LE(2 * samples, 40);
   for (let sample = 0; sample < samples; sample += 1) {
-    const mixed = notes.reduce((total, note) => total + amplitude(note, sample / SAMPLE_RATE), 0);
+    const mixed = notes.reduce((total, note) => total + getAmplitude(note, sample / SAMPLE_RATE), 0);
     wav.writeInt16LE(Math.round(mixed * 32_767), 44 + 2 * sample);
   }
   return wav;
 }
 
 for (const [name, notes] of Object.entries(SOUNDS)) {
-  writeFileSync(join(__dirname, '../assets/sounds', `${name}.wav`), monoWav(notes));
+  writeFileSync(join(__dirname, '../assets/sounds', `${name}.wav`), encodeWav(notes));
 }

@@ -1,36 +1,32 @@
 import { seededRandom } from '@/rules/random';
 import { Run } from '@/runner/run';
+import { isAwaitingAnswer } from '@/runner/run-state';
 
-function after(ms: number, then: () => void) {
-  const timer = setTimeout(then, ms);
-  return () => clearTimeout(timer);
+export function createModeContext(rules, { relaxed = false, seed = 1, recentWords = [] } = {}) {
+  return { rules, relaxed, recentWords, language: 'en', random: seededRandom(seed) };
 }
 
-/** Jest's fake timers, on a screen that shows each change at once. */
-const clock = {
-  now: () => Date.now(),
-  inputTime: () => Date.now(),
-  after,
-  nextFrame(then: (time: number) => void) {
-    const shownAt = Date.now();
-    return after(0, () => then(shownAt));
-  },
-};
+function callImmediately(callback: () => void) {
+  callback();
+  return () => {};
+}
 
-/** A started run, and the cues that it has played. */
-export function fakeRun(rules, scriptFor, { relaxed = false, seed = 1 } = {}) {
+/** Starts a run on Jest's fake timers. By default every state is committed at once and no finger is down. */
+export function startFakeRun(rules, createMode, { autoCommit = true, waitForTaps = callImmediately, ...options } = {}) {
   jest.useFakeTimers();
-  const cues: unknown[] = [];
-  const script = scriptFor({ rules, relaxed, language: 'en', random: seededRandom(seed) });
-  const run = new Run({ rules, script, clock, onCue: (cue) => cues.push(cue) });
+  const playCue = jest.fn();
+  const run = new Run({ rules, mode: createMode(createModeContext(rules, options)), playCue, waitForTaps });
+  if (autoCommit) run.subscribe(() => run.markCommitted(run.getState()));
   run.start();
-  return { run, cues };
+  return { run, playCue };
 }
 
-/** Lets time pass until a trial takes answers or the run ends. */
-export function nextTurn(run: Run) {
-  const waiting = ({ countdown, moment, finished } = run.snapshot()) =>
-    !finished && (countdown > 0 || moment.phase !== 'answer');
-  while (waiting() && jest.getTimerCount() > 0) jest.advanceTimersToNextTimer();
-  return run.snapshot().round;
+/** Advances the timers until a trial is in its answer phase, closing any explanation. Returns its round. */
+export function advanceToAnswerPhase(run: Run) {
+  while (!isAwaitingAnswer(run.getState())) {
+    if (run.getState().status === 'finished') throw new Error('The run finished before an answer phase');
+    if (run.getState().scene === 'explanation') run.closeExplanation();
+    else jest.advanceTimersToNextTimer();
+  }
+  return run.getState().round;
 }

@@ -2,24 +2,27 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, BackHandler, Platform } from 'react-native';
 
-/** Calls `pause` when the app or the screen loses focus, and on Android's Back button. */
-export function useAutoPause(pause: () => void): void {
+import type { Run } from './run';
+
+/** Pauses `run` when the app or the screen loses focus. Android's Back button pauses it, or resumes it. */
+export function useAutoPause(run: Run): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) {
-      pause();
+      run.pause();
       return;
     }
-    const subscriptions = [AppState.addEventListener('change', (state) => state !== 'active' && pause())];
+    const subscriptions = [AppState.addEventListener('change', (state) => state !== 'active' && run.pause())];
     if (Platform.OS === 'android') {
       subscriptions.push(
-        AppState.addEventListener('blur', pause),
+        AppState.addEventListener('blur', run.pause),
         BackHandler.addEventListener('hardwareBackPress', () => {
-          pause();
+          if (run.getState().status === 'paused') run.resume();
+          else run.pause();
           return true;
         }),
       );
     }
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [isFocused, pause]);
+  }, [isFocused, run]);
 }

@@ -1,35 +1,60 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
-import type { Challenge } from '@/challenges/challenge';
-import { useLocale } from '@/i18n/use-locale';
-import { seededRandom } from '@/rules/random';
-import { cuePlayer, type Senses } from '@/services/cue-player';
+import type { ChallengeRules } from '@/challenges/challenge';
+import { useTouchTracker } from '@/components/ui/touch-surface';
+import type { GameMode } from '@/modes/game-mode';
+import type { Cue } from '@/rules/cues';
+import { useCuePlayer, type CueSettings } from '@/services/cue-player';
 
-import { deviceClock } from './clock';
-import { Run, type RunState } from './run';
-import type { Dealer, Script } from './scripts';
+import { Run } from './run';
+import type { RunState } from './run-state';
 
-export interface RunPreferences extends Senses {
-  relaxed: boolean;
-  nextSeed(): number;
+const RUNNER_CUES: readonly Cue[] = ['tick', 'right', 'streak', 'longStreak', 'wrong'];
+
+interface UseRunOptions {
+  rules: ChallengeRules;
+  cueSettings: CueSettings;
+  createMode(): GameMode;
+  onTrialShown(trial: unknown): void;
+  onFinish?(state: RunState): void;
 }
 
-/** One run for the life of the component. The caller starts it; it stops on unmount. */
-export function useRun(
-  rules: Challenge,
-  preferences: RunPreferences,
-  scriptFor: (dealer: Dealer) => Script,
-): [Run, RunState] {
-  const { language } = useLocale();
-  const [run] = useState(() => {
-    const dealer = {
-      rules,
-      language,
-      relaxed: preferences.relaxed,
-      random: seededRandom(preferences.nextSeed()),
-    };
-    return new Run({ rules, script: scriptFor(dealer), clock: deviceClock, onCue: cuePlayer(preferences) });
+/** Creates one run, which starts when the component mounts and stops when it unmounts. */
+export function useRun({ rules, cueSettings, createMode, onTrialShown, onFinish }: UseRunOptions): Run {
+  const tracker = useTouchTracker();
+  const cues = useMemo(() => [...RUNNER_CUES, ...(rules.cues ?? [])], [rules]);
+  const playCue = useCuePlayer(cues, cueSettings);
+  const [run] = useState(
+    () => new Run({ rules, mode: createMode(), playCue, waitForTaps: (callback) => tracker.waitForTaps(callback) }),
+  );
+  const state = useSyncExternalStore(run.subscribe, run.getState);
+
+  useEffect(() => {
+    run.start();
+    return run.stopTimers;
+  }, [run]);
+  useLayoutEffect(() => run.markCommitted(state), [run, state]);
+
+  const shownRound = state.scene === 'countdown' ? null : state.round;
+  const reportTrial = useEffectEvent(onTrialShown);
+  useEffect(() => {
+    if (shownRound) reportTrial(shownRound.trial);
+  }, [shownRound]);
+
+  const isFinished = state.status === 'finished';
+  const reportFinish = useEffectEvent(() => {
+    // The player may still be tapping when the next screen appears.
+    if (rules.quickFire) tracker.guard.blockUntilIdle();
+    onFinish?.(state);
   });
-  useEffect(() => run.stop, [run]);
-  return [run, useSyncExternalStore(run.subscribe, run.snapshot)];
+  useEffect(() => {
+    if (isFinished) reportFinish();
+  }, [isFinished]);
+
+  return run;
+}
+
+/** Re-renders only when the selected value changes, so `select` must not create an object. */
+export function useRunState<Value>(run: Run, select: (state: RunState) => Value): Value {
+  return useSyncExternalStore(run.subscribe, () => select(run.getState()));
 }

@@ -3,25 +3,27 @@ import { Platform } from 'react-native';
 
 import type { Cue } from '@/rules/cues';
 
-import { SOUND_FILES } from './sound-files';
+import { SOUND_FILES, type SoundSet } from './sound-files';
 
-const players = new Map<string, AudioPlayer>();
+/** Creates one native player for each cue, which blocks JavaScript. Do not call it during a render. */
+export function loadSounds(cues: ReadonlySet<Cue>): SoundSet {
+  void setAudioModeAsync({
+    // On Android, false would also mute a phone on Vibrate, even with headphones.
+    playsInSilentMode: Platform.OS === 'android',
+    interruptionMode: 'mixWithOthers',
+  });
+  const players = new Map<Cue, AudioPlayer>();
+  for (const cue of cues) players.set(cue, createAudioPlayer(SOUND_FILES[cue], { keepAudioSessionActive: true }));
 
-/** Loads every sound once, ahead of its first use, so that none comes late. */
-export function loadSounds(): void {
-  if (players.size > 0) return;
-  // Until this mode is set, Android stops the player's own music.
-  void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
-  for (const [cue, file] of Object.entries(SOUND_FILES)) {
-    players.set(cue, createAudioPlayer(file, { keepAudioSessionActive: true }));
-  }
-}
-
-export function sound(cue: Cue): void {
-  const player = players.get(String(cue));
-  // Browsers refuse sound until the page has been touched, and throw on a file that they couldn't fetch.
-  if (Platform.OS === 'web' && !(navigator.userActivation.hasBeenActive && player?.isLoaded)) return;
-  // On Android, seekTo restarts a finished player, which would bypass the silent-mode check in play().
-  if (Platform.OS === 'android') player?.pause();
-  void player?.seekTo(0).then(() => player.play());
+  return {
+    async play(cue) {
+      await players.get(cue)?.seekTo(0);
+      // The player may have been released during the seek.
+      players.get(cue)?.play();
+    },
+    release() {
+      players.forEach((player) => player.release());
+      players.clear();
+    },
+  };
 }

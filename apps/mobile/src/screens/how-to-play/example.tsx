@@ -1,81 +1,57 @@
-import Play from 'lucide-react-native/icons/play';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { Button } from '@/components/ui/button';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/ui/text';
+import { createTutorialMode } from '@/modes/tutorial';
+import { ExplanationScene } from '@/runner/explanation-scene';
 import { LiveStage } from '@/runner/live-stage';
-import { exampleScript } from '@/runner/scripts';
-import { Solution } from '@/runner/solution';
-import { useRun } from '@/runner/use-run';
-import { VerdictLine } from '@/runner/verdict-line';
+import { useRunState } from '@/runner/use-run';
+import { VERDICT_HEIGHT, VerdictBadge } from '@/runner/verdict-badge';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { InCategory } from '../category-route';
-import { useRunPreferences } from '../use-run-preferences';
+import { useGameRun } from '../use-game-run';
 
-interface ExampleProps extends InCategory {
-  /** How many examples came before this one. */
-  serial: number;
-  bringIntoView(): void;
-  onAnother(): void;
-}
+/** Every stage fits this height, so the rule scrolls before the stage gets less. */
+const MIN_STAGE_HEIGHT = 330;
 
-export function Example({ categoryId, serial, bringIntoView, onAnother }: ExampleProps): ReactNode {
+export function Example({ categoryId, showsRule }: InCategory & { showsRule: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { isCompact, sizeScale } = useWindowClass();
   const challenge = CHALLENGES[categoryId];
-  const [run, state] = useRun(challenge, useRunPreferences(), exampleScript);
-  const playsByItself = state.round.steps.length > 0;
-  // Lights and signals would go by while the player is still reading the rule, so they wait for a tap.
-  const [begun, setBegun] = useState(serial > 0 || !playsByItself);
-  useEffect(() => {
-    if (begun) run.start();
-  }, [begun, run]);
-  const showStage = useEffectEvent(bringIntoView);
-  useEffect(() => {
-    if (begun && playsByItself) showStage();
-  }, [begun, playsByItself, state.serial]);
+  const run = useGameRun({ categoryId, createMode: createTutorialMode });
+  const isExplaining = useRunState(run, ({ scene }) => scene === 'explanation');
 
-  if (state.explaining) {
-    const isLast = state.attempts.length === run.length;
-    return (
-      <>
-        <Solution
-          challenge={challenge}
-          title={t(state.explaining.correct ? 'howTo.gotIt' : 'howTo.notQuite')}
-          {...state.explaining}
-        />
-        <Button
-          tone="soft"
-          label={t(isLast ? 'howTo.another' : 'common.next')}
-          onPress={isLast ? onAnother : run.proceed}
-        />
-      </>
-    );
-  }
+  if (isExplaining) return <ExplanationScene challenge={challenge} run={run} isSecondary />;
   return (
-    <>
-      {begun ? (
-        <VerdictLine state={state} caption={t('howTo.example')} />
-      ) : (
-        <Button
-          testID="begin-example"
-          compact
-          tone="soft"
-          icon={Play}
-          label={t('howTo.begin')}
-          onPress={() => setBegun(true)}
-        />
+    <View style={layout.fill}>
+      {showsRule && (
+        <ScrollView tabIndex={0} style={styles.rule}>
+          <Text variant={isCompact ? 'caption' : 'body'}>{t(`categories.${categoryId}.rule`)}</Text>
+        </ScrollView>
       )}
-      <View style={styles.room}>
+      <View style={[layout.centered, { height: VERDICT_HEIGHT * sizeScale }, !isCompact && styles.spacedStatus]}>
+        <VerdictBadge run={run}>
+          <Text variant={isCompact ? 'micro' : 'caption'} color="muted" align="center" maxScale={1}>
+            {t('howTo.example')}
+          </Text>
+        </VerdictBadge>
+      </View>
+      <View style={showsRule ? styles.stageBelowRule : layout.fill}>
         <View style={StyleSheet.absoluteFill}>
-          <LiveStage challenge={challenge} run={run} state={state} />
+          <LiveStage challenge={challenge} run={run} />
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 420 },
+  rule: { flexGrow: 0 },
+  spacedStatus: { marginVertical: space.sm },
+  stageBelowRule: { flexGrow: 1, height: MIN_STAGE_HEIGHT },
 });

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { selectHighestPlayable } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
 
@@ -10,20 +9,29 @@ import { categoryRoute, type InCategory } from '../category-route';
 import { playHref } from '../level-links';
 import { Lesson } from './lesson';
 
-function LessonOnRequest({ categoryId }: InCategory): ReactNode {
+function HowToPlayScreen({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
+  const isAbovePaywall = useLocalSearchParams().from === 'paywall';
   const level = useAppSelector((state) => selectHighestPlayable(state, categoryId));
+
+  function openPaywall(): void {
+    if (isAbovePaywall) router.dismissTo('/paywall');
+    else router.navigate('/paywall');
+  }
+
+  function startLevel(): void {
+    const href = playHref({ categoryId, level }, 'lesson');
+    if (!isAbovePaywall) return router.replace(href);
+    // iOS would present a screen above the Paywall as a sheet.
+    router.dismissAll();
+    router.push(href);
+  }
+
   const action =
-    level > 0 ? (
-      <Button
-        testID="start"
-        label={t('howTo.start')}
-        onPress={() => router.replace(playHref({ categoryId, level }, 'lesson'))}
-      />
-    ) : (
-      <Button label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
-    );
+    level > 0
+      ? { testID: 'start', label: t('howTo.startLevel', { level }), onPress: startLevel }
+      : { testID: 'unlock', label: t('howTo.unlock'), onPress: openPaywall };
   return <Lesson categoryId={categoryId} action={action} />;
 }
 
-export const HowToPlay = categoryRoute(LessonOnRequest);
+export const HowToPlay = categoryRoute(HowToPlayScreen);

@@ -1,22 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { LEVEL_NUMBERS } from '@/rules/categories';
+import { useState, type ReactNode } from 'react';
 
 import { categoryRoute, type InCategory } from '../category-route';
 import { NotFound } from '../problem/not-found';
-import { Admission } from './admission';
+import { AccessGuard } from './access-guard';
+import { parseLevelParam } from './level-param';
 import { ScoredSession } from './scored-session';
 
-function LevelInAddress({ categoryId }: InCategory): ReactNode {
-  const params = useLocalSearchParams();
-  const level = LEVEL_NUMBERS.find((known) => String(known) === params.level);
+function PlayScreen({ categoryId }: InCategory): ReactNode {
+  const level = parseLevelParam(useLocalSearchParams().level);
+  const [restartCount, setRestartCount] = useState(0);
   if (!level) return <NotFound />;
   return (
-    <Admission categoryId={categoryId} level={level}>
-      <ScoredSession key={level} categoryId={categoryId} level={level} />
-    </Admission>
+    <AccessGuard categoryId={categoryId} level={level}>
+      <ScoredSession
+        key={`${level}:${restartCount}`}
+        categoryId={categoryId}
+        level={level}
+        onRestart={() => setRestartCount(restartCount + 1)}
+      />
+    </AccessGuard>
   );
 }
 
-export const Play = categoryRoute(LevelInAddress);
+export const Play = categoryRoute(PlayScreen);

@@ -1,58 +1,55 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { Flow } from '@/components/flow';
 import { leaveScreen } from '@/components/top-bar';
-import { Text } from '@/components/ui/text';
+import { createLevelMode, isPassSecured } from '@/modes/level';
 import type { LevelRef } from '@/rules/categories';
-import { Arena } from '@/runner/arena';
-import { TrialBar } from '@/runner/bars';
-import { sessionScript } from '@/runner/scripts';
-import { tally } from '@/runner/tally';
-import { useRun } from '@/runner/use-run';
-import { useAppDispatch } from '@/state/hooks';
+import { summarizeAttempts } from '@/runner/attempt-summary';
+import type { RunState } from '@/runner/run-state';
+import { SessionLayout } from '@/runner/session-layout';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { finishSession } from '@/state/progress-actions';
+import { selectSettings } from '@/state/settings';
 
 import { levelTitle } from '../level-links';
-import { useRunPreferences } from '../use-run-preferences';
+import { useGameRun } from '../use-game-run';
+import { listLevelFacts } from './level-facts';
+import { TrialProgress } from './trial-progress';
 
-export function ScoredSession({ categoryId, level }: LevelRef): ReactNode {
+export function ScoredSession({ categoryId, level, onRestart }: LevelRef & { onRestart(): void }): ReactNode {
   const { t } = useTranslation();
-  const { from } = useLocalSearchParams();
+  const { from, pace } = useLocalSearchParams();
   const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const [relaxed] = useState(settings.relaxed || pace === 'relaxed');
+  const [startedAt] = useState(() => new Date().toISOString());
   const challenge = CHALLENGES[categoryId];
-  const preferences = useRunPreferences();
-  const [run, state] = useRun(challenge, preferences, (dealer) => sessionScript(dealer, level));
-  const [start] = useState(() => ({ startedAt: new Date().toISOString(), relaxed: preferences.relaxed }));
-  const { attempts, finished, moment } = state;
+  const total = challenge.levels[level - 1].trials;
 
-  const save = useEffectEvent(() => {
-    dispatch(finishSession({ categoryId, level, ...start, ...tally(challenge, attempts) }, attempts));
+  function saveSession({ attempts }: RunState): void {
+    const summary = summarizeAttempts(challenge, attempts);
+    dispatch(finishSession({ categoryId, level, startedAt, relaxed, ...summary }, attempts));
     router.replace(from === 'circuit' ? '/result?from=circuit' : '/result');
-  });
-  useEffect(() => {
-    if (finished) save();
-  }, [finished]);
+  }
 
-  const total = run.length;
-  const current = attempts.length + (moment.phase === 'verdict' ? 0 : 1);
+  const run = useGameRun({
+    categoryId,
+    relaxed,
+    createMode: (context) => createLevelMode(context, level),
+    onFinish: saveSession,
+  });
+
   return (
-    <Arena
-      challenge={challenge}
+    <SessionLayout
+      categoryId={categoryId}
       run={run}
-      state={state}
-      hue={categoryId}
-      caption={levelTitle(t, { categoryId, level })}
-      wayOut={{ label: t('play.quit'), note: t('play.quitNote'), onPress: leaveScreen }}
-    >
-      <TrialBar fraction={attempts.length / total} hue={categoryId} />
-      <Flow direction="ltr" accessible role="group" aria-label={t('play.trialOf', { current, total })}>
-        <Text testID="trial-count" variant="label" maxScale={1.4}>
-          {current}/{total}
-        </Text>
-      </Flow>
-    </Arena>
+      title={levelTitle(t, { categoryId, level })}
+      facts={listLevelFacts({ categoryId, level }, relaxed, t)}
+      progress={<TrialProgress run={run} total={total} hue={categoryId} />}
+      isPassSecured={({ attempts }) => isPassSecured(attempts, total)}
+      pauseOptions={{ note: t('play.quitNote'), quitLabel: t('play.quit'), onQuit: leaveScreen, onRestart }}
+    />
   );
 }

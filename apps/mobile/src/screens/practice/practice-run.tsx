@@ -1,60 +1,84 @@
-import Flag from 'lucide-react-native/icons/flag';
+import type { TFunction } from 'i18next';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/components/layout';
-import { LevelPips } from '@/components/level-pips';
 import { leaveScreen } from '@/components/top-bar';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { Arena } from '@/runner/arena';
-import { practiceScript } from '@/runner/scripts';
-import { tally } from '@/runner/tally';
-import { useRun } from '@/runner/use-run';
+import { createPracticeMode, type PracticeRange } from '@/modes/practice';
+import { TOP_LEVEL, type LevelRef } from '@/rules/categories';
+import type { CountdownFact } from '@/runner/countdown';
+import { SessionLayout } from '@/runner/session-layout';
+import { useRunState } from '@/runner/use-run';
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { InCategory } from '../category-route';
-import { useRunPreferences } from '../use-run-preferences';
+import { useGameRun } from '../use-game-run';
+import { PracticeActions } from './practice-actions';
 import type { PracticeOutcome } from './practice-summary';
 
-interface PracticeRunProps extends InCategory {
-  ceiling: number;
+function listPracticeFacts(hasHints: boolean, maxLevel: number, t: TFunction): CountdownFact[] {
+  return [
+    { icon: Dumbbell, text: t('practice.pitch') },
+    ...(hasHints ? [{ icon: Lightbulb, text: t('practice.hintRule') }] : []),
+    ...(maxLevel < TOP_LEVEL ? [{ icon: Lock, text: t('practice.freeLimit', { level: maxLevel }) }] : []),
+  ];
+}
+
+function LevelMeter({ categoryId, level }: LevelRef): ReactNode {
+  const { t } = useTranslation();
+  const { isShort } = useWindowClass();
+  return (
+    <View style={isShort ? layout.row : styles.meter}>
+      <Text testID="practice-level" variant="caption" bold maxScale={1.1}>
+        {t('common.level', { level })}
+      </Text>
+      <View style={isShort && layout.fill}>
+        <ProgressBar fraction={level / TOP_LEVEL} color={categoryId} />
+      </View>
+    </View>
+  );
+}
+
+interface PracticeRunProps extends InCategory, PracticeRange {
   onFinish(outcome: PracticeOutcome): void;
 }
 
-export function PracticeRun({ categoryId, ceiling, onFinish }: PracticeRunProps): ReactNode {
+export function PracticeRun({ categoryId, startLevel, maxLevel, onFinish }: PracticeRunProps): ReactNode {
   const { t } = useTranslation();
-  const challenge = CHALLENGES[categoryId];
-  const [run, state] = useRun(challenge, useRunPreferences(), (dealer) => practiceScript(dealer, ceiling));
-  const { level } = state.round;
-
-  const finish = (): void => {
-    if (state.attempts.length === 0) leaveScreen();
-    else onFinish({ categoryId, level, ...tally(challenge, state.attempts) });
-  };
+  const isFreeLimit = (level: number): boolean => level === maxLevel && maxLevel < TOP_LEVEL;
+  const run = useGameRun({
+    categoryId,
+    createMode: (context) => createPracticeMode(context, { startLevel, maxLevel }),
+    onFinish({ attempts, round: { level } }) {
+      if (attempts.length === 0) leaveScreen();
+      else onFinish({ categoryId, level, attempts, isAtFreeLimit: isFreeLimit(level) });
+    },
+  });
+  const level = useRunState(run, ({ round }) => round.level);
+  const hasHints = CHALLENGES[categoryId].countHints !== undefined;
 
   return (
-    <Arena
-      challenge={challenge}
+    <SessionLayout
+      categoryId={categoryId}
       run={run}
-      state={state}
-      hue={categoryId}
-      caption={t('practice.unscored')}
-      wayOut={{ label: t('practice.finish'), note: t('practice.unscored'), onPress: finish }}
-    >
-      <View style={[layout.fill, styles.level]}>
-        <Text testID="practice-level" variant="caption" bold maxScale={1.3}>
-          {t('common.level', { level })}
-        </Text>
-        <LevelPips categoryId={categoryId} level={level} />
-      </View>
-      <IconButton testID="finish" icon={Flag} label={t('practice.finish')} onPress={finish} />
-    </Arena>
+      title={t('practice.gameTitle', { category: t(`categories.${categoryId}.name`) })}
+      facts={listPracticeFacts(hasHints, maxLevel, t)}
+      progress={<LevelMeter categoryId={categoryId} level={level} />}
+      actions={<PracticeActions run={run} hasHints={hasHints} />}
+      note={isFreeLimit(level) ? t('practice.freeLimitShort', { level }) : undefined}
+      pauseOptions={{ note: t('practice.unscored'), quitLabel: t('practice.finish'), onQuit: run.finish }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  level: { gap: space.xs },
+  meter: { gap: space.xs },
 });

@@ -9,15 +9,17 @@ import { layout } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Button } from '@/components/ui/button';
+import type { RunAttempt } from '@/modes/game-mode';
 import type { LevelRef } from '@/rules/categories';
-import type { Tally } from '@/runner/tally';
 
 import { playHref } from '../level-links';
 
-export type PracticeOutcome = LevelRef & Tally;
+export type PracticeOutcome = LevelRef & { attempts: RunAttempt[]; isAtFreeLimit: boolean };
 
-export function PracticeSummary({ categoryId, level, correct, total }: PracticeOutcome): ReactNode {
+export function PracticeSummary({ categoryId, level, attempts }: PracticeOutcome): ReactNode {
   const { t } = useTranslation();
+  const total = attempts.length;
+  const correct = attempts.filter((attempt) => attempt.correct).length;
   const footer = (
     <>
       <Button

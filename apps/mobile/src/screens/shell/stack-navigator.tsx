@@ -6,8 +6,13 @@ import { usePalette } from '@/theme/scheme';
 
 import { useStoreNews } from './use-store-news';
 
-// A swipe from the edge must not throw a run away.
-const IN_PLAY = { gestureEnabled: false, animation: 'fade' } as const;
+// An edge swipe must not discard a run.
+const RUN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
+
+/** On iOS, only another modal appears above the Paywall's native modal. */
+function getLessonOptions(params?: { from?: string }): { presentation: 'fullScreenModal' | 'card' } {
+  return { presentation: params?.from === 'paywall' ? 'fullScreenModal' : 'card' };
+}
 
 export function StackNavigator(): ReactNode {
   const { page } = usePalette();
@@ -17,8 +22,9 @@ export function StackNavigator(): ReactNode {
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="play/[id]/[level]" options={IN_PLAY} />
-          <Stack.Screen name="practice/[id]" options={IN_PLAY} />
+          <Stack.Screen name="play/[id]/[level]" options={RUN_OPTIONS} />
+          <Stack.Screen name="practice/[id]" options={RUN_OPTIONS} />
+          <Stack.Screen name="how-to-play/[id]" options={({ route }) => getLessonOptions(route.params)} />
           <Stack.Screen name="result" options={{ animation: 'fade' }} />
           <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         </Stack>

@@ -2,47 +2,51 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Announced } from '@/components/announced';
-import { IconTile } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Button } from '@/components/ui/button';
+import { GameCover } from '@/components/ui/cover';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import type { CategoryId } from '@/rules/categories';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, type ColorName } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-export interface WayOut {
-  label: string;
+export interface PauseOptions {
+  /** What quitting does to the run. */
   note: string;
-  onPress(): void;
+  quitLabel: string;
+  onQuit(): void;
+  onRestart?(): void;
 }
 
-interface PauseCoverProps {
-  hue: ColorName;
-  wayOut: WayOut;
+interface PauseSheetProps extends PauseOptions {
+  categoryId: CategoryId;
   onResume(): void;
 }
 
-/** Hides the stage. The cover itself resumes too, in case the sheet ever fails to open. */
-export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNode {
+export function PauseSheet({ categoryId, note, quitLabel, onQuit, onRestart, onResume }: PauseSheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
+  const { isShort } = useWindowClass();
+  const isMotionReduced = useReducedMotion();
   return (
-    <GestureHandlerRootView style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}>
-      <Pressable
-        role="button"
-        aria-label={t('play.tapToResume')}
-        onPress={onResume}
-        style={[layout.centered, styles.cover]}
-      >
-        <IconTile icon={Play} color={hue} size={88} />
-      </Pressable>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <View style={[layout.column, styles.backdrop, { paddingTop: insets.top + space.sm }]}>
+        <IconButton icon={Play} label={t('play.tapToResume')} onPress={onResume} />
+        {!isShort && (
+          <View style={[layout.fill, layout.centered]}>
+            <GameCover categoryId={categoryId} style={styles.cover} />
+          </View>
+        )}
+      </View>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -50,7 +54,7 @@ export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNod
         handleComponent={null}
         backgroundComponent={null}
         enableOverDrag={false}
-        animateOnMount={!still}
+        animateOnMount={!isMotionReduced}
         topInset={insets.top}
       >
         <BottomSheetScrollView
@@ -66,10 +70,15 @@ export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNod
             </Text>
           </Announced>
           <Text variant="caption" color="muted" align="center">
-            {wayOut.note}
+            {note}
           </Text>
-          <Button label={t('play.resume')} onPress={onResume} />
-          <Button tone="soft" label={wayOut.label} onPress={wayOut.onPress} />
+          <Button testID="resume" label={t('play.resume')} onPress={onResume} />
+          <View style={layout.wrap}>
+            {onRestart && (
+              <Button testID="restart" tone="soft" label={t('play.restart')} onPress={onRestart} style={styles.half} />
+            )}
+            <Button testID="quit" tone="soft" label={quitLabel} onPress={onQuit} style={styles.half} />
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>
@@ -77,11 +86,13 @@ export function PauseCover({ hue, wayOut, onResume }: PauseCoverProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  cover: { height: '60%' },
+  backdrop: { height: '55%' },
+  cover: { width: '70%', aspectRatio: 8 / 5, borderRadius: radius.lg },
   sheet: {
     gap: space.md,
     paddingTop: space.xl,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  half: { flexGrow: 1, minWidth: '45%' },
 });

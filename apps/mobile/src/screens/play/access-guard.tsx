@@ -12,6 +12,7 @@ import { playedIn } from '@/rules/levels';
 import { PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
+import { selectLevels } from '@/state/records';
 
 import { Lesson } from '../how-to-play/lesson';
 
@@ -38,20 +39,22 @@ function LockedLevel({ categoryId, level, needsPremium }: LevelRef & { needsPrem
   );
 }
 
-/** Lets the player through to a level only if it is open, and teaches the game first if it is new to them. */
-export function Admission({ children, ...target }: LevelRef & { children: ReactNode }): ReactNode {
+interface AccessGuardProps extends LevelRef {
+  /** The label of the lesson's main button. By default it names the level. */
+  startLabel?: string;
+  children: ReactNode;
+}
+
+/** Renders `children` only if the level is playable, and shows the lesson first if the game was never played. */
+export function AccessGuard({ startLabel, children, ...target }: AccessGuardProps): ReactNode {
   const { t } = useTranslation();
   const { from } = useLocalSearchParams();
   const access = useAppSelector((state) => selectAccess(state, target));
-  const hasPlayed = useAppSelector((state) => playedIn(state.records.levels, target.categoryId).length > 0);
-  const [ready, setReady] = useState(hasPlayed || from === 'lesson');
+  const hasPlayed = useAppSelector((state) => playedIn(selectLevels(state), target.categoryId).length > 0);
+  const [isReady, setIsReady] = useState(hasPlayed || from === 'lesson');
 
   if (access !== 'open') return <LockedLevel {...target} needsPremium={access === 'premium'} />;
-  if (ready) return children;
-  return (
-    <Lesson
-      categoryId={target.categoryId}
-      action={<Button testID="start" label={t('howTo.start')} onPress={() => setReady(true)} />}
-    />
-  );
+  if (isReady) return children;
+  const label = startLabel ?? t('howTo.startLevel', { level: target.level });
+  return <Lesson categoryId={target.categoryId} action={{ testID: 'start', label, onPress: () => setIsReady(true) }} />;
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Announced } from '@/components/announced';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/ui/text';
+import { usePalette } from '@/theme/scheme';
+import { radius, space } from '@/theme/tokens';
+
+import type { Run } from './run';
+import { useRunState } from './use-run';
+import { VerdictMark } from './verdict-mark';
+
+/** The height that a parent reserves for the badge, before `sizeScale`. */
+export const VERDICT_HEIGHT = 24;
+
+/** Shows the verdict of the current trial, and `children` at all other times. */
+export function VerdictBadge({ run, children }: { run: Run; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const verdict = useRunState(run, ({ scene, moment }) =>
+    scene === 'trial' && moment.phase === 'verdict' ? moment : null,
+  );
+  if (!verdict) return children;
+
+  const { correct, answer } = verdict;
+  const text = t(correct ? 'play.right' : answer === null ? 'play.late' : 'play.wrong');
+  return (
+    <Announced
+      role="alert"
+      message={text}
+      style={[layout.tightRow, styles.badge, { backgroundColor: correct ? palette.good : palette.bad }]}
+    >
+      <VerdictMark correct={correct} color={palette.onBrand} size={12} />
+      <Text testID="verdict" variant="caption" bold color="onBrand" maxScale={1.25}>
+        {text}
+      </Text>
+    </Announced>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { height: '100%', gap: space.sm, paddingHorizontal: space.md, borderRadius: radius.pill },
+});
