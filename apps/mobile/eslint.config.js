@@ -6,8 +6,9 @@ const games = ['memory', 'logic', 'attention', 'speed', 'numeric', 'language', '
 const presentation = ['components', 'theme', 'i18n', 'rules'];
 const mayImport = {
   app: ['screens'],
-  screens: ['runner', 'challenges', 'backup', 'state', 'storage', 'services', ...presentation],
-  runner: ['challenges', 'services', ...presentation],
+  screens: ['runner', 'modes', 'challenges', 'backup', 'state', 'storage', 'services', ...presentation],
+  runner: ['modes', 'challenges', 'services', ...presentation],
+  modes: ['rules', 'challenges/challenge.ts'],
   challenges: presentation,
   components: ['theme', 'i18n', 'rules'],
   backup: ['state', 'storage', 'services', 'rules'],
