@@ -83,7 +83,7 @@ export function LightPath({ trial, lightCount, taps }: LightPathProps): ReactNod
       <GridOverlay side={side}>
         {LINE_LAYERS.map(({ color, width }) => (
           <G key={color} fill="none" stroke={color} strokeWidth={width} strokeLinecap="round">
-            <Path d={jumpPath} strokeDasharray="0.1 15" />
+            <Path d={jumpPath} strokeWidth={width - 2} strokeDasharray="0.1 14" />
             <Path d={strokePath} />
           </G>
         ))}

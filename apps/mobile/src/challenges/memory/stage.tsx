@@ -25,9 +25,10 @@ export function MemoryStage({
   const total = trial.strokes.flat().length;
   const playback = moment.phase === 'step' ? getPlayback(trial, moment.stepIndex) : null;
   const isWatching = playback !== null && playback.shownCount < total;
-  const [taps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
-  const correctCount = countCorrectTaps(trial, taps);
+  const [pendingTaps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
   const isJudged = moment.phase === 'verdict';
+  const taps = isJudged ? (moment.answer ?? []) : pendingTaps;
+  const correctCount = countCorrectTaps(trial, taps);
   const isPlayersTurn = playback === null || taps.length > 0;
   // The path has many views, so it renders after the verdict and never delays it.
   const isPathShown = useDeferredValue(isJudged);

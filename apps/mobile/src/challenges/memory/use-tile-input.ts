@@ -20,18 +20,19 @@ export function useTileInput({ trial, isEnabled, onAnswer, onCue }: TileInputOpt
   const tapsRef = useRef<number[]>([]);
 
   // No tile lights twice in a row, so a second tap on one is always accidental.
-  const isIgnored = (tile: number): boolean =>
-    tile === tapsRef.current.at(-1) || isAnswerComplete(trial, tapsRef.current);
+  const isRepeat = (tile: number): boolean => tile === tapsRef.current.at(-1);
 
   const onTouchDown = (tile: number): void => {
-    if (!isIgnored(tile)) onCue(tile);
+    if (!isRepeat(tile)) onCue(tile);
   };
 
   const onTap = (tile: number, touchTimeMs: number): void => {
-    if (isIgnored(tile)) return;
-    tapsRef.current = [...tapsRef.current, tile];
-    setTaps(tapsRef.current);
-    if (isAnswerComplete(trial, tapsRef.current)) onAnswer(tapsRef.current, touchTimeMs);
+    if (isRepeat(tile)) return;
+    const nextTaps = [...tapsRef.current, tile];
+    // The last tap isn't stored, so the player can repeat it if the runner rejects it as early.
+    if (isAnswerComplete(trial, nextTaps)) return onAnswer(nextTaps, touchTimeMs);
+    tapsRef.current = nextTaps;
+    setTaps(nextTaps);
   };
 
   return [taps, { isEnabled, onTouchDown, onTap }];

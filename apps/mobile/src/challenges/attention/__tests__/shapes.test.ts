@@ -1,60 +1,60 @@
 import { range } from '@/rules/arithmetic';
 
 import { attentionRules } from '../rules';
-import { OUTLINES, turnOutline } from '../shapes';
-
-// In the smallest cell, 44 pt, one unit of an outline is one point.
-const PLAINLY_VISIBLE = 3;
+import { OUTLINES, rotateVertices } from '../shapes';
 
 // prettier-ignore
 const SQUARE = [[-11, -11], [11, -11], [11, 11], [-11, 11]];
 
-function distanceToEdge([x, y], [fromX, fromY], [toX, toY]) {
+function getDistanceToEdge([x, y], [fromX, fromY], [toX, toY]) {
   const [dx, dy] = [toX - fromX, toY - fromY];
-  const along = Math.min(1, Math.max(0, ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy)));
-  return Math.hypot(x - fromX - along * dx, y - fromY - along * dy);
+  const fraction = Math.min(1, Math.max(0, ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy)));
+  return Math.hypot(x - fromX - fraction * dx, y - fromY - fraction * dy);
 }
 
-const distanceToOutline = (point, outline) =>
-  Math.min(...outline.map((corner, at) => distanceToEdge(point, outline.at(at - 1), corner)));
+function getDistanceToOutline(point, outline) {
+  return Math.min(...outline.map((vertex, index) => getDistanceToEdge(point, outline.at(index - 1), vertex)));
+}
 
-/** How far some corner of the shape, turned or not, stands from the other's outline. */
-function shift(outline, degrees) {
-  const turned = turnOutline(outline, degrees);
+/** Returns the largest distance from a vertex of the rotated or the original outline to the other outline. */
+function getDisplacement(outline, degrees) {
+  const rotated = rotateVertices(outline, degrees);
   return Math.max(
-    ...turned.map((corner) => distanceToOutline(corner, outline)),
-    ...outline.map((corner) => distanceToOutline(corner, turned)),
+    ...rotated.map((vertex) => getDistanceToOutline(vertex, outline)),
+    ...outline.map((vertex) => getDistanceToOutline(vertex, rotated)),
   );
 }
 
-const hiddenTurns = (outline, turns) =>
-  turns.filter((degrees) => !(shift(outline, degrees) >= PLAINLY_VISIBLE));
-const dealtTurns = attentionRules.levels.flatMap(({ params }) => [params.degrees, -params.degrees]);
+/** Returns points, for the level's smallest shape in a 44 pt cell. */
+function getMinDisplacement(outline, { params: { degrees, minSizePercent } }) {
+  return (getDisplacement(outline, degrees) * minSizePercent) / 100;
+}
 
 describe.each(Object.entries(OUTLINES))('the %s', (_, outline) => {
-  it("case 2: differs from itself by 3 pt or more at every level's angle", () => {
-    expect(hiddenTurns(outline, dealtTurns)).toEqual([]);
+  test("moves at least 3 pt at every level's turn", () => {
+    const displacements = attentionRules.levels.map((level) => getMinDisplacement(outline, level));
+    expect(Math.min(...displacements)).toBeGreaterThanOrEqual(3);
   });
 
-  it('has no rotational symmetry', () => {
-    expect(
-      hiddenTurns(
-        outline,
-        range(11).map((order) => 360 / (order + 2)),
-      ),
-    ).toEqual([]);
+  test("moves at least 2 pt at Endless's smallest turn", () => {
+    expect(getMinDisplacement(outline, attentionRules.getEndlessLevel(100))).toBeGreaterThanOrEqual(2);
   });
 
-  it('stays inside its cell at any angle', () => {
+  test('has no rotational symmetry', () => {
+    const displacements = range(11).map((index) => getDisplacement(outline, 360 / (index + 2)));
+    expect(Math.min(...displacements)).toBeGreaterThanOrEqual(3);
+  });
+
+  test('stays inside its cell at any angle', () => {
     expect(Math.max(...outline.map(([x, y]) => Math.hypot(x, y)))).toBeLessThanOrEqual(16);
   });
 });
 
-it('case 2: a square would fail that test at 90°', () => {
-  expect(hiddenTurns(SQUARE, dealtTurns)).toEqual(expect.arrayContaining([90, -90]));
-  expect(hiddenTurns(SQUARE, [45])).toEqual([]);
+test("getDisplacement detects a square's rotational symmetry", () => {
+  expect(getDisplacement(SQUARE, 90)).toBeCloseTo(0);
+  expect(getDisplacement(SQUARE, 45)).toBeGreaterThan(3);
 });
 
-it('turns clockwise on screen, as the explanations say', () => {
-  expect(turnOutline([[0, -10]], 90)).toEqual([[expect.closeTo(10), expect.closeTo(0)]]);
+test('rotateVertices turns clockwise on screen, as the explanations say', () => {
+  expect(rotateVertices([[0, -10]], 90)).toEqual([[expect.closeTo(10), expect.closeTo(0)]]);
 });
