@@ -5,47 +5,61 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/scheme';
 import { useTextScale } from '@/theme/text-scale';
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import { layout } from './layout';
 
-// Below this height, counted at standard text size, pinned buttons would leave too little to read.
-const PINNING_HEIGHT = 520;
+// Below this height, divided by the text scale, a pinned footer would leave too little to read.
+const MIN_PINNING_HEIGHT = 380;
 
-interface PageProps {
+export interface PageProps {
   children: ReactNode;
-  /** The main actions, kept in view at the bottom where there is room. */
+  /** Extends to the window's edges and under the status bar. */
+  header?: ReactNode;
+  /** The main actions, pinned to the bottom if the window is tall enough. */
   footer?: ReactNode;
-  /** Keeps the footer in view at any text size. */
+  /** Pins the footer at any text size. */
   alwaysPinned?: boolean;
-  /** The tab bar already keeps clear of the home bar. */
+  /** Omits the bottom inset, which the tab bar applies. */
   inTabs?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling, centred column inside the safe area. */
-export function Page({ children, footer, alwaysPinned, inTabs, scrollRef }: PageProps): ReactNode {
+export function Page({ children, header, footer, alwaysPinned, inTabs, scrollRef }: PageProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const hasRoom = useWindowDimensions().height / useTextScale() >= PINNING_HEIGHT;
-  const pinned = alwaysPinned || hasRoom;
-  const actions = footer && <View style={[layout.column, styles.footer]}>{footer}</View>;
+  const { isCompact } = useWindowClass();
+  const isTallEnough = useWindowDimensions().height / useTextScale() >= MIN_PINNING_HEIGHT;
+  const isPinned = alwaysPinned || isTallEnough;
+  const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
+  const spacing = isCompact && styles.compact;
+  const actions = footer && (
+    <View style={sideInsets}>
+      <View style={[layout.column, styles.footer, spacing]}>{footer}</View>
+    </View>
+  );
   return (
     <View
       style={[
         layout.fill,
-        { backgroundColor: palette.page, paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
+        { backgroundColor: palette.page, paddingTop: header ? 0 : insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
       ]}
     >
-      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={layout.grow}>
-        <View style={[layout.column, styles.content]}>{children}</View>
-        {!pinned && actions}
+      <ScrollView ref={scrollRef} tabIndex={0} bounces={!header} contentContainerStyle={layout.grow}>
+        {header}
+        <View style={[layout.grow, sideInsets]}>
+          <View style={[layout.column, styles.content, spacing]}>{children}</View>
+        </View>
+        {!isPinned && actions}
       </ScrollView>
-      {pinned && actions}
+      {isPinned && actions}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.md, paddingVertical: space.lg },
-  footer: { gap: space.md, paddingTop: space.sm, paddingBottom: space.lg },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.md, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.lg },
+  compact: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.sm },
 });

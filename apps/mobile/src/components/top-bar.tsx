@@ -14,11 +14,11 @@ export function leaveScreen(): void {
 }
 
 /** Back, and any actions at the other end. */
-export function TopBar({ children }: { children?: ReactNode }): ReactNode {
+export function TopBar({ isOnCover, children }: { isOnCover?: boolean; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={layout.spread}>
-      <IconButton testID="back" icon={ArrowLeft} directional label={t('common.back')} onPress={leaveScreen} />
+      <IconButton testID="back" icon={ArrowLeft} directional isOnCover={isOnCover} label={t('common.back')} onPress={leaveScreen} />
       {children}
     </View>
   );

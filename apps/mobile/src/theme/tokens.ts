@@ -16,6 +16,8 @@ export type ColorName =
   | 'bad'
   | 'warnTint'
   | 'onCover'
+  | 'coverControl'
+  | 'coverLip'
   | 'cardLip'
   | 'brandLip'
   | 'tintLip'
@@ -39,6 +41,8 @@ export const PALETTES: Record<Scheme, Palette> = {
     bad: '#C22F47',
     warnTint: '#FCF0D6',
     onCover: '#FFFFFF',
+    coverControl: '#00000030',
+    coverLip: '#00000055',
     cardLip: '#D8DBEA',
     brandLip: '#272B9B',
     tintLip: '#C8CAF5',
@@ -66,6 +70,8 @@ export const PALETTES: Record<Scheme, Palette> = {
     bad: '#FF8494',
     warnTint: '#302A1E',
     onCover: '#FFFFFF',
+    coverControl: '#00000030',
+    coverLip: '#00000055',
     cardLip: '#2A3149',
     brandLip: '#676DD9',
     tintLip: '#181C3F',
@@ -111,6 +117,7 @@ export type FontWeight = 'regular' | 'bold';
 /** `maxScale` caps the player's text size: large type needs less growth to stay readable. */
 export const TYPE_SCALE = {
   hero: { size: 52, line: 64, weight: 'bold', maxScale: 1.1 },
+  display: { size: 40, line: 46, weight: 'bold', maxScale: 1.2 },
   title: { size: 28, line: 36, weight: 'bold', maxScale: 1.3 },
   heading: { size: 21, line: 28, weight: 'bold', maxScale: 1.6 },
   label: { size: 16, line: 22, weight: 'bold', maxScale: 2 },

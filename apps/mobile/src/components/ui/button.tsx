@@ -15,13 +15,14 @@ const TONES = {
   primary: { fill: 'brand', lip: 'brandLip', text: 'onBrand' },
   soft: { fill: 'tint', lip: 'tintLip', text: 'brand' },
   danger: { fill: 'bad', lip: 'badLip', text: 'onBrand' },
+  onCover: { fill: 'coverControl', lip: 'coverLip', text: 'onCover' },
   disabled: { fill: 'line', lip: 'cardLip', text: 'muted' },
 } satisfies Record<string, Record<'fill' | 'lip' | 'text', ColorName>>;
 
 interface ButtonProps {
   label: string;
   onPress(): void;
-  tone?: 'primary' | 'soft' | 'danger';
+  tone?: Exclude<keyof typeof TONES, 'disabled'>;
   icon?: LucideIcon;
   compact?: boolean;
   busy?: boolean;

@@ -28,7 +28,12 @@ const ILLUSTRATIONS: Record<CategoryId, number> = {
 /** Returns a game's gradient, dark enough everywhere for `onCover` text. */
 export function getCoverBackground(categoryId: CategoryId): ViewStyle {
   const { base, dark } = GAME_COLORS[categoryId];
-  return { backgroundColor: base, ...getGradientStyle(`linear-gradient(200deg, ${base}, ${dark})`) };
+  return { backgroundColor: base, ...getGradientStyle(`linear-gradient(180deg, ${base} 20%, ${dark})`) };
+}
+
+/** A translucent disc in the top corner of a cover, which must clip it. */
+export function CoverHighlight(): ReactNode {
+  return <View style={styles.highlight} />;
 }
 
 interface IllustrationProps {
@@ -60,7 +65,7 @@ export function GameCover({
   const gradient = getGradientStyle(`linear-gradient(200deg, ${light}, ${dark})`);
   return (
     <View style={[styles.cover, { backgroundColor: base }, gradient, style]}>
-      <View style={styles.highlight} />
+      <CoverHighlight />
       <CoverIllustration categoryId={categoryId} style={styles.illustration} />
       {children}
     </View>
@@ -76,7 +81,7 @@ const styles = StyleSheet.create({
     width: '70%',
     aspectRatio: 1,
     borderRadius: '50%',
-    backgroundColor: '#FFFFFF14',
+    backgroundColor: '#FFFFFF10',
   },
   illustration: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -15,12 +15,15 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   directional?: boolean;
+  /** Whether it stands on a game's gradient. */
+  isOnCover?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, label, directional, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, directional, isOnCover, ...props }: IconButtonProps): ReactNode {
   const palette = usePalette();
+  const color = isOnCover ? 'onCover' : 'ink';
   return (
     <Touchable
       {...props}
@@ -28,11 +31,11 @@ export function IconButton({ icon, label, directional, ...props }: IconButtonPro
       style={(isPressed) => [
         layout.centered,
         styles.button,
-        { backgroundColor: palette.card },
-        getLipStyle(palette.cardLip, isPressed, 3),
+        { backgroundColor: isOnCover ? palette.coverControl : palette.card },
+        getLipStyle(isOnCover ? palette.coverLip : palette.cardLip, isPressed, 3),
       ]}
     >
-      <Icon icon={icon} directional={directional} color={props.disabled ? 'line' : 'ink'} />
+      <Icon icon={icon} directional={directional} color={props.disabled ? 'line' : color} />
     </Touchable>
   );
 }

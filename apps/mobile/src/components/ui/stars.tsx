@@ -7,6 +7,9 @@ import { STARS_PER_LEVEL } from '@/rules/stars';
 import { usePalette } from '@/theme/scheme';
 import type { ColorName } from '@/theme/tokens';
 
+import { layout } from '../layout';
+import { Text } from './text';
+
 const LARGE_SIZE = 40;
 
 interface StarProps {
@@ -49,6 +52,26 @@ export function StarRow({ count, ...starProps }: Omit<StarProps, 'isEarned'> & {
       {range(STARS_PER_LEVEL).map((index) => (
         <Star key={index} isEarned={index < count} {...starProps} />
       ))}
+    </View>
+  );
+}
+
+interface StarCountProps {
+  earned: number;
+  total: number;
+  /** Shows "7 of 30" instead of "7". */
+  showsTotal?: boolean;
+  color?: ColorName;
+}
+
+export function StarCount({ earned, total, showsTotal, color = 'muted' }: StarCountProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('stars.earned', { earned, total })} style={layout.tightRow}>
+      <Star size={showsTotal ? 20 : 15} />
+      <Text variant={showsTotal ? 'label' : 'caption'} color={color} style={layout.shrink}>
+        {showsTotal ? t('stars.ofTotal', { earned, total }) : earned}
+      </Text>
     </View>
   );
 }

@@ -2,41 +2,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
+import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
+import { useColumnCount } from '@/components/use-column-count';
 import { ACHIEVEMENT_IDS, headwayOn } from '@/rules/achievements';
 import { useAppSelector } from '@/state/hooks';
 
 import { useToday } from '../use-today';
-import { Badge } from './badge';
+import { AchievementCard } from './achievement-card';
 
 export function Achievements(): ReactNode {
   const { t } = useTranslation();
   const records = useAppSelector((state) => state.records);
   const today = useToday();
+  const columnCount = useColumnCount([3, 2]);
   return (
     <Page inTabs>
-      <View>
+      <View style={layout.spread}>
         <Text role="heading" variant="title">
           {t('tabs.achievements')}
         </Text>
         <Text variant="caption" color="muted">
-          {t('achievements.earnedOf', {
-            earned: Object.keys(records.achievements).length,
-            total: ACHIEVEMENT_IDS.length,
-          })}
+          {t('achievements.earnedOf', { earned: Object.keys(records.achievements).length, total: ACHIEVEMENT_IDS.length })}
         </Text>
       </View>
-      {ACHIEVEMENT_IDS.map((id) => {
-        const earnedAt = records.achievements[id];
-        return (
-          <Badge
-            key={id}
-            id={id}
-            status={earnedAt ? { earnedAt } : { headway: headwayOn(id, { ...records, today }) }}
-          />
-        );
-      })}
+      <Grid columnCount={columnCount}>
+        {ACHIEVEMENT_IDS.map((id) => (
+          <AchievementCard key={id} id={id} earnedAt={records.achievements[id]} current={headwayOn(id, { ...records, today })} />
+        ))}
+      </Grid>
     </Page>
   );
 }

@@ -1,51 +1,47 @@
 import { router } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryHeading } from '@/components/category-heading';
-import { IconRow, RowGroup } from '@/components/icon-row';
-import { Page } from '@/components/page';
+import { CoverPage } from '@/components/cover-page';
 import { Button } from '@/components/ui/button';
-import { TopBar } from '@/components/top-bar';
 import { LEVEL_NUMBERS } from '@/rules/categories';
-import { selectHighestPlayable } from '@/state/access';
+import { accessTo, highestPlayable, progressAt } from '@/rules/levels';
 import { useAppSelector } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
+import { CategoryHeader } from './category-header';
 import { LevelRow } from './level-row';
+import { ModeLinks } from './mode-links';
+
+function LockedGameActions({ categoryId }: InCategory): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button testID="try-free" icon={Play} label={t('category.tryFree')} onPress={() => router.navigate(`/how-to-play/${categoryId}`)} />
+      <Button compact tone="soft" label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
+    </>
+  );
+}
 
 function LevelList({ categoryId }: InCategory): ReactNode {
-  const { t } = useTranslation();
-  const frontier = useAppSelector((state) => selectHighestPlayable(state, categoryId));
+  const levels = useAppSelector((state) => state.records.levels);
+  const isPremium = useAppSelector((state) => state.entitlement.premium);
+  const highestLevel = highestPlayable(levels, isPremium, categoryId);
   return (
-    <Page>
-      <TopBar>
-        <Button
-          testID="how-to-play"
-          compact
-          tone="soft"
-          label={t('category.howToPlay')}
-          onPress={() => router.navigate(`/how-to-play/${categoryId}`)}
-        />
-      </TopBar>
-      <CategoryHeading categoryId={categoryId} />
-      {frontier > 0 && (
-        <RowGroup>
-          <IconRow
-            testID="practice"
-            icon={Dumbbell}
-            color={categoryId}
-            title={t('practice.title')}
-            detail={t('practice.pitch')}
-            onPress={() => router.navigate(`/practice/${categoryId}`)}
-          />
-        </RowGroup>
-      )}
+    <CoverPage categoryId={categoryId} header={<CategoryHeader categoryId={categoryId} />}>
+      {highestLevel > 0 ? <ModeLinks categoryId={categoryId} /> : <LockedGameActions categoryId={categoryId} />}
       {LEVEL_NUMBERS.map((level) => (
-        <LevelRow key={level} categoryId={categoryId} level={level} isFrontier={level === frontier} />
+        <LevelRow
+          key={level}
+          categoryId={categoryId}
+          level={level}
+          access={accessTo(levels, isPremium, { categoryId, level })}
+          bestAccuracy={progressAt(levels, { categoryId, level })?.bestAccuracy}
+          isHighestPlayable={level === highestLevel}
+        />
       ))}
-    </Page>
+    </CoverPage>
   );
 }
 

@@ -1,91 +1,99 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
-import { PremiumTag } from '@/components/premium-tag';
+import { Icon } from '@/components/ui/icon';
+import { StarRow } from '@/components/ui/stars';
+import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
 import type { LevelRef } from '@/rules/categories';
-import { progressAt } from '@/rules/levels';
+import type { LevelAccess } from '@/rules/levels';
 import { isPass, PASS_MARK } from '@/rules/session';
-import { selectAccess } from '@/state/access';
-import { useAppSelector } from '@/state/hooks';
-import { usePalette } from '@/theme/scheme';
+import { countStars } from '@/rules/stars';
 import { withOpacity } from '@/theme/colors';
+import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import { playHref } from '../level-links';
 
+type LevelStatus = 'passed' | 'open' | 'locked';
+
+function LevelNumber({ categoryId, level, status }: LevelRef & { status: LevelStatus }): ReactNode {
+  const palette = usePalette();
+  const colors = {
+    passed: { fill: palette[categoryId], text: 'onBrand' },
+    open: { fill: withOpacity(palette[categoryId]), text: categoryId },
+    locked: { fill: palette.page, text: 'muted' },
+  } as const;
+  return (
+    <View aria-hidden style={[layout.centered, styles.number, { backgroundColor: colors[status].fill }]}>
+      <Text variant="label" color={colors[status].text} maxScale={1.3}>
+        {level}
+      </Text>
+    </View>
+  );
+}
+
 function PassedScore({ accuracy }: { accuracy: number }): ReactNode {
-  const { t } = useTranslation();
   const { percent } = useLocale();
   return (
-    <View
-      role="img"
-      aria-label={`${t('category.passed')}. ${t('category.best', { accuracy })}`}
-      style={layout.tightRow}
-    >
-      <Icon icon={Check} color="good" size={16} />
-      <Text variant="label" color="good">
+    <View style={styles.score}>
+      <StarRow count={countStars(accuracy)} />
+      <Text variant="caption" bold>
         {percent(accuracy)}
       </Text>
     </View>
   );
 }
 
-/** `isFrontier` marks the highest level that the player may play. */
-export function LevelRow({ categoryId, level, isFrontier }: LevelRef & { isFrontier: boolean }): ReactNode {
+interface LevelRowProps extends LevelRef {
+  access: LevelAccess;
+  /** Undefined if the level was never played. */
+  bestAccuracy: number | undefined;
+  isHighestPlayable: boolean;
+}
+
+export function LevelRow({ categoryId, level, access, bestAccuracy, isHighestPlayable }: LevelRowProps): ReactNode {
   const { t } = useTranslation();
   const hue = usePalette()[categoryId];
   const isNarrow = useIsNarrow();
-  const target = { categoryId, level };
-  const access = useAppSelector((state) => selectAccess(state, target));
-  const best = useAppSelector((state) => progressAt(state.records.levels, target)?.bestAccuracy);
-  const passed = best !== undefined && isPass(best);
-  const isNext = isFrontier && !passed;
   const challenge = CHALLENGES[categoryId];
-  const open = (): void => router.navigate(access === 'open' ? playHref(target) : '/paywall');
+  const isPassed = bestAccuracy !== undefined && isPass(bestAccuracy);
+  const isNext = isHighestPlayable && !isPassed;
+  const unpassedStatus = access === 'open' ? 'open' : 'locked';
+  const openLevel = (): void => router.navigate(access === 'open' ? playHref({ categoryId, level }) : '/paywall');
 
   return (
     <Card
       testID={`level-${level}`}
-      onPress={access === 'unearned' ? undefined : open}
+      onPress={access === 'unearned' ? undefined : openLevel}
+      lipColor={isNext ? hue : undefined}
       style={[isNarrow ? styles.stacked : layout.row, styles.row, isNext && { borderColor: hue }]}
     >
-      {!isNarrow && (
-        <View aria-hidden style={[layout.centered, styles.number, { backgroundColor: withOpacity(hue) }]}>
-          <Text variant="label" color={categoryId} maxScale={1.3}>
-            {level}
-          </Text>
-        </View>
-      )}
-      <View style={isNarrow ? styles.wide : layout.fill}>
+      {!isNarrow && <LevelNumber categoryId={categoryId} level={level} status={isPassed ? 'passed' : unpassedStatus} />}
+      <View style={isNarrow ? styles.fullWidth : layout.fill}>
         <Text variant="label">{t('common.level', { level })}</Text>
         <Text variant="caption" color="muted">
-          {challenge.summarize(challenge.levels[level - 1], t)}
+          {access === 'unearned'
+            ? t('category.unearned', { mark: PASS_MARK, level: level - 1 })
+            : challenge.summarize(challenge.levels[level - 1], t)}
         </Text>
-        {access === 'unearned' && (
+        {bestAccuracy !== undefined && !isPassed && (
           <Text variant="caption" color="muted">
-            {t('category.unearned', { mark: PASS_MARK, level: level - 1 })}
-          </Text>
-        )}
-        {best !== undefined && !passed && (
-          <Text variant="caption" color="muted">
-            {t('category.best', { accuracy: best })}
+            {t('category.best', { accuracy: bestAccuracy })}
           </Text>
         )}
       </View>
-      {access === 'premium' && <PremiumTag />}
+      {access === 'premium' && <Tag icon={Lock} color="muted" fill="page" label={t('common.premium')} />}
       {access === 'unearned' && !isNarrow && <Icon icon={Lock} color="muted" size={18} />}
-      {access === 'open' && passed && <PassedScore accuracy={best} />}
+      {access === 'open' && isPassed && <PassedScore accuracy={bestAccuracy} />}
       {isNext && (
         <View style={[styles.play, { backgroundColor: hue }]}>
           <Text variant="label" color="onBrand">
@@ -98,9 +106,10 @@ export function LevelRow({ categoryId, level, isFrontier }: LevelRef & { isFront
 }
 
 const styles = StyleSheet.create({
-  row: { padding: space.md, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.lg },
-  stacked: { alignItems: 'flex-start' },
-  wide: { alignSelf: 'stretch' },
-  number: { width: 40, height: 40, borderRadius: radius.sm },
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm, borderWidth: 2, borderColor: 'transparent' },
+  stacked: { alignItems: 'flex-start', gap: space.xs },
+  fullWidth: { alignSelf: 'stretch' },
+  number: { width: 40, height: 40, borderRadius: radius.pill },
+  score: { alignItems: 'flex-end', gap: 2 },
   play: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: radius.pill },
 });

@@ -1,52 +1,53 @@
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/components/category-icons';
-import { IconTile } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
-import { LevelPips } from '@/components/level-pips';
 import { Card } from '@/components/ui/card';
-import { PremiumTag } from '@/components/premium-tag';
+import { GameCover } from '@/components/ui/cover';
+import { StarCount } from '@/components/ui/stars';
+import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useIsNarrow } from '@/components/use-is-narrow';
-import { freeMaxLevel } from '@/rules/categories';
-import { highestUnlocked } from '@/rules/levels';
-import { useAppSelector } from '@/state/hooks';
-import { space } from '@/theme/tokens';
+import { freeMaxLevel, type CategoryId } from '@/rules/categories';
+import { highestUnlocked, playedIn, type PlayedLevels } from '@/rules/levels';
+import { countCategoryStars, STARS_PER_CATEGORY } from '@/rules/stars';
+import { radius, space } from '@/theme/tokens';
 
-import type { InCategory } from '../category-route';
+interface CategoryTileProps {
+  categoryId: CategoryId;
+  levels: PlayedLevels;
+  isPremium: boolean;
+}
 
-export function CategoryTile({ categoryId }: InCategory): ReactNode {
+export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const level = useAppSelector((state) => highestUnlocked(state.records.levels, categoryId));
-  const premium = useAppSelector((state) => state.entitlement.premium);
+  const needsPremium = freeMaxLevel(categoryId) === 0;
+  const isUntried = playedIn(levels, categoryId).length === 0;
   return (
-    <Card
-      testID={`tile-${categoryId}`}
-      style={[isNarrow ? styles.whole : styles.half, styles.content]}
-      onPress={() => router.navigate(`/category/${categoryId}`)}
-    >
-      <View style={[layout.spread, styles.top]}>
-        <IconTile icon={CATEGORY_ICONS[categoryId]} color={categoryId} />
-        {!premium && freeMaxLevel(categoryId) === 0 && <PremiumTag />}
-      </View>
-      <View style={layout.grow}>
+    <Card testID={`tile-${categoryId}`} style={styles.tile} onPress={() => router.navigate(`/category/${categoryId}`)}>
+      <GameCover categoryId={categoryId} style={styles.cover}>
+        {needsPremium && !isPremium && <Tag icon={Lock} label={t('common.premium')} />}
+        {needsPremium && isPremium && isUntried && <Tag icon={LockOpen} color="good" label={t('home.newGame')} />}
+      </GameCover>
+      <View style={styles.details}>
         <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
-        <Text variant="caption" color="muted">
-          {t('home.levelOfTen', { level })}
-        </Text>
+        <View style={[layout.spread, styles.progress]}>
+          <Text variant="caption" color="muted">
+            {t('home.levelOfTen', { level: highestUnlocked(levels, categoryId) })}
+          </Text>
+          {!isUntried && <StarCount earned={countCategoryStars(levels, categoryId)} total={STARS_PER_CATEGORY} />}
+        </View>
       </View>
-      <LevelPips categoryId={categoryId} level={level} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '40%' },
-  whole: { width: '100%' },
-  content: { padding: space.md, gap: space.sm },
-  top: { gap: 0 },
+  tile: { flexGrow: 1, padding: 0, gap: 0 },
+  cover: { aspectRatio: 2, alignItems: 'flex-end', padding: 6, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  details: { flexGrow: 1, justifyContent: 'space-between', padding: 10 },
+  progress: { rowGap: 0, columnGap: space.xs },
 });

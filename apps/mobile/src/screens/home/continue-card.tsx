@@ -1,35 +1,89 @@
 import { router } from 'expo-router';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
+import { CoverIllustration, getCoverBackground } from '@/components/ui/cover';
+import { Icon } from '@/components/ui/icon';
+import { StarRow } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import type { LevelRef } from '@/rules/categories';
+import { highestUnlocked, progressAt } from '@/rules/levels';
+import { countStars } from '@/rules/stars';
+import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
+import { mixColors } from '@/theme/colors';
+import { GAME_COLORS, space, TOUCH_SIZE } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import { levelTitle, playHref } from '../level-links';
 
-export function ContinueCard(): ReactNode {
+function NextLevelLink(target: LevelRef): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const { lastCategoryId, lastLevel } = useAppSelector((state) => state.settings);
-  const target: LevelRef = { categoryId: lastCategoryId ?? 'memory', level: lastLevel ?? 1 };
+  const isOpen = useAppSelector((state) => selectAccess(state, target) === 'open');
+  const { dark, lip } = GAME_COLORS[target.categoryId];
   return (
-    <Card testID="continue" fill="brand" style={layout.row} onPress={() => router.navigate(playHref(target))}>
-      <View style={layout.fill}>
-        <Text variant="caption" color="onBrand">
-          {t(lastCategoryId ? 'home.continue' : 'home.firstSession')}
-        </Text>
-        <Text variant="heading" color="onBrand">
-          {lastCategoryId ? levelTitle(t, target) : t('home.startWithMemory')}
-        </Text>
-      </View>
-      {!isNarrow && <Icon icon={CirclePlay} color="onBrand" size={40} />}
+    <Card
+      testID="continue-next"
+      lipColor={lip}
+      style={[layout.row, styles.next, { backgroundColor: mixColors(dark, lip, 0.35) }]}
+      onPress={() => router.navigate(isOpen ? playHref(target) : '/paywall')}
+    >
+      <Text variant="label" color="onCover" style={layout.fill}>
+        {t('home.nextLevel', { level: target.level })}
+      </Text>
+      <Icon icon={isOpen ? ChevronRight : Lock} color="onCover" size={20} directional />
     </Card>
   );
 }
+
+/** Opens the last played level. Once that is passed, a second row opens the next one. */
+export function ContinueCard(): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { isCompact, sizeScale } = useWindowClass();
+  const { lastCategoryId, lastLevel } = useAppSelector((state) => state.settings);
+  const levels = useAppSelector((state) => state.records.levels);
+  const categoryId = lastCategoryId ?? 'memory';
+  const target = { categoryId, level: lastLevel ?? 1 };
+  const hasNextLevel = highestUnlocked(levels, categoryId) > target.level;
+  const illustrationHeight = (isCompact ? 64 : 88) * sizeScale;
+  return (
+    <View>
+      <Card
+        testID="continue"
+        lipColor={GAME_COLORS[categoryId].lip}
+        style={[styles.card, getCoverBackground(categoryId), hasNextLevel && styles.aboveNext]}
+        onPress={() => router.navigate(playHref(target))}
+      >
+        <View style={styles.text}>
+          <Text variant="caption" color="onCover">
+            {t(lastCategoryId ? 'home.continue' : 'home.firstSession')}
+          </Text>
+          <Text variant={isCompact ? 'label' : 'heading'} color="onCover">
+            {lastCategoryId ? levelTitle(t, target) : t('home.startWithMemory')}
+          </Text>
+          {lastCategoryId && (
+            <StarRow count={countStars(progressAt(levels, target)?.bestAccuracy ?? 0)} size={18} outlineColor="onCover" />
+          )}
+        </View>
+        {!isNarrow && (
+          <CoverIllustration categoryId={categoryId} style={{ height: illustrationHeight, width: 1.6 * illustrationHeight }} />
+        )}
+      </Card>
+      {hasNextLevel && <NextLevelLink categoryId={categoryId} level={target.level + 1} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-end', gap: 0, paddingVertical: 0, paddingEnd: space.xs },
+  aboveNext: { marginBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  text: { flex: 1, alignSelf: 'center', gap: 2, paddingVertical: space.md },
+  next: { minHeight: TOUCH_SIZE, paddingVertical: space.sm, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+});

@@ -3,32 +3,40 @@ import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
+import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
+import { useColumnCount } from '@/components/use-column-count';
 import { CATEGORY_IDS } from '@/rules/categories';
+import { useAppSelector } from '@/state/hooks';
 
 import { CircuitCard } from '../circuit/circuit-card';
+import { useToday } from '../use-today';
 import { CategoryTile } from './category-tile';
 import { ContinueCard } from './continue-card';
 import { StreakChip } from './streak-chip';
 import { TodayCard } from './today-card';
 
 export function Home(): ReactNode {
+  const today = useToday();
+  const levels = useAppSelector((state) => state.records.levels);
+  const isPremium = useAppSelector((state) => state.entitlement.premium);
+  const columnCount = useColumnCount([4, 2]);
   return (
     <Page inTabs>
       <View style={layout.spread}>
         <Text role="heading" variant="title">
           Eightwits
         </Text>
-        <StreakChip />
+        <StreakChip today={today} />
       </View>
-      <TodayCard />
+      <TodayCard today={today} />
       <ContinueCard />
       <CircuitCard />
-      <View style={layout.wrap}>
+      <Grid columnCount={columnCount}>
         {CATEGORY_IDS.map((categoryId) => (
-          <CategoryTile key={categoryId} categoryId={categoryId} />
+          <CategoryTile key={categoryId} categoryId={categoryId} levels={levels} isPremium={isPremium} />
         ))}
-      </View>
+      </Grid>
     </Page>
   );
 }

@@ -3,33 +3,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
-import { selectStreak } from '@/state/stats';
+import { selectStreak } from '@/state/records';
 import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { GOLD, radius, space } from '@/theme/tokens';
 
-import { useToday } from '../use-today';
-
-export function StreakChip(): ReactNode {
+/** The streak's length, with a flame that is lit once today has points. */
+export function StreakChip({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const today = useToday();
-  const streak = useAppSelector((state) => selectStreak(state, today));
-  if (streak === 0) return null;
-  const days = t('common.days', { count: streak });
+  const count = useAppSelector((state) => selectStreak(state, today));
+  const isLit = useAppSelector((state) => state.records.dailyPoints[today] > 0);
+  if (count === 0) return null;
+  const color = isLit ? 'warn' : 'muted';
   return (
     <View
+      testID="streak-chip"
       accessible
       role="group"
-      aria-label={`${t('common.streak')}: ${days}`}
-      style={[layout.tightRow, styles.chip, { backgroundColor: palette.tint }]}
+      aria-label={t(isLit ? 'home.streak' : 'home.streakPending', { count })}
+      style={[layout.tightRow, styles.chip, { backgroundColor: isLit ? palette.warnTint : palette.card }]}
     >
-      <Icon icon={Flame} color="brand" size={16} />
-      <Text variant="caption" bold color="brand">
-        {days}
+      <Icon icon={Flame} color={color} fill={isLit ? GOLD : undefined} size={18} />
+      <Text variant="caption" bold color={color}>
+        {t('common.days', { count })}
       </Text>
     </View>
   );

@@ -1,49 +1,58 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Card } from '@/components/ui/card';
+import { RankEmblem } from '@/components/ui/emblem';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
+import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
-import { selectRank } from '@/state/stats';
+import { selectRank } from '@/state/records';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-import { useToday } from '../use-today';
+import { formatRankGoal } from '../rank-goal';
+import { WeekStrip } from './week-strip';
 
-export function TodayCard(): ReactNode {
+export function TodayCard({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
-  const today = useToday();
-  const points = useAppSelector((state) => state.records.dailyPoints[today] ?? 0);
-  const { id, next, fraction } = useAppSelector(selectRank);
+  const dailyPoints = useAppSelector((state) => state.records.dailyPoints);
+  const rank = useAppSelector(selectRank);
   const isNarrow = useIsNarrow();
-  const rankSide = isNarrow ? 'start' : 'end';
+  const { isCompact, sizeScale } = useWindowClass();
   return (
-    <Card>
-      <View style={!isNarrow && layout.row}>
-        <View accessible style={layout.grow}>
+    <Card style={styles.card}>
+      <View style={!isNarrow && styles.columns}>
+        <View accessible style={!isNarrow && styles.points}>
           <Text variant="caption" color="muted">
             {t('home.todaysPoints')}
           </Text>
           <Text testID="points-today" variant="title">
-            {number(points)}
+            {number(dailyPoints[today] ?? 0)}
           </Text>
         </View>
-        <View accessible style={layout.shrink}>
-          <Text variant="label" align={rankSide}>
-            {t(`ranks.${id}`)}
+        <View accessible style={!isNarrow && layout.fill}>
+          <Text variant="label">{t(`ranks.${rank.id}`)}</Text>
+          <Text variant="caption" color="muted" style={styles.goal}>
+            {formatRankGoal(t, rank)}
           </Text>
-          <Text variant="caption" color="muted" align={rankSide}>
-            {next
-              ? t('home.toNextRank', { points: next.pointsToGo, rank: t(`ranks.${next.id}`) })
-              : t('home.topRank')}
-          </Text>
+          <ProgressBar fraction={rank.fraction} />
         </View>
+        {!isNarrow && <RankEmblem rankId={rank.id} size={(isCompact ? 40 : 56) * sizeScale} />}
       </View>
-      <ProgressBar fraction={fraction} />
+      <WeekStrip today={today} dailyPoints={dailyPoints} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  points: { minWidth: '36%', maxWidth: '42%' },
+  goal: { marginBottom: space.xs },
+});

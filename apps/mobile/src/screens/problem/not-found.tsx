@@ -7,7 +7,7 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Button } from '@/components/ui/button';
 
-export function DeadEnd({ title, body }: { title: string; body: string }): ReactNode {
+export function MissingContent({ title, body }: { title: string; body: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Page footer={<Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />}>
@@ -18,5 +18,5 @@ export function DeadEnd({ title, body }: { title: string; body: string }): React
 
 export function NotFound(): ReactNode {
   const { t } = useTranslation();
-  return <DeadEnd title={t('problem.notFound')} body={t('problem.notFoundBody')} />;
+  return <MissingContent title={t('problem.notFound')} body={t('problem.notFoundBody')} />;
 }

@@ -1,105 +1,76 @@
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import SearchCheck from 'lucide-react-native/icons/search-check';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Announced } from '@/components/announced';
-import { Appear } from '@/components/appear';
-import { Figure } from '@/components/figure';
-import { layout } from '@/components/layout';
-import { IconRow, RowGroup } from '@/components/icon-row';
+import { CoverPage } from '@/components/cover-page';
 import { Page } from '@/components/page';
-import { Text } from '@/components/ui/text';
-import { useLocale } from '@/i18n/use-locale';
-import { TOP_LEVEL } from '@/rules/categories';
-import { isPass, PASS_MARK, type Session } from '@/rules/session';
-import { cuePlayer } from '@/services/cue-player';
+import { IconTile } from '@/components/ui/icon';
+import { RowCard } from '@/components/ui/row-card';
+import { isPass } from '@/rules/session';
 import { useAppSelector } from '@/state/hooks';
 import type { LastResult } from '@/state/last-result';
-import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle } from '../level-links';
-import { NextSteps } from './next-steps';
-import { resultRoute } from './result-route';
-import { Rewards } from './rewards';
-import { RING_FILL_MS, ScoreRing } from './score-ring';
+import { PracticeLink, SessionTip } from './failure-help';
+import { MetricsCard } from './metrics-card';
+import { Milestones } from './milestones';
+import { NoResult } from './no-result';
+import { RankCard } from './rank-card';
+import { ResultButtons } from './result-buttons';
+import { FreeGameSuggestion, NewAchievements, NextLevelPreview } from './rewards';
+import { ScoreHeader } from './score-header';
+import { useResultSounds } from './use-result-sounds';
 
-function headlineFor({ accuracy, level }: Session, t: TFunction): string {
-  if (!isPass(accuracy)) return t('result.notYet');
-  return level === TOP_LEVEL ? t('result.categoryComplete') : t('result.unlocked', { level: level + 1 });
-}
-
-function Scorecard({ session, gains, attempts }: LastResult): ReactNode {
+function ResultPage({ result }: { result: LastResult }): ReactNode {
   const { t } = useTranslation();
-  const { percent } = useLocale();
-  const settings = useAppSelector((state) => state.settings);
-  const { previousBest, isNewBest } = gains;
+  const { isCompact } = useWindowClass();
+  const { session, gains, attempts } = result;
+  const { categoryId, level } = session;
   const misses = attempts.filter(({ correct }) => !correct);
-  const headline = headlineFor(session, t);
+  useResultSounds(result);
 
-  const celebrate = useEffectEvent(() => {
-    const gained =
-      gains.newRank !== null || gains.achievements.length > 0 || (isNewBest && isPass(session.accuracy));
-    if (gained) cuePlayer(settings)('reward');
-  });
-  useEffect(() => celebrate(), []);
+  const header = <ScoreHeader result={result} />;
+  const footer = <ResultButtons session={session} misses={misses} />;
+  // A small window shows it first, to keep it above the fold.
+  const reviewLink = misses.length > 0 && (
+    <RowCard
+      testID="review"
+      picture={<IconTile icon={SearchCheck} color={categoryId} />}
+      title={t('result.review', { count: misses.length })}
+      onPress={() => router.navigate('/review')}
+    />
+  );
 
+  if (isPass(session.accuracy)) {
+    return (
+      <CoverPage categoryId={categoryId} header={header} footer={footer}>
+        {isCompact && reviewLink}
+        <Milestones result={result} />
+        <MetricsCard result={result} />
+        {!gains.newRank && <RankCard totalPoints={gains.totalPoints} earnedPoints={session.points} />}
+        <NextLevelPreview result={result} />
+        <FreeGameSuggestion result={result} />
+        {!isCompact && reviewLink}
+        <NewAchievements ids={gains.achievements} />
+      </CoverPage>
+    );
+  }
   return (
-    <Page footer={<NextSteps session={session} />}>
-      <Text variant="caption" color="muted" align="center">
-        {levelTitle(t, session)}
-      </Text>
-      <Announced role="alert" message={`${percent(session.accuracy)}. ${headline}`} style={styles.score}>
-        <ScoreRing session={session} />
-        <Appear fromScale={gains.openedLevel ? 0.6 : 1} delayMs={RING_FILL_MS / 2}>
-          <Text role="heading" variant="title" align="center">
-            {headline}
-          </Text>
-          {!isPass(session.accuracy) && (
-            <Text color="muted" align="center">
-              {t('result.needed', { mark: PASS_MARK })}
-            </Text>
-          )}
-        </Appear>
-      </Announced>
-      <Appear fromScale={isNewBest ? 0.85 : 1} delayMs={RING_FILL_MS * 0.75} style={layout.wrap}>
-        <Figure
-          testID="points-earned"
-          label={t('result.points')}
-          value={t('result.gained', { points: session.points })}
-        />
-        {isNewBest ? (
-          <Figure
-            label={
-              previousBest === null ? t('result.firstScore') : t('result.was', { accuracy: previousBest })
-            }
-            value={t('result.newBest')}
-            color="good"
-          />
-        ) : (
-          <Figure label={t('result.best')} value={percent(previousBest ?? session.accuracy)} />
-        )}
-      </Appear>
-      <Rewards gains={gains} />
-      {misses.length > 0 && (
-        <RowGroup>
-          <IconRow
-            testID="review"
-            icon={SearchCheck}
-            color={session.categoryId}
-            title={t('result.review', { count: misses.length })}
-            onPress={() => router.navigate('/review')}
-          />
-        </RowGroup>
-      )}
+    <Page footer={footer}>
+      {header}
+      {isCompact && reviewLink}
+      <MetricsCard result={result} />
+      <SessionTip categoryId={categoryId} misses={misses} />
+      {!isCompact && reviewLink}
+      <PracticeLink categoryId={categoryId} level={level} />
+      <Milestones result={result} />
+      <NewAchievements ids={gains.achievements} />
     </Page>
   );
 }
 
-export const Result = resultRoute(Scorecard);
-
-const styles = StyleSheet.create({
-  score: { gap: space.md },
-});
+export function Result(): ReactNode {
+  const result = useAppSelector((state) => state.lastResult);
+  return result ? <ResultPage key={result.session.id} result={result} /> : <NoResult />;
+}

@@ -1,32 +1,82 @@
-import Medal from 'lucide-react-native/icons/medal';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { CHALLENGES } from '@/challenges/catalog';
 import { Appear } from '@/components/appear';
-import { IconRow, RowGroup } from '@/components/icon-row';
-import type { Gains } from '@/rules/gains';
+import { GameCover } from '@/components/ui/cover';
+import { AchievementEmblem } from '@/components/ui/emblem';
+import { RowCard } from '@/components/ui/row-card';
+import type { AchievementId } from '@/rules/achievements';
+import { freeMaxLevel, TOP_LEVEL } from '@/rules/categories';
+import { highestPassed } from '@/rules/levels';
+import { selectIsPremium } from '@/state/entitlement';
+import { useAppSelector } from '@/state/hooks';
+import type { LastResult } from '@/state/last-result';
+import { selectLevels } from '@/state/records';
+import { radius } from '@/theme/tokens';
 
-import { ACHIEVEMENT_ICONS } from '../achievements/icons';
-import { RING_FILL_MS } from './score-ring';
+const FIRST_EMBLEM_DELAY_MS = 600;
+const EMBLEM_INTERVAL_MS = 120;
 
-const STAGGER_MS = 140;
-
-/** A new rank and new achievements, each arriving a moment after the last. */
-export function Rewards({ gains: { newRank, achievements } }: { gains: Gains }): ReactNode {
+export function NewAchievements({ ids }: { ids: AchievementId[] }): ReactNode {
   const { t } = useTranslation();
-  const rewards = [
-    ...(newRank ? [{ icon: Medal, title: t(`ranks.${newRank}`), detail: t('result.newRank') }] : []),
-    ...achievements.map((id) => ({
-      icon: ACHIEVEMENT_ICONS[id],
-      title: t(`achievements.${id}.name`),
-      detail: t('result.achievement'),
-    })),
-  ];
-  return rewards.map((reward, index) => (
-    <Appear key={reward.title} delayMs={RING_FILL_MS + index * STAGGER_MS}>
-      <RowGroup>
-        <IconRow color="warn" {...reward} />
-      </RowGroup>
-    </Appear>
+  return ids.map((id, index) => (
+    <RowCard
+      key={id}
+      title={t(`achievements.${id}.name`)}
+      detail={t('result.achievement')}
+      picture={
+        <Appear fromScale={0.2} delayMs={FIRST_EMBLEM_DELAY_MS + index * EMBLEM_INTERVAL_MS}>
+          <AchievementEmblem achievementId={id} isEarned size={48} />
+        </Appear>
+      }
+    />
   ));
 }
+
+/** Previews the level that a pass unlocked, or Endless after the last level. */
+export function NextLevelPreview({ result: { session, gains } }: { result: LastResult }): ReactNode {
+  const { t } = useTranslation();
+  const { categoryId, level } = session;
+  const cover = <GameCover categoryId={categoryId} style={styles.cover} />;
+  if (level === TOP_LEVEL) {
+    return (
+      <RowCard
+        picture={cover}
+        title={t(gains.completed ? 'category.endless' : 'result.categoryComplete')}
+        detail={t('result.tryEndless')}
+        onPress={() => router.replace(`/endless/${categoryId}`)}
+      />
+    );
+  }
+  return (
+    <RowCard
+      picture={cover}
+      title={t('result.unlocked', { level: level + 1 })}
+      detail={CHALLENGES[categoryId].describeLevelChange?.(level + 1, t)}
+    />
+  );
+}
+
+/** Points a free player who has passed Memory's free levels to Logic's. */
+export function FreeGameSuggestion({ result: { session } }: { result: LastResult }): ReactNode {
+  const { t } = useTranslation();
+  const isPremium = useAppSelector(selectIsPremium);
+  const hasFreeLogicLevel = useAppSelector((state) => highestPassed(selectLevels(state), 'logic') < freeMaxLevel('logic'));
+  const isLastFreeMemoryLevel = session.categoryId === 'memory' && session.level === freeMaxLevel('memory');
+  if (isPremium || !hasFreeLogicLevel || !isLastFreeMemoryLevel) return null;
+  return (
+    <RowCard
+      picture={<GameCover categoryId="logic" style={styles.cover} />}
+      title={t('result.logicIsFree')}
+      detail={t('categories.logic.tagline')}
+      onPress={() => router.replace('/category/logic')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 72, height: 48, borderRadius: radius.sm },
+});

@@ -5,25 +5,32 @@ import { View } from 'react-native';
 import { CHALLENGES } from '@/challenges/catalog';
 import { Deferred } from '@/components/deferred';
 import { Page } from '@/components/page';
-import { Button } from '@/components/ui/button';
 import { leaveScreen, TopBar } from '@/components/top-bar';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { Solution } from '@/runner/solution';
-import type { LastResult } from '@/state/last-result';
+import { useAppSelector } from '@/state/hooks';
+import { selectReview } from '@/state/review';
 
-import { levelTitle } from '../level-links';
-import { resultRoute } from '../result/result-route';
+import { NoResult } from '../result/no-result';
+import { groupMistakes } from './group-mistakes';
 
-function Mistakes({ session, attempts }: LastResult): ReactNode {
+export function Review(): ReactNode {
   const { t } = useTranslation();
-  const misses = attempts.flatMap((attempt, index) =>
-    attempt.correct ? [] : [{ ...attempt, trialNumber: index + 1 }],
-  );
-  const [firstSolution, ...otherSolutions] = misses.map(({ trialNumber, trial, answer }) => (
+  const review = useAppSelector(selectReview);
+  if (!review) return <NoResult />;
+
+  const { categoryId, attempts } = review;
+  const challenge = CHALLENGES[categoryId];
+  const [firstSolution, ...otherSolutions] = groupMistakes(attempts, challenge.getMistakeKey).map(({ trialNumbers, trial, answer }) => (
     <Solution
-      key={trialNumber}
-      challenge={CHALLENGES[session.categoryId]}
-      title={t('play.trialOf', { current: trialNumber, total: session.total })}
+      key={trialNumbers[0]}
+      challenge={challenge}
+      title={
+        trialNumbers.length === 1
+          ? t('play.trialOf', { current: trialNumbers[0], total: attempts.length })
+          : t('review.repeated', { count: trialNumbers.length })
+      }
       trial={trial}
       answer={answer}
     />
@@ -35,8 +42,8 @@ function Mistakes({ session, attempts }: LastResult): ReactNode {
         <Text role="heading" variant="title">
           {t('review.title')}
         </Text>
-        <Text variant="caption" color="muted">
-          {levelTitle(t, session)}
+        <Text variant="caption" bold color={categoryId}>
+          {t(`categories.${categoryId}.name`)}
         </Text>
       </View>
       {firstSolution}
@@ -44,5 +51,3 @@ function Mistakes({ session, attempts }: LastResult): ReactNode {
     </Page>
   );
 }
-
-export const Review = resultRoute(Mistakes);

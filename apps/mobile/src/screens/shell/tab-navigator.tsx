@@ -6,11 +6,12 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
@@ -20,6 +21,9 @@ const TABS = [
   { route: 'achievements', name: 'achievements', icon: Award },
   { route: 'settings', name: 'settings', icon: Settings },
 ] as const;
+
+// iOS has no accessibility trait for the role `tab`.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -36,24 +40,24 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           const selected = state.routes[state.index].name === route;
           const color = selected ? 'brand' : 'muted';
           return (
-            <Pressable
+            <Touchable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}
               onPress={() => navigation.navigate(route)}
-              style={({ pressed }) => [
+              style={(isPressed) => [
                 layout.centered,
                 styles.tab,
-                (selected || pressed) && { backgroundColor: palette.tint },
+                (selected || isPressed) && { backgroundColor: palette.tint },
               ]}
             >
               <Icon icon={icon} color={color} />
               <Text variant="micro" color={color} align="center" maxScale={1}>
                 {t(`tabs.${name}`)}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

@@ -1,0 +1,43 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { layout } from '../layout';
+import { useIsNarrow } from '../use-is-narrow';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface RowCardProps {
+  /** An icon, emblem or cover. It is omitted when large text needs the width. */
+  picture: ReactNode;
+  title: string;
+  detail?: string;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** A card with one row: a picture, a title and, if it is pressable, a chevron. */
+export function RowCard({ picture, title, detail, onPress, testID }: RowCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <Card testID={testID} accessible onPress={onPress} style={[layout.row, styles.row]}>
+      {!isNarrow && picture}
+      <View style={layout.fill}>
+        <Text variant="label">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {onPress && !isNarrow && <Icon icon={ChevronRight} color="muted" size={18} directional />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTextScale } from '@/theme/text-scale';
+import { COLUMN_WIDTH } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
+
+/** The width that a card needs for its longest word at the standard text size, with its share of the margins. */
+const MIN_COLUMN_WIDTH = 160;
+
+/** Returns the first of `candidates` for which the page has room at the player's text size, or 1. */
+export function useColumnCount(candidates: readonly number[]): number {
+  const pageWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const columnWidth = MIN_COLUMN_WIDTH * useTextScale() * useWindowClass().sizeScale;
+  return candidates.find((count) => count * columnWidth <= pageWidth) ?? 1;
+}

@@ -1,0 +1,91 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
+import { useLocale } from '@/i18n/use-locale';
+import { FLAWLESS_BONUS, type Session } from '@/rules/session';
+import type { LastResult } from '@/state/last-result';
+import { space } from '@/theme/tokens';
+
+import { formatAnswerTime } from '../answer-time';
+import { useCountUp } from './use-count-up';
+
+interface MetricProps {
+  label: string;
+  value: string;
+  note?: string;
+  isRecord?: boolean;
+  testID: string;
+}
+
+function Metric({ label, value, note, isRecord, testID }: MetricProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <View accessible style={!isNarrow && styles.column}>
+      <Text variant="caption" color="muted" align="center">
+        {label}
+      </Text>
+      <Text testID={testID} variant="heading" align="center">
+        {value}
+      </Text>
+      {note !== undefined && (
+        <Text variant="micro" bold={isRecord} color={isRecord ? 'good' : 'muted'} align="center">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function PointsMetric({ session: { points, accuracy } }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Metric
+      testID="points-earned"
+      label={t('result.points')}
+      value={t('result.gained', { points: useCountUp(points) })}
+      note={accuracy === 100 ? t('result.bonus', { points: FLAWLESS_BONUS }) : undefined}
+    />
+  );
+}
+
+function getTimeNote({ isFastest, previousFastestMs }: LastResult['gains'], t: TFunction): string | undefined {
+  if (previousFastestMs === null) return undefined;
+  return isFastest ? t('result.fastest') : t('result.record', { time: formatAnswerTime(t, previousFastestMs) });
+}
+
+export function MetricsCard({ result: { session, gains } }: { result: LastResult }): ReactNode {
+  const { t } = useTranslation();
+  const { percent } = useLocale();
+  const isNarrow = useIsNarrow();
+  return (
+    <Card style={!isNarrow && styles.columns}>
+      <PointsMetric session={session} />
+      {session.avgReactionMs !== null && (
+        <Metric
+          testID="answer-time"
+          label={t('result.answerTime')}
+          value={formatAnswerTime(t, session.avgReactionMs)}
+          note={getTimeNote(gains, t)}
+          isRecord={gains.isFastest}
+        />
+      )}
+      <Metric
+        testID="best-accuracy"
+        label={t('result.best')}
+        value={percent(Math.max(session.accuracy, gains.previousBest ?? 0))}
+        note={gains.isNewBest ? t('result.newBest') : undefined}
+        isRecord
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.xs },
+  column: { flex: 1 },
+});
