@@ -70,6 +70,11 @@ export interface ChallengeRules<Params = unknown, Trial = unknown, Answer = unkn
   replaysOnHint?: boolean;
   /** Selects the trials of How to play from a level 1 session. The default is its first trial. */
   selectExamples?(session: Trial[]): Trial[];
+  /**
+   * Practice and Endless skip a trial whose key was already played in the run.
+   * The default key is the JSON of the trial.
+   */
+  getPuzzleKey?(trial: Trial): string;
   /** Returns the words that `trial` adds to `recentWords` once it is shown. */
   listWords?(trial: Trial): string[];
   /** The cues that this game plays in addition to the runner's. Only these are loaded. */

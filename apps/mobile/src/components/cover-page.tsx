@@ -12,7 +12,11 @@ import { Page, type PageProps } from './page';
 import { CoverHighlight, getCoverBackground } from './ui/cover';
 
 /** A `Page` whose header is on a game's gradient. */
-export function CoverPage({ categoryId, header, ...pageProps }: PageProps & { categoryId: CategoryId }): ReactNode {
+export function CoverPage({
+  categoryId,
+  header,
+  ...pageProps
+}: PageProps & { categoryId: CategoryId }): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const padding = { paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) };
@@ -29,7 +33,9 @@ export function CoverPage({ categoryId, header, ...pageProps }: PageProps & { ca
         }
       />
       {/* Keeps the status bar readable once the header has scrolled away. */}
-      <View style={[styles.statusBar, { height: insets.top, backgroundColor: GAME_COLORS[categoryId].base }]} />
+      <View
+        style={[styles.statusBar, { height: insets.top, backgroundColor: GAME_COLORS[categoryId].base }]}
+      />
     </View>
   );
 }

@@ -43,7 +43,11 @@ export function Page({ children, header, footer, alwaysPinned, inTabs, scrollRef
     <View
       style={[
         layout.fill,
-        { backgroundColor: palette.page, paddingTop: header ? 0 : insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
+        {
+          backgroundColor: palette.page,
+          paddingTop: header ? 0 : insets.top,
+          paddingBottom: inTabs ? 0 : insets.bottom,
+        },
       ]}
     >
       <ScrollView ref={scrollRef} tabIndex={0} bounces={!header} contentContainerStyle={layout.grow}>

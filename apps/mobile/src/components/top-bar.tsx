@@ -18,7 +18,14 @@ export function TopBar({ isOnCover, children }: { isOnCover?: boolean; children?
   const { t } = useTranslation();
   return (
     <View style={layout.spread}>
-      <IconButton testID="back" icon={ArrowLeft} directional isOnCover={isOnCover} label={t('common.back')} onPress={leaveScreen} />
+      <IconButton
+        testID="back"
+        icon={ArrowLeft}
+        directional
+        isOnCover={isOnCover}
+        label={t('common.back')}
+        onPress={leaveScreen}
+      />
       {children}
     </View>
   );

@@ -4,8 +4,15 @@ import type { TFunction } from 'i18next';
 import type { LevelRef } from '@/rules/categories';
 
 /** `from` tells Play that the game was just taught, or tells Result to lead on through the circuit. */
-export function playHref({ categoryId, level }: LevelRef, from?: 'lesson' | 'circuit', pace?: 'relaxed'): Href {
-  return { pathname: '/play/[id]/[level]', params: { id: categoryId, level, ...(from && { from }), ...(pace && { pace }) } };
+export function playHref(
+  { categoryId, level }: LevelRef,
+  from?: 'lesson' | 'circuit',
+  pace?: 'relaxed',
+): Href {
+  return {
+    pathname: '/play/[id]/[level]',
+    params: { id: categoryId, level, ...(from && { from }), ...(pace && { pace }) },
+  };
 }
 
 /** "Memory · Level 3" */

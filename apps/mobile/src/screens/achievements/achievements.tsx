@@ -25,12 +25,20 @@ export function Achievements(): ReactNode {
           {t('tabs.achievements')}
         </Text>
         <Text variant="caption" color="muted">
-          {t('achievements.earnedOf', { earned: Object.keys(records.achievements).length, total: ACHIEVEMENT_IDS.length })}
+          {t('achievements.earnedOf', {
+            earned: Object.keys(records.achievements).length,
+            total: ACHIEVEMENT_IDS.length,
+          })}
         </Text>
       </View>
       <Grid columnCount={columnCount}>
         {ACHIEVEMENT_IDS.map((id) => (
-          <AchievementCard key={id} id={id} earnedAt={records.achievements[id]} current={headwayOn(id, { ...records, today })} />
+          <AchievementCard
+            key={id}
+            id={id}
+            earnedAt={records.achievements[id]}
+            current={headwayOn(id, { ...records, today })}
+          />
         ))}
       </Grid>
     </Page>

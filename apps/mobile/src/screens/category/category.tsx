@@ -7,7 +7,9 @@ import { CoverPage } from '@/components/cover-page';
 import { Button } from '@/components/ui/button';
 import { LEVEL_NUMBERS } from '@/rules/categories';
 import { accessTo, highestPlayable, progressAt } from '@/rules/levels';
+import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
+import { selectLevels } from '@/state/records';
 
 import { categoryRoute, type InCategory } from '../category-route';
 import { CategoryHeader } from './category-header';
@@ -18,19 +20,29 @@ function LockedGameActions({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Button testID="try-free" icon={Play} label={t('category.tryFree')} onPress={() => router.navigate(`/how-to-play/${categoryId}`)} />
+      <Button
+        testID="try-free"
+        icon={Play}
+        label={t('category.tryFree')}
+        onPress={() => router.navigate(`/how-to-play/${categoryId}`)}
+      />
       <Button compact tone="soft" label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
     </>
   );
 }
 
 function LevelList({ categoryId }: InCategory): ReactNode {
-  const levels = useAppSelector((state) => state.records.levels);
-  const isPremium = useAppSelector((state) => state.entitlement.premium);
+  const levels = useAppSelector(selectLevels);
+  const isPremium = useAppSelector(selectIsPremium);
+  const isRelaxed = useAppSelector((state) => state.settings.relaxed);
   const highestLevel = highestPlayable(levels, isPremium, categoryId);
   return (
     <CoverPage categoryId={categoryId} header={<CategoryHeader categoryId={categoryId} />}>
-      {highestLevel > 0 ? <ModeLinks categoryId={categoryId} /> : <LockedGameActions categoryId={categoryId} />}
+      {highestLevel > 0 ? (
+        <ModeLinks categoryId={categoryId} />
+      ) : (
+        <LockedGameActions categoryId={categoryId} />
+      )}
       {LEVEL_NUMBERS.map((level) => (
         <LevelRow
           key={level}
@@ -38,6 +50,7 @@ function LevelList({ categoryId }: InCategory): ReactNode {
           level={level}
           access={accessTo(levels, isPremium, { categoryId, level })}
           bestAccuracy={progressAt(levels, { categoryId, level })?.bestAccuracy}
+          isRelaxed={isRelaxed}
           isHighestPlayable={level === highestLevel}
         />
       ))}

@@ -13,6 +13,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
+import { getLevelConfig } from '@/modes/level-config';
 import type { LevelRef } from '@/rules/categories';
 import type { LevelAccess } from '@/rules/levels';
 import { isPass, PASS_MARK } from '@/rules/session';
@@ -58,9 +59,17 @@ interface LevelRowProps extends LevelRef {
   /** Undefined if the level was never played. */
   bestAccuracy: number | undefined;
   isHighestPlayable: boolean;
+  isRelaxed: boolean;
 }
 
-export function LevelRow({ categoryId, level, access, bestAccuracy, isHighestPlayable }: LevelRowProps): ReactNode {
+export function LevelRow({
+  categoryId,
+  level,
+  access,
+  bestAccuracy,
+  isHighestPlayable,
+  isRelaxed,
+}: LevelRowProps): ReactNode {
   const { t } = useTranslation();
   const hue = usePalette()[categoryId];
   const isNarrow = useIsNarrow();
@@ -68,7 +77,8 @@ export function LevelRow({ categoryId, level, access, bestAccuracy, isHighestPla
   const isPassed = bestAccuracy !== undefined && isPass(bestAccuracy);
   const isNext = isHighestPlayable && !isPassed;
   const unpassedStatus = access === 'open' ? 'open' : 'locked';
-  const openLevel = (): void => router.navigate(access === 'open' ? playHref({ categoryId, level }) : '/paywall');
+  const openLevel = (): void =>
+    router.navigate(access === 'open' ? playHref({ categoryId, level }) : '/paywall');
 
   return (
     <Card
@@ -77,13 +87,15 @@ export function LevelRow({ categoryId, level, access, bestAccuracy, isHighestPla
       lipColor={isNext ? hue : undefined}
       style={[isNarrow ? styles.stacked : layout.row, styles.row, isNext && { borderColor: hue }]}
     >
-      {!isNarrow && <LevelNumber categoryId={categoryId} level={level} status={isPassed ? 'passed' : unpassedStatus} />}
+      {!isNarrow && (
+        <LevelNumber categoryId={categoryId} level={level} status={isPassed ? 'passed' : unpassedStatus} />
+      )}
       <View style={isNarrow ? styles.fullWidth : layout.fill}>
         <Text variant="label">{t('common.level', { level })}</Text>
         <Text variant="caption" color="muted">
           {access === 'unearned'
             ? t('category.unearned', { mark: PASS_MARK, level: level - 1 })
-            : challenge.summarize(challenge.levels[level - 1], t)}
+            : challenge.summarize(getLevelConfig(challenge, level, isRelaxed), t)}
         </Text>
         {bestAccuracy !== undefined && !isPassed && (
           <Text variant="caption" color="muted">

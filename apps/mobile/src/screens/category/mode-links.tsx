@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { selectEndlessBest } from '@/state/endless';
+import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';
 
@@ -44,9 +45,10 @@ function ModeLink({ categoryId, testID, icon, title, detail, href }: ModeLinkPro
 /** The links to Practice and Endless. */
 export function ModeLinks({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
-  const isPremium = useAppSelector((state) => state.entitlement.premium);
+  const isPremium = useAppSelector(selectIsPremium);
   const best = useAppSelector((state) => selectEndlessBest(state, categoryId, state.settings.relaxed));
-  const endlessDetail = best === null ? t('category.endlessDetail') : t('category.endlessBest', { score: best });
+  const endlessDetail =
+    best === null ? t('category.endlessDetail') : t('category.endlessBest', { score: best });
   return (
     <Grid columnCount={useColumnCount([2])}>
       <ModeLink
@@ -70,5 +72,12 @@ export function ModeLinks({ categoryId }: InCategory): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: 10, paddingEnd: space.xs },
+  link: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: 10,
+    paddingEnd: space.xs,
+  },
 });

@@ -27,10 +27,16 @@ export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProp
   const needsPremium = freeMaxLevel(categoryId) === 0;
   const isUntried = playedIn(levels, categoryId).length === 0;
   return (
-    <Card testID={`tile-${categoryId}`} style={styles.tile} onPress={() => router.navigate(`/category/${categoryId}`)}>
+    <Card
+      testID={`tile-${categoryId}`}
+      style={styles.tile}
+      onPress={() => router.navigate(`/category/${categoryId}`)}
+    >
       <GameCover categoryId={categoryId} style={styles.cover}>
         {needsPremium && !isPremium && <Tag icon={Lock} label={t('common.premium')} />}
-        {needsPremium && isPremium && isUntried && <Tag icon={LockOpen} color="good" label={t('home.newGame')} />}
+        {needsPremium && isPremium && isUntried && (
+          <Tag icon={LockOpen} color="good" label={t('home.newGame')} />
+        )}
       </GameCover>
       <View style={styles.details}>
         <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
@@ -38,7 +44,9 @@ export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProp
           <Text variant="caption" color="muted">
             {t('home.levelOfTen', { level: highestUnlocked(levels, categoryId) })}
           </Text>
-          {!isUntried && <StarCount earned={countCategoryStars(levels, categoryId)} total={STARS_PER_CATEGORY} />}
+          {!isUntried && (
+            <StarCount earned={countCategoryStars(levels, categoryId)} total={STARS_PER_CATEGORY} />
+          )}
         </View>
       </View>
     </Card>
@@ -47,7 +55,13 @@ export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProp
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 0, gap: 0 },
-  cover: { aspectRatio: 2, alignItems: 'flex-end', padding: 6, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  cover: {
+    aspectRatio: 2,
+    alignItems: 'flex-end',
+    padding: 6,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
   details: { flexGrow: 1, justifyContent: 'space-between', padding: 10 },
   progress: { rowGap: 0, columnGap: space.xs },
 });

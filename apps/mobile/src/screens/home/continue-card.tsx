@@ -17,6 +17,7 @@ import { highestUnlocked, progressAt } from '@/rules/levels';
 import { countStars } from '@/rules/stars';
 import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
+import { selectLevels } from '@/state/records';
 import { mixColors } from '@/theme/colors';
 import { GAME_COLORS, space, TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
@@ -48,7 +49,7 @@ export function ContinueCard(): ReactNode {
   const isNarrow = useIsNarrow();
   const { isCompact, sizeScale } = useWindowClass();
   const { lastCategoryId, lastLevel } = useAppSelector((state) => state.settings);
-  const levels = useAppSelector((state) => state.records.levels);
+  const levels = useAppSelector(selectLevels);
   const categoryId = lastCategoryId ?? 'memory';
   const target = { categoryId, level: lastLevel ?? 1 };
   const hasNextLevel = highestUnlocked(levels, categoryId) > target.level;
@@ -69,11 +70,18 @@ export function ContinueCard(): ReactNode {
             {lastCategoryId ? levelTitle(t, target) : t('home.startWithMemory')}
           </Text>
           {lastCategoryId && (
-            <StarRow count={countStars(progressAt(levels, target)?.bestAccuracy ?? 0)} size={18} outlineColor="onCover" />
+            <StarRow
+              count={countStars(progressAt(levels, target)?.bestAccuracy ?? 0)}
+              size={18}
+              outlineColor="onCover"
+            />
           )}
         </View>
         {!isNarrow && (
-          <CoverIllustration categoryId={categoryId} style={{ height: illustrationHeight, width: 1.6 * illustrationHeight }} />
+          <CoverIllustration
+            categoryId={categoryId}
+            style={{ height: illustrationHeight, width: 1.6 * illustrationHeight }}
+          />
         )}
       </Card>
       {hasNextLevel && <NextLevelLink categoryId={categoryId} level={target.level + 1} />}

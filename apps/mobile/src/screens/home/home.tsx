@@ -7,7 +7,9 @@ import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { CATEGORY_IDS } from '@/rules/categories';
+import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
+import { selectLevels } from '@/state/records';
 
 import { CircuitCard } from '../circuit/circuit-card';
 import { useToday } from '../use-today';
@@ -18,8 +20,8 @@ import { TodayCard } from './today-card';
 
 export function Home(): ReactNode {
   const today = useToday();
-  const levels = useAppSelector((state) => state.records.levels);
-  const isPremium = useAppSelector((state) => state.entitlement.premium);
+  const levels = useAppSelector(selectLevels);
+  const isPremium = useAppSelector(selectIsPremium);
   const columnCount = useColumnCount([4, 2]);
   return (
     <Page inTabs>

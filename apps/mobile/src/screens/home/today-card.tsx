@@ -11,7 +11,7 @@ import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
 import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
-import { selectRank } from '@/state/records';
+import { selectRank, selectDailyPoints } from '@/state/records';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
@@ -21,7 +21,7 @@ import { WeekStrip } from './week-strip';
 export function TodayCard({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
-  const dailyPoints = useAppSelector((state) => state.records.dailyPoints);
+  const dailyPoints = useAppSelector(selectDailyPoints);
   const rank = useAppSelector(selectRank);
   const isNarrow = useIsNarrow();
   const { isCompact, sizeScale } = useWindowClass();

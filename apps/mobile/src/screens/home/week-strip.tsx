@@ -27,7 +27,12 @@ export function WeekStrip({ today, dailyPoints }: { today: DayKey; dailyPoints: 
   const days = listWeekDays(today, (firstWeekday ?? MONDAY) - 1);
   const playedDays = days.filter((day) => dailyPoints[day] > 0);
   return (
-    <View accessible role="img" aria-label={t('home.week', { count: playedDays.length })} style={styles.strip}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('home.week', { count: playedDays.length })}
+      style={styles.strip}
+    >
       {days.map((day) => {
         const isPlayed = playedDays.includes(day);
         return (

@@ -1,6 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { range } from '@/rules/arithmetic';
 import { GOLD } from '@/theme/tokens';
@@ -10,18 +16,16 @@ const PIECE_COUNT = 22;
 const BURST_MS = 900;
 
 // Pieces alternate between the two margins. The prime multipliers scatter them without a random source.
-const PIECE_STYLES = range(PIECE_COUNT).map(
-  (index): ViewStyle => ({
-    position: 'absolute',
-    top: `${(92 * index) / PIECE_COUNT + 3}%`,
-    [index % 2 === 0 ? 'start' : 'end']: `${((index * 7) % 11) - 3}%`,
-    width: 6,
-    height: index % 3 === 0 ? 6 : 11,
-    borderRadius: 2,
-    backgroundColor: COLORS[index % COLORS.length],
-    transform: [{ rotate: `${(index * 47) % 180}deg` }],
-  }),
-);
+const PIECE_STYLES = range(PIECE_COUNT).map((index): ViewStyle => ({
+  position: 'absolute',
+  top: `${(92 * index) / PIECE_COUNT + 3}%`,
+  [index % 2 === 0 ? 'start' : 'end']: `${((index * 7) % 11) - 3}%`,
+  width: 6,
+  height: index % 3 === 0 ? 6 : 11,
+  borderRadius: 2,
+  backgroundColor: COLORS[index % COLORS.length],
+  transform: [{ rotate: `${(index * 47) % 180}deg` }],
+}));
 
 /** Bursts from its parent's centre and comes to rest in the margins. */
 export function MarginConfetti(): ReactNode {

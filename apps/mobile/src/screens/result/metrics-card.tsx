@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useLocale } from '@/i18n/use-locale';
-import { FLAWLESS_BONUS, type Session } from '@/rules/session';
+import { type Session } from '@/rules/session';
 import type { LastResult } from '@/state/last-result';
 import { space } from '@/theme/tokens';
 
@@ -48,14 +48,19 @@ function PointsMetric({ session: { points, accuracy } }: { session: Session }): 
       testID="points-earned"
       label={t('result.points')}
       value={t('result.gained', { points: useCountUp(points) })}
-      note={accuracy === 100 ? t('result.bonus', { points: FLAWLESS_BONUS }) : undefined}
+      note={accuracy === 100 ? t('result.bonus', { points: 50 }) : undefined}
     />
   );
 }
 
-function getTimeNote({ isFastest, previousFastestMs }: LastResult['gains'], t: TFunction): string | undefined {
+function getTimeNote(
+  { isFastest, previousFastestMs }: LastResult['gains'],
+  t: TFunction,
+): string | undefined {
   if (previousFastestMs === null) return undefined;
-  return isFastest ? t('result.fastest') : t('result.record', { time: formatAnswerTime(t, previousFastestMs) });
+  return isFastest
+    ? t('result.fastest')
+    : t('result.record', { time: formatAnswerTime(t, previousFastestMs) });
 }
 
 export function MetricsCard({ result: { session, gains } }: { result: LastResult }): ReactNode {

@@ -16,7 +16,9 @@ import { GOLD, radius, space } from '@/theme/tokens';
 
 import { formatRankGoal } from '../rank-goal';
 
-const GLOW = getGradientStyle(`radial-gradient(circle at 50% 28%, ${withOpacity(GOLD, 0.5)}, ${withOpacity(GOLD, 0)} 45%)`);
+const GLOW = getGradientStyle(
+  `radial-gradient(circle at 50% 28%, ${withOpacity(GOLD, 0.5)}, ${withOpacity(GOLD, 0)} 45%)`,
+);
 
 interface MilestoneCardProps {
   caption: string;
@@ -50,7 +52,11 @@ export function Milestones({ result: { session, gains } }: { result: LastResult 
   return (
     <>
       {gains.completed === 'allCategories' && (
-        <MilestoneCard caption={t('result.categoryComplete')} title={t('result.allComplete')} detail={t('result.allCompleteDetail')}>
+        <MilestoneCard
+          caption={t('result.categoryComplete')}
+          title={t('result.allComplete')}
+          detail={t('result.allCompleteDetail')}
+        >
           {CATEGORY_IDS.map((categoryId) => (
             <GameCover key={categoryId} categoryId={categoryId} style={styles.smallCover} />
           ))}
@@ -66,7 +72,11 @@ export function Milestones({ result: { session, gains } }: { result: LastResult 
         </MilestoneCard>
       )}
       {gains.newRank && (
-        <MilestoneCard caption={t('result.newRank')} title={t(`ranks.${gains.newRank}`)} detail={formatRankGoal(t, getRank(gains.totalPoints))}>
+        <MilestoneCard
+          caption={t('result.newRank')}
+          title={t(`ranks.${gains.newRank}`)}
+          detail={formatRankGoal(t, getRank(gains.totalPoints))}
+        >
           <RankEmblem rankId={gains.newRank} size={80} />
         </MilestoneCard>
       )}
@@ -76,7 +86,13 @@ export function Milestones({ result: { session, gains } }: { result: LastResult 
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: space.md, borderWidth: 2, borderColor: GOLD },
-  artwork: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs, marginBottom: space.sm },
+  artwork: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginBottom: space.sm,
+  },
   smallCover: { width: '22%', aspectRatio: 1.6, borderRadius: space.sm },
   largeCover: { width: 128, height: 80, borderRadius: radius.sm },
 });

@@ -1,7 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
@@ -18,7 +23,13 @@ import { formatRankGoal } from '../rank-goal';
 const FILL_MS = 900;
 
 /** Progress within the current rank, with `earnedPoints` growing in gold. `totalPoints` includes them. */
-export function RankCard({ totalPoints, earnedPoints }: { totalPoints: number; earnedPoints: number }): ReactNode {
+export function RankCard({
+  totalPoints,
+  earnedPoints,
+}: {
+  totalPoints: number;
+  earnedPoints: number;
+}): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const isNarrow = useIsNarrow();

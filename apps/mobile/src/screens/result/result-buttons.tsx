@@ -46,10 +46,18 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
       ? { label: t('result.nextLevel'), onPress: () => router.replace(playHref(nextLevel, from)) }
       : { label: t('result.goPremium'), onPress: () => router.navigate('/paywall') };
   const retry = { label: t('result.retry'), onPress: () => router.replace(playHref(session, from)) };
-  const retryRelaxed = { label: t('result.retryRelaxed'), onPress: () => router.replace(playHref(session, from, 'relaxed')) };
-  const back = { label: t('result.backToCategory'), onPress: () => router.dismissTo(`/category/${categoryId}`) };
+  const retryRelaxed = {
+    label: t('result.retryRelaxed'),
+    onPress: () => router.replace(playHref(session, from, 'relaxed')),
+  };
+  const back = {
+    label: t('result.backToCategory'),
+    onPress: () => router.dismissTo(`/category/${categoryId}`),
+  };
   const actions = (
-    isPass(session.accuracy) ? [isNextUnlocked && next, retry, back] : [retry, offersRelaxed && retryRelaxed, isNextUnlocked && next, back]
+    isPass(session.accuracy)
+      ? [isNextUnlocked && next, retry, back]
+      : [retry, offersRelaxed && retryRelaxed, isNextUnlocked && next, back]
   ).filter((action) => action !== false);
 
   const secondaryActions = actions.slice(from ? 0 : 1);
@@ -59,7 +67,13 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
       {from ? <Onward /> : <Button {...actions[0]} />}
       <View style={styles.row}>
         {secondaryActions.map((action) => (
-          <Button key={action.label} compact tone="soft" style={fitsOneRow ? styles.equalWidth : styles.ownWidth} {...action} />
+          <Button
+            key={action.label}
+            compact
+            tone="soft"
+            style={fitsOneRow ? styles.equalWidth : styles.ownWidth}
+            {...action}
+          />
         ))}
       </View>
     </>

@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CoverPage } from '@/components/cover-page';
+import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
 import { IconTile } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
 import { isPass } from '@/rules/session';
+import { TrialBar } from '@/runner/trial-bar';
 import { useAppSelector } from '@/state/hooks';
 import type { LastResult } from '@/state/last-result';
 import { useWindowClass } from '@/theme/window-class';
@@ -59,6 +62,9 @@ function ResultPage({ result }: { result: LastResult }): ReactNode {
   return (
     <Page footer={footer}>
       {header}
+      <View style={layout.row}>
+        <TrialBar results={attempts.map(({ correct }) => correct)} total={session.total} hue={categoryId} />
+      </View>
       {isCompact && reviewLink}
       <MetricsCard result={result} />
       <SessionTip categoryId={categoryId} misses={misses} />

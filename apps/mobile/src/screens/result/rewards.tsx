@@ -64,7 +64,9 @@ export function NextLevelPreview({ result: { session, gains } }: { result: LastR
 export function FreeGameSuggestion({ result: { session } }: { result: LastResult }): ReactNode {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
-  const hasFreeLogicLevel = useAppSelector((state) => highestPassed(selectLevels(state), 'logic') < freeMaxLevel('logic'));
+  const hasFreeLogicLevel = useAppSelector(
+    (state) => highestPassed(selectLevels(state), 'logic') < freeMaxLevel('logic'),
+  );
   const isLastFreeMemoryLevel = session.categoryId === 'memory' && session.level === freeMaxLevel('memory');
   if (isPremium || !hasFreeLogicLevel || !isLastFreeMemoryLevel) return null;
   return (

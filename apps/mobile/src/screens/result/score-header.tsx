@@ -32,11 +32,21 @@ function getHeadline({ session, gains: { previousBest } }: LastResult, t: TFunct
 function ResultStars({ count, size }: { count: number; size: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('stars.earned', { earned: count, total: STARS_PER_LEVEL })} style={styles.stars}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('stars.earned', { earned: count, total: STARS_PER_LEVEL })}
+      style={styles.stars}
+    >
       {range(STARS_PER_LEVEL).map((index) => {
         const starSize = index === 1 ? 1.3 * size : size;
         return index < count ? (
-          <Appear key={index} fromScale={2.2} delayMs={index * STAR_INTERVAL_MS} durationMs={STAR_INTERVAL_MS}>
+          <Appear
+            key={index}
+            fromScale={2.2}
+            delayMs={index * STAR_INTERVAL_MS}
+            durationMs={STAR_INTERVAL_MS}
+          >
             <Star size={starSize} />
           </Appear>
         ) : (
@@ -82,5 +92,11 @@ export function ScoreHeader({ result }: { result: LastResult }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingVertical: space.lg },
   compactHeader: { paddingVertical: space.sm },
-  stars: { flexDirection: 'row', alignItems: 'flex-end', alignSelf: 'center', gap: space.xs, marginTop: space.xs },
+  stars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    alignSelf: 'center',
+    gap: space.xs,
+    marginTop: space.xs,
+  },
 });

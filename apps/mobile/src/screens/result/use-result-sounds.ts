@@ -4,7 +4,7 @@ import { range } from '@/rules/arithmetic';
 import type { Cue } from '@/rules/cues';
 import { isPass } from '@/rules/session';
 import { countStars } from '@/rules/stars';
-import { useCuePlayer } from '@/services/use-cue-player';
+import { useCuePlayer } from '@/services/cue-player';
 import { useAppSelector } from '@/state/hooks';
 import type { LastResult } from '@/state/last-result';
 import { selectSettings } from '@/state/settings';
@@ -16,11 +16,14 @@ const RESULT_CUES: Cue[] = ['star', 'reward'];
 /** Plays a cue as each star lands, and then one for a new best, rank or achievement. */
 export function useResultSounds({ session: { accuracy }, gains }: LastResult): void {
   const playCue = useEffectEvent(useCuePlayer(RESULT_CUES, useAppSelector(selectSettings)));
-  const hasReward = gains.newRank !== null || gains.achievements.length > 0 || (gains.isNewBest && isPass(accuracy));
+  const hasReward =
+    gains.newRank !== null || gains.achievements.length > 0 || (gains.isNewBest && isPass(accuracy));
   useEffect(() => {
     const cues = range(countStars(accuracy)).map((): Cue => 'star');
     if (hasReward) cues.push('reward');
-    const timers = cues.map((cue, index) => setTimeout(() => playCue(cue), (index + 1) * STAR_INTERVAL_MS));
+    const timers = cues.map((cue, index) =>
+      setTimeout(() => playCue(cue, { vibrates: false }), (index + 1) * STAR_INTERVAL_MS),
+    );
     return () => timers.forEach(clearTimeout);
   }, [accuracy, hasReward]);
 }

@@ -8,7 +8,10 @@ export interface MistakeGroup extends Pick<Attempt, 'trial' | 'answer'> {
 const serializeMistake = (trial: unknown, answer: unknown): string => JSON.stringify([trial, answer]);
 
 /** Groups the misses among `attempts` by key, in order of first occurrence. */
-export function groupMistakes(attempts: readonly Attempt[], getKey: Challenge['getMistakeKey'] = serializeMistake): MistakeGroup[] {
+export function groupMistakes(
+  attempts: readonly Attempt[],
+  getKey: Challenge['getMistakeKey'] = serializeMistake,
+): MistakeGroup[] {
   const groups = new Map<string, MistakeGroup>();
   attempts.forEach(({ trial, answer, correct }, index) => {
     if (correct) return;

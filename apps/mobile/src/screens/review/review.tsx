@@ -22,19 +22,21 @@ export function Review(): ReactNode {
 
   const { categoryId, attempts } = review;
   const challenge = CHALLENGES[categoryId];
-  const [firstSolution, ...otherSolutions] = groupMistakes(attempts, challenge.getMistakeKey).map(({ trialNumbers, trial, answer }) => (
-    <Solution
-      key={trialNumbers[0]}
-      challenge={challenge}
-      title={
-        trialNumbers.length === 1
-          ? t('play.trialOf', { current: trialNumbers[0], total: attempts.length })
-          : t('review.repeated', { count: trialNumbers.length })
-      }
-      trial={trial}
-      answer={answer}
-    />
-  ));
+  const [firstSolution, ...otherSolutions] = groupMistakes(attempts, challenge.getMistakeKey).map(
+    ({ trialNumbers, trial, answer }) => (
+      <Solution
+        key={trialNumbers[0]}
+        challenge={challenge}
+        title={
+          trialNumbers.length === 1
+            ? t('play.trialOf', { current: trialNumbers[0], total: attempts.length })
+            : t('review.repeated', { count: trialNumbers.length })
+        }
+        trial={trial}
+        answer={answer}
+      />
+    ),
+  );
   return (
     <Page footer={<Button label={t('common.done')} onPress={leaveScreen} />}>
       <TopBar />

@@ -12,7 +12,11 @@ afterEach(() => jest.useRealTimers());
 
 function startTouch(id, { x = 100 * id, tapsOnTouchDown = false } = {}) {
   const point = { id, x, y: 0, timeMs: performance.now() };
-  tracker.startTouch(point, { tapsOnTouchDown, setPressed() {}, onTap: (timeMs) => taps.push({ id, timeMs }) });
+  tracker.startTouch(point, {
+    tapsOnTouchDown,
+    setPressed() {},
+    onTap: (timeMs) => taps.push({ id, timeMs }),
+  });
   return point;
 }
 

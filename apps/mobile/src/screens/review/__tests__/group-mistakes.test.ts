@@ -15,5 +15,7 @@ test('groups misses with the same trial and answer', () => {
 });
 
 test("uses the game's own key if it has one", () => {
-  expect(groupMistakes(attempts, (trial) => trial)).toEqual([{ trial: 'a', answer: 1, trialNumbers: [1, 3, 4] }]);
+  expect(groupMistakes(attempts, (trial) => trial)).toEqual([
+    { trial: 'a', answer: 1, trialNumbers: [1, 3, 4] },
+  ]);
 });
