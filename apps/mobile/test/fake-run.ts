@@ -1,6 +1,14 @@
+import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 import { Run } from '@/runner/run';
 import { isAwaitingAnswer } from '@/runner/run-state';
+
+/** A minimal game: the trial is a positive integer, and the answer is that integer. */
+export const ECHO_RULES = {
+  levels: range(10).map(() => ({ trials: 12, timeLimitMs: 5000, params: null })),
+  generateTrials: ({ trials }, { random }) => range(trials).map(() => random.int(1, 1e9)),
+  judge: (trial, answer) => trial === answer,
+};
 
 export function createModeContext(rules, { relaxed = false, seed = 1, recentWords = [] } = {}) {
   return { rules, relaxed, recentWords, language: 'en', random: seededRandom(seed) };
@@ -29,4 +37,11 @@ export function advanceToAnswerPhase(run: Run) {
     else jest.advanceTimersToNextTimer();
   }
   return run.getState().round;
+}
+
+/** Answers the next trial of `ECHO_RULES`. Returns its round. */
+export function answerEchoTrial(run: Run, isCorrect = true) {
+  const round = advanceToAnswerPhase(run);
+  run.submitAnswer(isCorrect ? round.trial : 0, performance.now());
+  return round;
 }
