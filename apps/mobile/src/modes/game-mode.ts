@@ -15,7 +15,7 @@ export interface RunAttempt extends Attempt {
 export type RestartPolicy = NonNullable<ChallengeRules['onResume']>;
 
 export interface ModeContext extends Required<GenerationContext> {
-  rules: ChallengeRules & { getPuzzleKey?(trial: unknown): string };
+  rules: ChallengeRules;
   relaxed: boolean;
 }
 

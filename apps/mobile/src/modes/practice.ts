@@ -3,7 +3,7 @@ import { getStaircaseLevel, type Staircase } from '@/rules/staircase';
 import type { GameMode, ModeContext } from './game-mode';
 import { RoundQueue } from './round-queue';
 
-export type PracticeRange = Pick<Staircase, 'startLevel' | 'maxLevel'>;
+type PracticeRange = Pick<Staircase, 'startLevel' | 'maxLevel'>;
 
 /** Adapts its level to the answers, and runs until the player finishes it. Thinking games have no time limit. */
 export function createPracticeMode(context: ModeContext, range: PracticeRange): GameMode {

@@ -14,7 +14,7 @@ export function getStaircaseLevel(
   attempts: readonly { correct: boolean; isHinted: boolean }[],
   { startLevel, maxLevel, missesPerStep }: Staircase,
 ): number {
-  let level = startLevel;
+  let level = Math.min(startLevel, maxLevel);
   let balance = 0;
   for (const { correct, isHinted } of attempts) {
     if (!correct) balance -= MISS_WEIGHT;

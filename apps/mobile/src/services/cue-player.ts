@@ -32,11 +32,3 @@ export function useCuePlayer(cues: readonly Cue[], { sound, haptics }: CueSettin
     if (haptics && options?.vibrates !== false) playHaptic(cue);
   };
 }
-
-/** @deprecated Use `useCuePlayer`, which releases its players. */
-export function cuePlayer({ sound, haptics }: CueSettings): PlayCue {
-  return (cue) => {
-    if (sound) loadSounds(new Set([cue])).play(cue);
-    if (haptics) playHaptic(cue);
-  };
-}

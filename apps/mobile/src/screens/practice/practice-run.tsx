@@ -11,7 +11,7 @@ import { layout } from '@/components/layout';
 import { leaveScreen } from '@/components/top-bar';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { createPracticeMode, type PracticeRange } from '@/modes/practice';
+import { createPracticeMode } from '@/modes/practice';
 import { TOP_LEVEL, type LevelRef } from '@/rules/categories';
 import type { CountdownFact } from '@/runner/countdown';
 import { SessionLayout } from '@/runner/session-layout';
@@ -24,11 +24,11 @@ import { useGameRun } from '../use-game-run';
 import { PracticeActions } from './practice-actions';
 import type { PracticeOutcome } from './practice-summary';
 
-function listPracticeFacts(hasHints: boolean, maxLevel: number, t: TFunction): CountdownFact[] {
+function listPracticeFacts(hasHints: boolean, freeLimit: number | null, t: TFunction): CountdownFact[] {
   return [
     { icon: Dumbbell, text: t('practice.pitch') },
     ...(hasHints ? [{ icon: Lightbulb, text: t('practice.hintRule') }] : []),
-    ...(maxLevel < TOP_LEVEL ? [{ icon: Lock, text: t('practice.freeLimit', { level: maxLevel }) }] : []),
+    ...(freeLimit ? [{ icon: Lock, text: t('practice.freeLimit', { level: freeLimit }) }] : []),
   ];
 }
 
@@ -47,19 +47,28 @@ function LevelMeter({ categoryId, level }: LevelRef): ReactNode {
   );
 }
 
-interface PracticeRunProps extends InCategory, PracticeRange {
+interface PracticeRunProps extends InCategory {
+  title: string;
+  startLevel: number;
+  /** The highest level of a free player's Practice. Null with premium. */
+  freeLimit: number | null;
   onFinish(outcome: PracticeOutcome): void;
 }
 
-export function PracticeRun({ categoryId, startLevel, maxLevel, onFinish }: PracticeRunProps): ReactNode {
+export function PracticeRun({
+  categoryId,
+  title,
+  startLevel,
+  freeLimit,
+  onFinish,
+}: PracticeRunProps): ReactNode {
   const { t } = useTranslation();
-  const isFreeLimit = (level: number): boolean => level === maxLevel && maxLevel < TOP_LEVEL;
   const run = useGameRun({
     categoryId,
-    createMode: (context) => createPracticeMode(context, { startLevel, maxLevel }),
+    createMode: (context) => createPracticeMode(context, { startLevel, maxLevel: freeLimit ?? TOP_LEVEL }),
     onFinish({ attempts, round: { level } }) {
       if (attempts.length === 0) leaveScreen();
-      else onFinish({ categoryId, level, attempts, isAtFreeLimit: isFreeLimit(level) });
+      else onFinish({ categoryId, level, attempts });
     },
   });
   const level = useRunState(run, ({ round }) => round.level);
@@ -69,11 +78,11 @@ export function PracticeRun({ categoryId, startLevel, maxLevel, onFinish }: Prac
     <SessionLayout
       categoryId={categoryId}
       run={run}
-      title={t('practice.gameTitle', { category: t(`categories.${categoryId}.name`) })}
-      facts={listPracticeFacts(hasHints, maxLevel, t)}
+      title={title}
+      facts={listPracticeFacts(hasHints, freeLimit, t)}
       progress={<LevelMeter categoryId={categoryId} level={level} />}
       actions={<PracticeActions run={run} hasHints={hasHints} />}
-      note={isFreeLimit(level) ? t('practice.freeLimitShort', { level }) : undefined}
+      note={level === freeLimit ? t('practice.freeLimitShort', { level }) : undefined}
       pauseOptions={{ note: t('practice.unscored'), quitLabel: t('practice.finish'), onQuit: run.finish }}
     />
   );

@@ -1,47 +1,81 @@
 import { router } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Figure } from '@/components/figure';
-import { layout } from '@/components/layout';
-import { Notice } from '@/components/notice';
-import { Page } from '@/components/page';
-import { Button } from '@/components/ui/button';
-import type { RunAttempt } from '@/modes/game-mode';
+import { CHALLENGES } from '@/challenges/catalog';
+import type { Attempt } from '@/challenges/challenge';
+import { Metric, MetricRow } from '@/components/metric';
+import { IconTile } from '@/components/ui/icon';
+import { RowCard } from '@/components/ui/row-card';
+import { Text } from '@/components/ui/text';
 import type { LevelRef } from '@/rules/categories';
+import { summarizeAttempts } from '@/runner/attempt-summary';
+import { selectHighestPlayable } from '@/state/access';
+import { useAppSelector } from '@/state/hooks';
 
+import { formatAnswerTime } from '../answer-time';
 import { playHref } from '../level-links';
+import { RunSummary } from '../run-summary';
 
-export type PracticeOutcome = LevelRef & { attempts: RunAttempt[]; isAtFreeLimit: boolean };
+export interface PracticeOutcome extends LevelRef {
+  attempts: Attempt[];
+}
 
-export function PracticeSummary({ categoryId, level, attempts }: PracticeOutcome): ReactNode {
+interface PracticeSummaryProps extends PracticeOutcome {
+  title: string;
+  /** The highest level of a free player's Practice. Null with premium. */
+  freeLimit: number | null;
+}
+
+export function PracticeSummary({
+  categoryId,
+  level,
+  attempts,
+  title,
+  freeLimit,
+}: PracticeSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const total = attempts.length;
-  const correct = attempts.filter((attempt) => attempt.correct).length;
-  const footer = (
-    <>
-      <Button
-        label={t('practice.playLevel', { level })}
-        onPress={() => router.replace(playHref({ categoryId, level }))}
-      />
-      <Button
-        testID="to-category"
-        tone="soft"
-        label={t('result.backToCategory')}
-        onPress={() => router.dismissTo(`/category/${categoryId}`)}
-      />
-    </>
-  );
+  const { correct, total, avgReactionMs } = summarizeAttempts(CHALLENGES[categoryId], attempts);
+  const offeredLevel = useAppSelector((state) => Math.min(level, selectHighestPlayable(state, categoryId)));
   return (
-    <Page footer={footer}>
-      <Notice icon={Dumbbell} title={t('practice.over')} body={t('practice.overBody')}>
-        <View style={layout.wrap}>
-          <Figure label={t('practice.correct')} value={t('practice.tally', { correct, total })} />
-          <Figure label={t('practice.reached')} value={t('common.level', { level })} color={categoryId} />
-        </View>
-      </Notice>
-    </Page>
+    <RunSummary
+      categoryId={categoryId}
+      title={title}
+      score={t('common.level', { level })}
+      headline={t('practice.over')}
+      mainAction={{
+        testID: 'play-level',
+        label: t('practice.playLevel', { level: offeredLevel }),
+        onPress: () => router.replace(playHref({ categoryId, level: offeredLevel }, 'lesson')),
+      }}
+    >
+      <MetricRow>
+        <Metric
+          testID="correct-count"
+          label={t('practice.correct')}
+          value={t('practice.tally', { correct, total })}
+        />
+        {avgReactionMs !== null && (
+          <Metric
+            testID="answer-time"
+            label={t('result.answerTime')}
+            value={formatAnswerTime(t, avgReactionMs)}
+          />
+        )}
+      </MetricRow>
+      {level === freeLimit && (
+        <RowCard
+          testID="unlock"
+          picture={<IconTile icon={Lock} color={categoryId} />}
+          title={t('howTo.unlock')}
+          detail={t('practice.freeLimit', { level })}
+          onPress={() => router.navigate('/paywall')}
+        />
+      )}
+      <Text variant="caption" color="muted" align="center">
+        {t('practice.overBody')}
+      </Text>
+    </RunSummary>
   );
 }

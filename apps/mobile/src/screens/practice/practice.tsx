@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { freeMaxLevel, TOP_LEVEL } from '@/rules/categories';
+import { freeMaxLevel } from '@/rules/categories';
 import { selectHighestPlayable } from '@/state/access';
 import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
@@ -17,18 +17,19 @@ function PracticeScreen({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
   const requestedLevel = parseLevelParam(useLocalSearchParams().level);
   const defaultLevel = useAppSelector((state) => selectHighestPlayable(state, categoryId));
-  const maxLevel = useAppSelector(selectIsPremium) ? TOP_LEVEL : freeMaxLevel(categoryId);
-  const startLevel = Math.min(requestedLevel ?? defaultLevel, maxLevel);
+  const freeLimit = useAppSelector(selectIsPremium) ? null : freeMaxLevel(categoryId);
   const [outcome, setOutcome] = useState<PracticeOutcome | null>(null);
+  const title = t('practice.gameTitle', { category: t(`categories.${categoryId}.name`) });
 
-  if (outcome) return <PracticeSummary {...outcome} />;
+  if (outcome) return <PracticeSummary {...outcome} title={title} freeLimit={freeLimit} />;
   return (
     <AccessGuard categoryId={categoryId} level={1} startLabel={t('practice.start')}>
       <PracticeRun
-        key={maxLevel}
+        key={freeLimit}
         categoryId={categoryId}
-        startLevel={startLevel}
-        maxLevel={maxLevel}
+        title={title}
+        startLevel={requestedLevel ?? defaultLevel}
+        freeLimit={freeLimit}
         onFinish={setOutcome}
       />
     </AccessGuard>

@@ -24,6 +24,7 @@ export function StackNavigator(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="play/[id]/[level]" options={RUN_OPTIONS} />
           <Stack.Screen name="practice/[id]" options={RUN_OPTIONS} />
+          <Stack.Screen name="endless/[id]" options={RUN_OPTIONS} />
           <Stack.Screen name="how-to-play/[id]" options={({ route }) => getLessonOptions(route.params)} />
           <Stack.Screen name="result" options={{ animation: 'fade' }} />
           <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />

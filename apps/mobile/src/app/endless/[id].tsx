@@ -1,0 +1,1 @@
+export { Endless as default } from '@/screens/endless/endless';
