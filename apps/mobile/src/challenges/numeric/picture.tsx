@@ -1,31 +1,40 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { Text } from '@/components/ui/text';
+import { useLocale } from '@/i18n/use-locale';
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import type { PictureProps } from '../challenge';
+import { PICTURE_BOARD_STYLE, usePictureWidth } from '../number-metrics';
+import { localizeSigns } from '../signs';
+import { EquationView } from './equation-view';
+import { writeEquationSides, writeWithResult } from './expressions';
 import type { NumericTrial } from './rules';
-import { workOut, writeSum } from './sums';
-import { easierSteps } from './working';
+import { SquaredPaper } from './squared-paper';
+import { listWorkingSteps } from './working';
+
+const MAX_FONT_SIZE = 32;
 
 export function NumericPicture({ trial }: PictureProps<NumericTrial, number>): ReactNode {
-  const steps = workOut(trial);
+  const { language } = useLocale();
+  const { sizeScale } = useWindowClass();
+  const width = usePictureWidth();
+  const sides = writeEquationSides(trial);
   return (
-    <Flow direction="ltr" style={styles.lines}>
-      <Text variant="heading" align="center">
-        {writeSum(trial)} = {trial.answer}
+    <Flow direction="ltr" style={PICTURE_BOARD_STYLE}>
+      <SquaredPaper />
+      <EquationView
+        lines={trial.operators.length > 1 ? sides : [sides.join(' ')]}
+        unknownText={String(trial.answer)}
+        options={[trial.answer]}
+        width={width - space.lg}
+        maxFontSize={MAX_FONT_SIZE * sizeScale}
+      />
+      <Text variant="label" color="onCover" align="center" maxScale={1.4}>
+        {localizeSigns(listWorkingSteps(trial).map(writeWithResult).join('\n'), language)}
       </Text>
-      {(steps.length > 1 ? steps : easierSteps(steps[0])).map((step, index) => (
-        <Text key={index} variant="label" color="numeric" align="center">
-          {writeSum(step)} = {step.result}
-        </Text>
-      ))}
     </Flow>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: { gap: space.xs },
-});

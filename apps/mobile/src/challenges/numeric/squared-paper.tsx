@@ -2,26 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { getCoverBackground } from '@/components/ui/cover';
 import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
-import { withOpacity } from '@/theme/colors';
+import { COLUMN_WIDTH } from '@/theme/tokens';
 
-const SQUARE = 28;
-const SQUARES = 40;
-const SIDE = SQUARE * SQUARES;
+const CELL_SIZE = 30;
 
-const RULING = range(SQUARES)
-  .map((line) => (line + 0.5) * SQUARE)
-  .map((at) => `M${at} 0v${SIDE}M0 ${at}h${SIDE}`)
+const GRID_PATH = range(COLUMN_WIDTH / CELL_SIZE)
+  .map((index) => (index + 0.5) * CELL_SIZE)
+  .map((offset) => `M${offset} 0v${COLUMN_WIDTH}M0 ${offset}h${COLUMN_WIDTH}`)
   .join('');
 
-/** Rules its parent like a page of an exercise book. */
+/** Covers its parent with the game's gradient and a faint grid. */
 export function SquaredPaper(): ReactNode {
   const palette = usePalette();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, getCoverBackground('numeric')]}>
       <Svg width="100%" height="100%">
-        <Path d={RULING} stroke={withOpacity(palette.numeric)} />
+        <Path d={GRID_PATH} stroke={palette.onCover} strokeOpacity={0.08} />
       </Svg>
     </View>
   );

@@ -1,50 +1,60 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { Flow } from '@/components/flow';
-import { layout } from '@/components/layout';
-import { Text } from '@/components/ui/text';
-import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { useLocale } from '@/i18n/use-locale';
+import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { NumberChoices } from '../number-choices';
+import { useStageWidth } from '../number-metrics';
+import { NumberStage } from '../number-stage';
+import { EquationView } from './equation-view';
+import { UNKNOWN_SIGN, writeEquationSides } from './expressions';
 import type { NumericTrial } from './rules';
 import { SquaredPaper } from './squared-paper';
-import { writeSum } from './sums';
+import { describeSumHint } from './wording';
 
-export function NumericStage({ trial, moment, onAnswer }: StageProps<NumericTrial, number>): ReactNode {
-  const palette = usePalette();
-  const sum = writeSum(trial);
+const FONT_SIZE_PER_WINDOW_HEIGHT = 0.09;
+
+export function NumericStage({
+  trial,
+  moment,
+  hintCount,
+  onAnswer,
+}: StageProps<NumericTrial, number>): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const width = useStageWidth();
+  const { height } = useWindowDimensions();
+  // Deferred, so that rendering the answer does not delay the verdict.
+  const showsAnswer = useDeferredValue(moment.phase === 'verdict');
+  const sides = writeEquationSides(trial);
+  // Screen readers skip "?", and read × and ÷ as operators but "·" and ":" as punctuation.
+  const label = sides.join(' ').replace(UNKNOWN_SIGN, t('numeric.spokenUnknown'));
   return (
-    <View style={[layout.fill, styles.stage]}>
-      <Flow
-        direction="ltr"
-        style={[layout.fill, layout.centered, styles.display, { backgroundColor: palette.card }]}
-      >
-        <SquaredPaper />
-        <Announced message={sum}>
-          <Text testID="prompt" variant={trial.operators.length === 1 ? 'hero' : 'title'} align="center">
-            {sum}
-          </Text>
-        </Announced>
-        <Text aria-hidden variant="hero" color="numeric">
-          = {moment.phase === 'verdict' ? trial.answer : '?'}
-        </Text>
-      </Flow>
-      <NumberChoices
-        options={trial.options}
-        right={trial.answer}
-        hue="numeric"
-        moment={moment}
-        onAnswer={onAnswer}
-      />
-    </View>
+    <NumberStage
+      categoryId="numeric"
+      heading={t(trial.unknownIndex === null ? 'numeric.findResult' : 'numeric.findOperand')}
+      hint={hintCount > 0 ? describeSumHint(trial, hintCount, language, t) : null}
+      trial={trial}
+      moment={moment}
+      onAnswer={onAnswer}
+    >
+      <SquaredPaper />
+      <Announced message={label}>
+        <EquationView
+          testID="prompt"
+          accessible
+          role="img"
+          aria-label={label}
+          lines={sides}
+          unknownText={showsAnswer ? String(trial.answer) : UNKNOWN_SIGN}
+          options={trial.options}
+          width={width - space.lg}
+          maxFontSize={height * FONT_SIZE_PER_WINDOW_HEIGHT}
+        />
+      </Announced>
+    </NumberStage>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { gap: space.lg },
-  display: { borderRadius: radius.lg, gap: space.sm, overflow: 'hidden' },
-});

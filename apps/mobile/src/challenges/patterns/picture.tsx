@@ -1,13 +1,22 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+
+import { Flow } from '@/components/flow';
+import { space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
+import { PICTURE_BOARD_STYLE, usePictureWidth } from '../number-metrics';
 import type { PatternsTrial } from './rules';
-import { SteppingStones } from './stones';
+import { SeriesBackground } from './series-background';
+import { SeriesDiagram } from './series-diagram';
 
-const LARGEST_STONE = 56;
+const MAX_FONT_SIZE = 30;
 
 export function PatternsPicture({ trial }: PictureProps<PatternsTrial, number>): ReactNode {
-  const stoneSize = Math.round(Math.min(useWindowDimensions().width / 7, LARGEST_STONE));
-  return <SteppingStones solved trial={trial} stoneSize={stoneSize} style={{ height: stoneSize * 3.7 }} />;
+  const width = usePictureWidth();
+  return (
+    <Flow direction="ltr" style={PICTURE_BOARD_STYLE}>
+      <SeriesBackground />
+      <SeriesDiagram trial={trial} detail="solution" width={width - space.md} maxFontSize={MAX_FONT_SIZE} />
+    </Flow>
+  );
 }

@@ -1,21 +1,26 @@
+import { TOP_LEVEL } from '@/rules/categories';
 import type { Random } from '@/rules/random';
 
 import type { ChallengeRules, LevelConfig } from '../challenge';
-import { spacedOptions } from '../dealing';
-import { keepsBalance } from './balance';
-import { FAMILIES_BY_LEVEL, SERIES_FAMILIES, termsShown, type SeriesFamily } from './families';
+import { drawDistinct } from '../dealing';
+import { createOptions } from '../number-options';
+import { SERIES_FAMILIES, SERIES_GENERATORS, type SeriesFamily } from './families';
 import { hasRival } from './rivals';
-import { unfold, type SeriesRule } from './series';
+import { expandSeries, type SeriesRule } from './series';
 
-const OPTION_STEP = 1;
-const LARGEST_SHOWN = 999;
-/** A session that is still short after this many draws may have no way to finish, so it starts again. */
-const DRAWS_PER_ATTEMPT = 60;
+const TRIAL_COUNT = 10;
+const OTHER_FAMILY_TRIAL_COUNT = 3;
+const MAX_TERM = 999;
+const ENDLESS_TIME_FACTOR = 0.9;
+const MIN_TIME_LIMIT_MS = 2000;
+
+const LEVEL_FAMILIES = SERIES_FAMILIES.slice(0, TOP_LEVEL);
+const ENDLESS_FAMILIES = SERIES_FAMILIES.slice(TOP_LEVEL);
 
 export interface PatternsParams {
   family: SeriesFamily;
-  /** About a third of a session comes from these, so that the rule has to be found each time. */
-  earlier: SeriesFamily[];
+  /** Three series of a session come from these, so that the rule has to be found each time. */
+  otherFamilies: SeriesFamily[];
 }
 
 export interface PatternsTrial {
@@ -26,38 +31,50 @@ export interface PatternsTrial {
   options: number[];
 }
 
-function drawSeries(family: SeriesFamily, random: Random): PatternsTrial {
-  const rule: SeriesRule = SERIES_FAMILIES[family](random);
-  const { terms } = unfold(rule, termsShown(family) + 1);
-  const allDiffer = new Set(terms).size === terms.length;
-  const [answer] = terms.splice(-1);
-  const inRange = answer >= 3 * OPTION_STEP && terms.every((term) => term > 0 && term <= LARGEST_SHOWN);
-  if (!allDiffer || !inRange) return drawSeries(family, random);
-  return { family, rule, terms, answer, options: spacedOptions(answer, OPTION_STEP, random) };
+/** Returns null if the series is unusable: a term repeats or is out of range, or a second rule fits. */
+function drawTrial(family: SeriesFamily, random: Random): PatternsTrial | null {
+  const { rule, termCount, offsets } = SERIES_GENERATORS[family](random);
+  const values = expandSeries(rule, termCount + 1).terms;
+  const [terms, answer] = [values.slice(0, termCount), values[termCount]];
+  const isInRange = terms.every((term) => term > 0 && term <= MAX_TERM);
+  if (!isInRange || new Set(values).size < values.length || hasRival(terms, answer)) return null;
+  const options = createOptions(answer, offsets, random);
+  return options && { family, rule, terms, answer, options };
 }
 
-function drawSession(level: LevelConfig<PatternsParams>, random: Random): PatternsTrial[] {
-  const { trials } = level;
-  const { family, earlier } = level.params;
-  const revisits = earlier.length > 0 ? random.int(Math.floor(trials / 3), Math.ceil(trials / 3)) : 0;
-  const session: PatternsTrial[] = [];
-  for (let draws = 0; draws < DRAWS_PER_ATTEMPT; draws += 1) {
-    const trial = drawSeries(session.length < trials - revisits ? family : random.pick(earlier), random);
-    const isNew = session.every(({ answer }) => answer !== trial.answer);
-    if (isNew && keepsBalance(trial, session, trials) && !hasRival(trial.terms, trial.answer)) {
-      session.push(trial);
-    }
-    if (session.length === trials) return random.shuffle(session);
-  }
-  return drawSession(level, random);
+function getEndlessLevel(level: number): LevelConfig<PatternsParams> {
+  const index = level - TOP_LEVEL - 1;
+  return {
+    trials: TRIAL_COUNT,
+    timeLimitMs: Math.max(1000 * Math.round(30 * ENDLESS_TIME_FACTOR ** index), MIN_TIME_LIMIT_MS),
+    params: {
+      family: ENDLESS_FAMILIES[index % ENDLESS_FAMILIES.length],
+      otherFamilies: LEVEL_FAMILIES.slice(-4),
+    },
+  };
 }
 
 export const patternsRules: ChallengeRules<PatternsParams, PatternsTrial, number> = {
-  levels: FAMILIES_BY_LEVEL.map((family, index) => ({
-    trials: 10,
+  levels: LEVEL_FAMILIES.map((family, index) => ({
+    trials: TRIAL_COUNT,
     timeLimitMs: index < 5 ? 20_000 : 30_000,
-    params: { family, earlier: index < 2 ? [] : FAMILIES_BY_LEVEL.slice(0, index) },
+    params: { family, otherFamilies: index < 2 ? [] : LEVEL_FAMILIES.slice(0, index) },
   })),
-  generateTrials: (level, { random }) => drawSession(level, random),
+  getEndlessLevel,
+
+  generateTrials({ trials, params: { family, otherFamilies } }, { random }) {
+    const otherCount = otherFamilies.length > 0 ? OTHER_FAMILY_TRIAL_COUNT : 0;
+    const session = drawDistinct(
+      trials,
+      (index) => drawTrial(index < otherCount ? random.pick(otherFamilies) : family, random),
+      ({ answer }) => String(answer),
+    );
+    return random.shuffle(session);
+  },
+
   judge: (trial, answer) => answer === trial.answer,
+  getPuzzleKey: ({ terms }) => String(terms),
+  explainsMisses: true,
+  // The gaps, then the rule.
+  countHints: () => 2,
 };

@@ -1,39 +1,56 @@
-/** Multiplies, then adds. */
-export interface Move {
-  times: number;
-  plus: number;
+import { sum } from '@/rules/arithmetic';
+
+/** Multiplies by `factor`, then adds `addend`. */
+export interface SeriesStep {
+  factor: number;
+  addend: number;
 }
 
 export interface SeriesRule {
   starts: number[];
-  /** How far back the term is that each move starts from: 2 where two series take turns. */
+  /** The distance from a step's input term to its output term: 2 for interleaved series. */
   stride: 1 | 2;
-  /** Made in turn. With none, each term is the sum of the two before it. */
-  moves: Move[];
+  /** Applied cyclically. If empty, each term is the sum of the previous `starts.length` terms. */
+  steps: SeriesStep[];
 }
 
-/** The move that leads from one term to a later one. */
-export interface Hop extends Move {
-  from: number;
-  to: number;
+/** The step from the term at `fromIndex` to the term at `toIndex`. */
+export interface SeriesLink extends SeriesStep {
+  fromIndex: number;
+  toIndex: number;
 }
 
-export function unfold(
-  { starts, stride, moves }: SeriesRule,
+export function expandSeries(
+  { starts, stride, steps }: SeriesRule,
   length: number,
-): { terms: number[]; hops: Hop[] } {
+): { terms: number[]; links: SeriesLink[] } {
   const terms = [...starts];
-  const hops: Hop[] = [];
-  for (let to = starts.length; to < length; to += 1) {
-    const move = moves.length > 0 ? moves[hops.length % moves.length] : { times: 1, plus: terms[to - 2] };
-    hops.push({ ...move, from: to - stride, to });
-    terms.push(terms[to - stride] * move.times + move.plus);
+  const links: SeriesLink[] = [];
+  for (let toIndex = starts.length; toIndex < length; toIndex += 1) {
+    const { factor, addend } =
+      steps.length > 0
+        ? steps[links.length % steps.length]
+        : { factor: 1, addend: sum(terms.slice(-starts.length, -1)) };
+    links.push({ factor, addend, fromIndex: toIndex - stride, toIndex });
+    terms.push(terms[toIndex - stride] * factor + addend);
   }
-  return { terms, hops };
+  return { terms, links };
 }
 
-/** "+3", "×2" or "×2−1". */
-export function writeMove({ times, plus }: Move): string {
-  const product = times === 1 ? '' : `×${times}`;
-  return plus === 0 ? product : `${product}${plus > 0 ? '+' : '−'}${Math.abs(plus)}`;
+/** Returns the differences between terms that are `stride` apart. */
+export function listGaps(terms: number[], stride: number): SeriesLink[] {
+  return terms.slice(stride).map((term, fromIndex) => ({
+    factor: 1,
+    addend: term - terms[fromIndex],
+    fromIndex,
+    toIndex: fromIndex + stride,
+  }));
+}
+
+/** Returns "+3", "×2", "÷2" or "×2−1". */
+export function formatSeriesStep({ factor, addend }: SeriesStep): string {
+  const addition = `${addend < 0 ? '−' : '+'}${Math.abs(addend)}`;
+  if (factor === 1) return addition;
+  const scaling = factor > 1 ? `×${factor}` : `÷${1 / factor}`;
+  return addend === 0 ? scaling : scaling + addition;
 }

@@ -1,58 +1,51 @@
-import { use, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { layout } from '@/components/layout';
-import { SchemeContext } from '@/theme/scheme';
-import { withOpacity } from '@/theme/colors';
-import { PALETTES, radius, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { NumberChoices } from '../number-choices';
+import { useStageWidth } from '../number-metrics';
+import { NumberStage } from '../number-stage';
 import type { PatternsTrial } from './rules';
-import { SteppingStones } from './stones';
+import { SeriesBackground } from './series-background';
+import { SeriesDiagram, type SeriesDetail } from './series-diagram';
+import { describeSeriesHint } from './wording';
 
-const LARGEST_STONE = 72;
+const FONT_SIZE_PER_WINDOW_HEIGHT = 0.06;
+const DETAILS_BY_HINT_COUNT: SeriesDetail[] = ['terms', 'gaps', 'steps'];
 
-export function PatternsStage({ trial, moment, onAnswer }: StageProps<PatternsTrial, number>): ReactNode {
+export function PatternsStage({
+  trial,
+  moment,
+  hintCount,
+  onAnswer,
+}: StageProps<PatternsTrial, number>): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const stoneSize = Math.round(Math.min(width / 5.8, Math.max(height / 12, 54), LARGEST_STONE));
-  const backgroundOpacity = use(SchemeContext) === 'dark' ? 0.07 : 0.18;
-  // Uses the dark palette's yellow in both themes: the light palette's brown looks grey at low opacity.
-  const backgroundColor = withOpacity(PALETTES.dark.patterns, backgroundOpacity);
+  const width = useStageWidth();
+  const { height } = useWindowDimensions();
   // Deferred, so that rendering the solution does not delay the verdict.
   const showsSolution = useDeferredValue(moment.phase === 'verdict');
   return (
-    <View style={[layout.fill, styles.stage]}>
-      <Announced
-        message={t('patterns.spoken', { series: trial.terms.join(', ') })}
-        style={[layout.fill, layout.centered, styles.seriesPanel, { backgroundColor }]}
-      >
-        <SteppingStones
+    <NumberStage
+      categoryId="patterns"
+      heading={t('patterns.heading')}
+      hint={hintCount > 0 ? describeSeriesHint(trial, hintCount, t) : null}
+      trial={trial}
+      moment={moment}
+      onAnswer={onAnswer}
+    >
+      <SeriesBackground />
+      <Announced message={t('patterns.spoken', { series: trial.terms.join(', ') })}>
+        <SeriesDiagram
           testID="prompt"
           trial={trial}
-          solved={showsSolution}
-          stoneSize={stoneSize}
-          style={[layout.fill, { maxHeight: stoneSize * 4 }]}
+          detail={showsSolution ? 'solution' : DETAILS_BY_HINT_COUNT[hintCount]}
+          width={width - space.lg}
+          maxFontSize={height * FONT_SIZE_PER_WINDOW_HEIGHT}
         />
       </Announced>
-      <NumberChoices
-        options={trial.options}
-        right={trial.answer}
-        hue="patterns"
-        moment={moment}
-        onAnswer={onAnswer}
-      />
-    </View>
+    </NumberStage>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { gap: space.lg },
-  seriesPanel: {
-    borderRadius: radius.lg,
-    paddingVertical: space.sm,
-  },
-});

@@ -1,42 +1,38 @@
-import { seededRandom } from '@/rules/random';
+import { range } from '@/rules/arithmetic';
 
+import { parseEquation } from '../../../../test/equations';
+import { generateLevelTrials } from '../../../../test/level-trials';
+import { writeWithResult } from '../expressions';
 import { numericRules } from '../rules';
-import { workOut, writeSum } from '../sums';
-import { easierSteps } from '../working';
+import { listWorkingSteps } from '../working';
 
-const lines = (steps) => steps.map((step) => `${writeSum(step)} = ${step.result}`);
-
-test('products are worked before their sum', () => {
-  expect(lines(workOut({ operands: [6, 7, 8, 9], operators: ['×', '+', '×'] }))).toEqual([
-    '6 × 7 = 42',
-    '8 × 9 = 72',
-    '42 + 72 = 114',
-  ]);
-});
+const trials = range(15).flatMap((index) => generateLevelTrials(numericRules, index + 1, 30));
 
 test.each([
-  [8, '+', 5, ['8 + 2 = 10', '10 + 3 = 13']],
-  [3, '+', 4, []],
-  [52, '−', 7, ['52 − 2 = 50', '50 − 5 = 45']],
-  [81, '−', 36, ['81 − 30 = 51', '51 − 6 = 45']],
-  [47, '×', 6, ['40 × 6 = 240', '7 × 6 = 42', '240 + 42 = 282']],
-  [258, '÷', 6, ['240 ÷ 6 = 40', '18 ÷ 6 = 3', '40 + 3 = 43']],
-])('%i %s %i is split at a round number', (left, operator, right, expected) => {
-  expect(lines(easierSteps(workOut({ operands: [left, right], operators: [operator] })[0]))).toEqual(
-    expected,
-  );
+  ['5 + 8 = ?', 13, '8 + 2 = 10, 10 + 3 = 13'],
+  ['3 + 4 = ?', 7, '4 + 2 = 6, 6 + 1 = 7'],
+  ['43 + 5 = ?', 48, '3 + 5 = 8, 40 + 8 = 48'],
+  ['52 − 7 = ?', 45, '52 − 2 = 50, 50 − 5 = 45'],
+  ['81 − 36 = ?', 45, '81 − 30 = 51, 51 − 6 = 45'],
+  ['7 × 8 = ?', 56, '5 × 7 = 35, 3 × 7 = 21, 35 + 21 = 56'],
+  ['47 × 6 = ?', 282, '40 × 6 = 240, 7 × 6 = 42, 240 + 42 = 282'],
+  ['258 ÷ 6 = ?', 43, '240 ÷ 6 = 40, 18 ÷ 6 = 3, 40 + 3 = 43'],
+  ['6 × 7 + 8 × 9 = ?', 114, '6 × 7 = 42, 8 × 9 = 72, 42 + 72 = 114'],
+  ['? × 7 = 56', 8, '56 ÷ 7 = 8'],
+  ['? − 23 = 41', 64, '41 + 23 = 64'],
+  ['83 − ? = 41', 42, '83 − 41 = 42'],
+  ['? ÷ 6 = 43', 258, '43 × 6 = 258'],
+  ['9 × 7 − ? = 38', 25, '9 × 7 = 63, 63 − 38 = 25'],
+  ['6 × 7 + 8 × ? = 114', 9, '6 × 7 = 42, 114 − 42 = 72, 72 ÷ 8 = 9'],
+])('works out %s as %i', (equation, answer, expected) => {
+  expect(listWorkingSteps(parseEquation(equation, answer)).map(writeWithResult).join(', ')).toBe(expected);
 });
 
-test('the working of every dealt sum ends on its answer', () => {
-  const trials = numericRules.levels
-    .slice(0, 7)
-    .flatMap((level) =>
-      [1, 2, 3, 4, 5].flatMap((seed) =>
-        numericRules.generateTrials(level, { random: seededRandom(seed), language: 'en' }),
-      ),
-    );
-  const astray = trials.filter(
-    (trial) => (easierSteps(workOut(trial)[0]).at(-1)?.result ?? trial.answer) !== trial.answer,
-  );
-  expect(astray).toEqual([]);
+test('the working of every generated sum ends on its answer', () => {
+  expect(trials.filter((trial) => listWorkingSteps(trial).at(-1).result !== trial.answer)).toEqual([]);
+});
+
+test('no working has a negative or fractional number', () => {
+  const values = trials.flatMap(listWorkingSteps).flatMap(({ operands, result }) => [...operands, result]);
+  expect(values.filter((value) => value < 0 || !Number.isInteger(value))).toEqual([]);
 });
