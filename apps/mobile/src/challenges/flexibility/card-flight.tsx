@@ -10,7 +10,7 @@ export const BOARD_FLEX = { card: 10, gap: 1.2, piles: 5 };
 const FLIGHT_MS = 200;
 const END_SCALE = 0.36;
 // The card ends with its centre just above the top of the pile, so that both can be compared.
-const END_Y_PERCENT = 50 + (100 * BOARD_FLEX.gap) / BOARD_FLEX.card - 12;
+const END_Y_PERCENT = 50 + (100 * BOARD_FLEX.gap) / BOARD_FLEX.card - 14;
 
 interface CardFlightProps {
   /** Null until a pile is chosen. */

@@ -6,7 +6,7 @@ import { layout } from '@/components/layout';
 import { getCoverBackground } from '@/components/ui/cover';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { withOpacity } from '@/theme/colors';
+import { mixColors } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
@@ -15,7 +15,11 @@ import { CardSymbols } from './card-symbols';
 import { describeCard, type SortingCard, type SortingRule } from './cards';
 import { RULE_ICONS } from './rule-sign';
 
-// Each of these takes its parent's height, and is centred in it.
+const FAN_CARDS = [
+  { tint: 0.26, transform: [{ translateX: '-18%' }, { rotate: '-11deg' }, { scale: 0.88 }] },
+  { tint: 0.26, transform: [{ translateX: '18%' }, { rotate: '11deg' }, { scale: 0.88 }] },
+  { tint: 0.38, transform: [{ scale: 0.96 }] },
+] as const;
 
 export function CardFront({ card, testID }: { card: SortingCard; testID?: string }): ReactNode {
   const { t } = useTranslation();
@@ -55,22 +59,17 @@ export function RuleCard({ rule, heading }: { rule: SortingRule; heading: string
 
 /** The rest of the deck, fanned out behind the current card. */
 export function CardFan(): ReactNode {
-  const backgroundColor = withOpacity(usePalette().flexibility, 0.16);
-  return [-1, 1].map((side) => (
+  const { card, flexibility } = usePalette();
+  return FAN_CARDS.map(({ tint, transform }, index) => (
     <View
-      key={side}
-      style={[
-        styles.card,
-        {
-          backgroundColor,
-          transform: [{ translateX: `${18 * side}%` }, { rotate: `${11 * side}deg` }, { scale: 0.88 }],
-        },
-      ]}
+      key={index}
+      style={[styles.card, { backgroundColor: mixColors(card, flexibility, tint), transform }]}
     />
   ));
 }
 
 const styles = StyleSheet.create({
+  // A card takes its parent's height, and is centred in it.
   card: {
     position: 'absolute',
     height: '100%',

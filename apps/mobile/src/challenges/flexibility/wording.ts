@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Attempt, Explanation, LevelConfig, Tip } from '../challenge';
-import { describeCard, findMatchingRule, findPileIndex, KEY_CARDS, SORTING_RULES } from './cards';
+import { findCommonMistake } from '../common-mistake';
+import { describeCard, findMatchingRule, findPileIndex, KEY_CARDS } from './cards';
 import { FLEXIBILITY_LEVELS, type FlexibilityParams } from './levels';
 import { isRuleSwitch, type FlexibilityTrial } from './rules';
-
-type Miss = Attempt<FlexibilityTrial, number>;
 
 export function summarizeFlexibilityLevel(
   { timeLimitMs, params: { ruleCount, ruleSwitchEvery } }: LevelConfig<FlexibilityParams>,
@@ -51,24 +50,20 @@ export function getFlexibilityMistakeKey(trial: FlexibilityTrial, answer: number
 }
 
 /** Reports a cause of at least half of `misses`, or else the rule that was missed most often. */
-export function getFlexibilityTip(misses: Miss[], t: TFunction): Tip {
+export function getFlexibilityTip(misses: Attempt<FlexibilityTrial, number>[], t: TFunction): Tip {
   const total = misses.length;
-  const countMisses = (predicate: (miss: Miss) => boolean): number => misses.filter(predicate).length;
-  const causes = [
-    { key: 'timeout', count: countMisses(({ answer }) => answer === null) },
-    {
-      key: 'oldRule',
-      count: countMisses(({ trial, answer }) => findMatchingRule(trial.card, answer) === trial.previousRule),
-    },
-  ] as const;
-  const [mostMissedRule] = SORTING_RULES.map((rule) => ({
-    key: rule,
-    count: countMisses(({ trial }) => trial.rule === rule),
-  })).sort((a, b) => b.count - a.count);
-
-  const { key, count } = causes.find((cause) => cause.count >= total / 2) ?? mostMissedRule;
+  const commonCause = findCommonMistake(misses, {
+    timeout: ({ answer }) => answer === null,
+    oldRule: ({ trial, answer }) => findMatchingRule(trial.card, answer) === trial.previousRule,
+  });
+  const commonRule = findCommonMistake(misses, {
+    shape: ({ trial }) => trial.rule === 'shape',
+    count: ({ trial }) => trial.rule === 'count',
+    fill: ({ trial }) => trial.rule === 'fill',
+  });
+  const { kind, count } = commonCause.count >= total / 2 ? commonCause : commonRule;
   return {
-    finding: t(`flexibility.tips.${key}.finding`, { count, total }),
-    advice: t(`flexibility.tips.${key}.advice`),
+    finding: t(`flexibility.tips.${kind}.finding`, { count, total }),
+    advice: t(`flexibility.tips.${kind}.advice`),
   };
 }

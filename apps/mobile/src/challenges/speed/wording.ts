@@ -30,7 +30,7 @@ export function explainSpeedTrial(trial: SpeedTrial, answer: 'tap' | null, t: TF
   };
 }
 
-// A tap without a reaction time took under 100 ms.
+// A tap has no reaction time if it took under 100 ms or, rarely, followed a pause.
 function isAnticipated({ reactionMs }: Attempt): boolean {
   return reactionMs === null || reactionMs < MIN_DECISION_MS;
 }
