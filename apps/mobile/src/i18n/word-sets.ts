@@ -1,35 +1,41 @@
 import type { LanguageCode } from './languages';
 
-interface WrittenGroup {
-  /** As the player reads it. */
-  name: string;
-  /** Separated by a comma and a space. */
-  words: string;
-  /** For a word with a second meaning, the ids of the other groups that it fits. */
-  also?: Record<string, string[]>;
-  /** Ids of groups that ordinary speech doesn't keep apart from this one. Either side may say so. */
-  overlaps?: string[];
+/** How an item's outsider relates to the other words, from the easiest to the hardest. */
+export type Tier = 'unrelated' | 'related' | 'fine' | 'subtle' | 'meaning';
+
+/** Comma-separated references: `@id` for a group or class, otherwise a concept or, in a word set, a word. */
+type ReferenceList = string;
+
+interface Membership {
+  is?: ReferenceList;
+  maybe?: ReferenceList;
 }
 
-/** A file in `words/`: groups by id, within domains by id. */
-export type WrittenWordSet = Record<string, Record<string, WrittenGroup>>;
-
-interface Word {
-  text: string;
-  /** The ids of every group that it fits, its own included. */
-  meanings: string[];
+export interface Taxonomy {
+  /** A class singles out the only word that is not in it. */
+  classes: Record<string, Membership>;
+  /** A trait is a class that also singles out the only word that is in it. */
+  traits: Record<string, Membership>;
+  /** For each tier, the outsiders of each group or class that an item can be about. */
+  lures: Partial<Record<Tier, Record<string, ReferenceList>>>;
 }
 
-export interface WordGroup {
-  id: string;
-  domain: string;
-  name: string;
-  words: Word[];
-  overlaps: string[];
+/** `words/facts.json`, which holds for every language. */
+export interface Facts extends Taxonomy {
+  /** The comma-separated concepts of each group. A concept is in one group. */
+  groups: Record<string, string>;
 }
 
-/** Each file is loaded when it is first asked for. */
-export const WORD_FILES: Record<LanguageCode, () => WrittenWordSet> = {
+/** A language's file in `words/`. Its taxonomy extends that of the facts. See docs/languages.md. */
+export interface WordSet extends Taxonomy {
+  /** Replaces `~` in a shared sentence. */
+  others: string;
+  /** `words|outsider sentence|shared sentence` for each group or class. */
+  entries: Record<string, string>;
+}
+
+/** Each file is loaded on first use. */
+export const WORD_SETS: Record<LanguageCode, () => WordSet> = {
   en: () => require('./words/en.json'),
   de: () => require('./words/de.json'),
   fr: () => require('./words/fr.json'),
@@ -46,18 +52,3 @@ export const WORD_FILES: Record<LanguageCode, () => WrittenWordSet> = {
   ko: () => require('./words/ko.json'),
   zh: () => require('./words/zh.json'),
 };
-
-export function wordGroupsFor(language: LanguageCode): WordGroup[] {
-  const written = Object.entries(WORD_FILES[language]()).flatMap(([domain, groups]) =>
-    Object.entries(groups).map(([id, group]) => ({ ...group, id, domain })),
-  );
-  return written.map(({ id, domain, name, words, also, overlaps }) => ({
-    id,
-    domain,
-    name,
-    words: words.split(', ').map((text) => ({ text, meanings: [id, ...(also?.[text] ?? [])] })),
-    overlaps: written
-      .filter((other) => overlaps?.includes(other.id) || other.overlaps?.includes(id))
-      .map((other) => other.id),
-  }));
-}

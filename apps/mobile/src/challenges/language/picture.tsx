@@ -1,52 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceButton } from '@/components/ui/choice-button';
 import { layout } from '@/components/layout';
+import { ChoiceButton, type Mark } from '@/components/ui/choice-button';
+import { getCoverBackground } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/theme/tokens';
 
 import type { PictureProps } from '../challenge';
-import { getChoiceMark } from '../marks';
-import type { LanguageTrial } from './items';
+import type { LanguageTrial } from './generator';
 
-/** The words sorted under the names of their two groups. */
-export function LanguagePicture({ trial, answer }: PictureProps<LanguageTrial, string>): ReactNode {
-  const { outsider } = trial;
-  const verdict = { phase: 'verdict', answer, reactionMs: null, correct: answer === outsider } as const;
-  const groups = [
-    { name: trial.sharedGroup, words: trial.words.filter((word) => word !== outsider) },
-    { name: trial.outsiderGroup, words: [outsider] },
-  ];
+function WordChip({ word, mark }: { word: string; mark: Mark | undefined }): ReactNode {
   return (
-    <View style={styles.groups}>
-      {groups.map(({ name, words }) => (
-        <View key={name} style={styles.close}>
-          <Text variant="label" color="language" align="center" maxScale={1.2}>
-            {name}
-          </Text>
-          <View style={[layout.wrap, layout.centered, styles.close]}>
-            {words.map((word) => (
-              <ChoiceButton
-                key={word}
-                hue="language"
-                mark={getChoiceMark(verdict, word, outsider)}
-                style={styles.word}
-              >
-                <Text variant="label" maxScale={1.3}>
-                  {word}
-                </Text>
-              </ChoiceButton>
-            ))}
-          </View>
-        </View>
-      ))}
+    <ChoiceButton hue="language" mark={mark} style={styles.chip}>
+      <Text variant="label" maxScale={1.3}>
+        {word}
+      </Text>
+    </ChoiceButton>
+  );
+}
+
+/** The words that belong together on one panel, with the outsider outside it. */
+export function LanguagePicture({ trial, answer }: PictureProps<LanguageTrial, string>): ReactNode {
+  const members = trial.words.filter((word) => word !== trial.outsider);
+  return (
+    <View style={styles.picture}>
+      <View style={[layout.wrap, layout.centered, styles.members, getCoverBackground('language')]}>
+        {members.map((word) => (
+          <WordChip key={word} word={word} mark={word === answer ? 'wrong' : undefined} />
+        ))}
+      </View>
+      <WordChip word={trial.outsider} mark="right" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: space.lg },
-  close: { gap: space.sm },
-  word: { borderRadius: radius.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  picture: { alignItems: 'center', gap: space.md },
+  members: { alignSelf: 'stretch', gap: space.sm, padding: space.md, borderRadius: radius.lg },
+  chip: { borderRadius: radius.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
 });

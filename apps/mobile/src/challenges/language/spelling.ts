@@ -1,73 +1,80 @@
 import { sum } from '@/rules/arithmetic';
 
+/** The 214 Kangxi radicals. Unicode sorts ideographs by radical, so each of these starts its own range. */
+const RADICALS = [
+  ...('一丨丶丿乙亅二亠人儿入八冂冖冫几凵刀力勹匕匚匸十卜卩厂厶又口囗土士夂夊夕大女子宀寸小尢尸屮山巛工己巾干幺广廴' +
+    '廾弋弓彐彡彳心戈戶手支攴文斗斤方无日曰月木欠止歹殳毋比毛氏气水火爪父爻爿片牙牛犬玄玉瓜瓦甘生用田疋疒癶白皮皿' +
+    '目矛矢石示禸禾穴立竹米糸缶网羊羽老而耒耳聿肉臣自至臼舌舛舟艮色艸虍虫血行衣襾見角言谷豆豕豸貝赤走足身車辛辰辵' +
+    '邑酉釆里金長門阜隶隹雨靑非面革韋韭音頁風飛食首香馬骨高髟鬥鬯鬲鬼魚鳥鹵鹿麥麻黃黍黑黹黽鼎鼓鼠鼻齊齒龍龜龠'),
+];
+
 const IDEOGRAPHS = /[\u3005\u4e00-\u9fff]/g;
 
-/** What can be mixed within one language. A space or a hyphen catches the eye as another script does. */
+/** The scripts that can be mixed in one language. A space or a hyphen stands out as another script does. */
 const SCRIPTS = Object.entries({
   ideographs: IDEOGRAPHS,
   hiragana: /[\u3041-\u309f]/,
   katakana: /[\u30a1-\u30fa]/,
-  gaps: /[ ’-]/,
+  separator: /[ ’-]/,
 });
 
-function scriptsOf(word: string): string[] {
+function listScripts(word: string): string[] {
   return SCRIPTS.filter(([, pattern]) => word.search(pattern) >= 0).map(([script]) => script);
 }
 
-/** What can be seen of a word without knowing what it means. */
-function traitsOf(word: string): string[] {
-  const lower = word.toLowerCase();
-  const scripts = scriptsOf(word);
-  const traits = [
-    ...[1, 2].map((length) => `starts ${lower.slice(0, length)}`),
-    ...[1, 2, 3, 4].map((length) => `ends ${lower.slice(-length)}`),
-    ...(word.match(IDEOGRAPHS) ?? []),
+/** Returns what can be seen of `word` without knowing its meaning. */
+function listFeatures(word: string): string[] {
+  const lowerCase = word.toLowerCase();
+  const scripts = listScripts(word);
+  const ideographs: string[] = word.match(IDEOGRAPHS) ?? [];
+  const features = [
+    ...[1, 2].map((length) => `prefix ${lowerCase.slice(0, length)}`),
+    ...[1, 2, 3, 4].map((length) => `suffix ${lowerCase.slice(-length)}`),
+    ...ideographs,
+    ...ideographs.map((ideograph) => `radical ${RADICALS.findLast((radical) => radical <= ideograph)}`),
     ...scripts,
-    `written in ${scripts.filter((script) => script !== 'gaps')}`,
-    lower === word ? 'small' : 'capital',
+    `scripts ${scripts.filter((script) => script !== 'separator')}`,
+    lowerCase === word ? 'lower case' : 'capitalized',
   ];
-  return [...new Set(traits)];
+  return [...new Set(features)];
 }
 
-/** For each trait of each word, how many of the words have it. */
-function holderCounts(words: string[]): number[][] {
-  const traits = words.map(traitsOf);
-  const holders: Record<string, number> = {};
-  for (const trait of traits.flat()) holders[trait] = (holders[trait] ?? 0) + 1;
-  return traits.map((own) => own.map((trait) => holders[trait]));
+/** For each feature of each word, returns how many of `words` have it. */
+function countFeatureHolders(words: string[]): number[][] {
+  const featuresByWord = words.map(listFeatures);
+  const counts = new Map<string, number>();
+  for (const feature of featuresByWord.flat()) counts.set(feature, (counts.get(feature) ?? 0) + 1);
+  return featuresByWord.map((features) => features.map((feature) => counts.get(feature) ?? 0));
 }
 
-/**
- * Whether spelling sets one word apart. Any word counts: the outsider would be given away, and another would
- * be a second odd one out.
- */
-export function spellingSinglesOut(words: string[], outsider: string): boolean {
-  const usual = words.filter((word) => word !== outsider).flatMap(scriptsOf);
+/** Returns whether spelling singles out a word: the outsider is given away, and any other is a second answer. */
+export function hasSpellingClue(words: string[], outsider: string): boolean {
+  const memberScripts = words.filter((word) => word !== outsider).flatMap(listScripts);
   return (
-    scriptsOf(outsider).some((script) => !usual.includes(script)) ||
-    holderCounts(words).some((counts) => counts.includes(words.length - 1))
+    listScripts(outsider).some((script) => !memberScripts.includes(script)) ||
+    countFeatureHolders(words).some((counts) => counts.includes(words.length - 1))
   );
 }
 
-/** Names the blind picks that would land on the outsider, such as "length 0 from the top". */
-export function luckyPicks(words: string[], outsider: string): string[] {
-  const place = words.indexOf(outsider);
-  const orders = {
-    place: words.map((_, at) => at),
+/** Returns the ids of the blind strategies that pick `outsider`, such as "length descending 0" for the longest. */
+export function listBlindHits(words: string[], outsider: string): string[] {
+  const outsiderIndex = words.indexOf(outsider);
+  const sortKeys = {
+    position: words.map((_, index) => index),
     length: words.map((word) => word.length),
     alphabet: words.map((word) => words.filter((other) => other < word).length),
     letters: words.map(
       (word) =>
         sum([...word].map((letter) => words.filter((other) => other.includes(letter)).length)) / word.length,
     ),
-    likeness: holderCounts(words).map((counts) => sum(counts) - counts.length),
+    similarity: countFeatureHolders(words).map((counts) => sum(counts) - counts.length),
   };
-  return Object.entries(orders).flatMap(([order, values]) => {
-    const own = values[place];
-    const tiedBefore = values.slice(0, place).filter((value) => value === own).length;
+  return Object.entries(sortKeys).flatMap(([name, values]) => {
+    const outsiderValue = values[outsiderIndex];
+    const tieCount = values.slice(0, outsiderIndex).filter((value) => value === outsiderValue).length;
     return [
-      `${order} ${tiedBefore + values.filter((value) => value > own).length} from the top`,
-      `${order} ${tiedBefore + values.filter((value) => value < own).length} from the bottom`,
+      `${name} descending ${tieCount + values.filter((value) => value > outsiderValue).length}`,
+      `${name} ascending ${tieCount + values.filter((value) => value < outsiderValue).length}`,
     ];
   });
 }
