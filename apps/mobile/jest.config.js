@@ -1,5 +1,12 @@
-const untranspiled = [
-  '(jest-)?react-native',
+// A zone with an offset and daylight saving time exposes date errors that UTC hides.
+process.env.TZ = 'Europe/Berlin';
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const TRANSFORMER = '<rootDir>/test/jest/transformer.js';
+const FAIL_ON_CONSOLE = '<rootDir>/test/jest/fail-on-console.ts';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
   '@react-native',
   'expo',
   '@expo',
@@ -11,12 +18,33 @@ const untranspiled = [
   'lucide-react-native',
 ];
 
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['**/__tests__/**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { [SOURCE_PATTERN]: TRANSFORMER },
+  setupFilesAfterEnv: [FAIL_ON_CONSOLE],
+  // Reading a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
+};
+
+function createNativeProject(platform) {
+  const transformer = [TRANSFORMER, { platform }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/**/*.test.tsx', `**/__tests__/**/*.test.{native,${platform}}.ts?(x)`],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/jest/native-setup.ts'],
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
   maxWorkers: '100%',
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')}))`],
 };

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { CATEGORY_IDS } from '@/rules/categories';
+
+import { launchApp } from '../../../test/driver/app-driver';
+import { PLAYERS } from '../../../test/players';
+import { playSession, waitForVerdict } from '../../../test/players/session';
+
+describe.each(CATEGORY_IDS)('%s', (categoryId) => {
+  const player = PLAYERS[categoryId];
+
+  async function playLevel(level: number, missCount = 0) {
+    const app = await launchApp({
+      route: `/play/${categoryId}/${level}`,
+      premium: true,
+      sessions: 80,
+      seed: level,
+    });
+    await playSession(app, player, missCount);
+    return app;
+  }
+
+  // Whole sessions are slow, so each platform plays a share of them.
+  if (Platform.OS === 'ios') {
+    test('a player who only reads the screen scores 100% on level 1', async () => {
+      await playLevel(1);
+      expect(screen.getByTestId('accuracy')).toHaveTextContent('100%');
+      expect(screen.getByText('Level 2 unlocked')).toBeOnTheScreen();
+      expect(screen.getByText('Next level')).toBeOnTheScreen();
+    });
+
+    test('Review explains each mistake', async () => {
+      const app = await playLevel(3, 2);
+      await app.tap('review');
+      expect(await app.readElements('solution')).toMatchObject([
+        { text: expect.stringMatching(/^Round 1 .*Your answer.+Right answer.+\./) },
+        { text: expect.stringMatching(/^Round 2 .*Your answer.+Right answer.+\./) },
+      ]);
+    });
+  } else {
+    test('a player who only reads the screen scores 100% on level 10', async () => {
+      await playLevel(10);
+      expect(screen.getByTestId('accuracy')).toHaveTextContent('100%');
+      expect(screen.getByText('Category complete')).toBeOnTheScreen();
+      expect(screen.queryByText('Next level')).toBeNull();
+    });
+  }
+
+  test('a free player can try the example, which scores nothing', async () => {
+    const app = await launchApp({ route: `/category/${categoryId}`, seed: 3 });
+    await app.tap('how-to-play');
+    if (await app.isVisible('begin-example')) await app.tap('begin-example');
+    await player.answerTrial(app, true);
+    expect(await waitForVerdict(app)).toBe('Correct');
+    expect(screen.getByTestId('solution')).toHaveTextContent(/That's how it works/);
+    expect(await app.isVisible('start')).toBe(categoryId === 'memory' || categoryId === 'logic');
+    await app.openRoute('/progress');
+    expect(screen.getByText('Play a challenge to see progress')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,60 @@
+import { resetDevice } from '../driver/device';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {}, pause() {}, release() {} })),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-localization', () => {
+  const { getLocales, useLocales } = jest.requireActual('../driver/device');
+  return { ...jest.requireActual('expo-localization'), getLocales, useLocales };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// expo-router's testing library installs this mock again, so the hook that it lacks is added to the mock itself.
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: jest.requireActual('../driver/device').useReducedMotion,
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+/** Each export of `react-native` is a getter that calls `require`, which is slow in Jest. */
+function memoizeGetters(moduleExports: object) {
+  for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(moduleExports))) {
+    let value: unknown;
+    if (get) Object.defineProperty(moduleExports, name, { get: () => (value ??= get()) });
+  }
+}
+
+memoizeGetters(jest.requireActual('react-native'));
+
+// In development React captures a stack for each element, and Jest raises its length to 100 frames.
+Error.stackTraceLimit = 8;
+
+// The preset's `performance.now` is a `jest.fn`, which would record React's calls for every render.
+performance.now = Date.now;
+
+beforeEach(resetDevice);
