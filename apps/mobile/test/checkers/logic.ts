@@ -5,12 +5,26 @@ import type { ItemId } from '@/challenges/logic/items';
 import type { LogicTrial } from '@/challenges/logic/rules';
 
 import { orderings } from '../orderings';
-import type { Checker } from './checker';
+import type { Checker, Strategy } from './checker';
 
-const ITEM_COUNTS = [3, 3, 4, 4, 4, 5, 5, 5, 6, 6];
-const LEVEL_KINDS = ['BP', 'BPX', 'BIP', 'BIX', 'BIXA', 'BIX', 'BIXA', 'BIXAW', 'BIXAW', 'BIXAWN'];
+// The last entry of each is for Endless.
+const ITEM_COUNTS = [3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 6];
+/** The last letter is the level's featured kind. */
+const LEVEL_KINDS = [
+  'BIEP',
+  'BIEPX',
+  'BIEXP',
+  'BIEX',
+  'BIEXA',
+  'BIEPX',
+  'BIEXA',
+  'BIEXAW',
+  'BIEXAW',
+  'BIEXAWN',
+  'BIEXAWGN',
+];
 
-/** An order is written as one digit an item, and a clue as a pattern for it. `#` counts the places skipped. */
+/** An order is a string with one digit for each item, and a clue is a pattern for it. `#` is the clue's slot index. */
 const KINDS = {
   before: { letter: 'B', pattern: 'a.*b' },
   after: { letter: 'B', pattern: 'b.*a' },
@@ -18,95 +32,158 @@ const KINDS = {
   directlyAfter: { letter: 'I', pattern: 'ba' },
   at: { letter: 'P', pattern: '^.{#}a' },
   notAt: { letter: 'X', pattern: '^.{#}[^a]' },
+  atEnd: { letter: 'E', pattern: '^a|a$' },
   nextTo: { letter: 'A', pattern: 'ab|ba' },
   between: { letter: 'W', pattern: 'b.*a.*c|c.*a.*b' },
   notNextTo: { letter: 'N', pattern: 'a.+b|b.+a' },
+  oneBetween: { letter: 'G', pattern: 'a.b|b.a' },
 };
 
-const ORDERS = Object.fromEntries(
+/** Every order, by item count. Each digit is an index into the tray. */
+export const ORDERS = Object.fromEntries(
   [3, 4, 5, 6].map((size) => [size, orderings([...'012345'.slice(0, size)]).map((order) => order.join(''))]),
 );
 
-function patternOf({ kind, items, place }: OrderClue, tray: ItemId[]) {
-  const digit = (name: string) => String(tray.indexOf(items['abc'.indexOf(name)]));
-  return new RegExp(KINDS[kind].pattern.replace(/[abc]/g, digit).replace('#', String(place)));
+function formatPattern({ kind, items, slotIndex }: OrderClue, indexedItems: ItemId[]) {
+  const getDigit = (name: string) => String(indexedItems.indexOf(items['abc'.indexOf(name)]));
+  return KINDS[kind].pattern.replace(/[abc]/g, getDigit).replace('#', String(slotIndex));
 }
 
-/** Tries every order, and returns the only one that fits. */
-function solve({ clues, tray }: LogicTrial) {
-  const patterns = clues.map((clue) => patternOf(clue, tray));
-  const needed = new Set<RegExp>();
-  const fitting = ORDERS[tray.length].filter((order) => {
-    const broken = patterns.filter((pattern) => !pattern.test(order));
-    if (broken.length === 1) needed.add(broken[0]);
-    return broken.length === 0;
-  });
-  assert.equal(fitting.length, 1, `${fitting.length} orders fit`);
-  assert.equal(needed.size, clues.length, 'a clue is redundant');
-  return [...fitting[0]].map((digit) => tray[Number(digit)]);
+const matchCache = new Map<string, Set<string>>();
+
+/** Returns the orders that satisfy `clue`. */
+export function getMatchingOrders(clue: OrderClue, tray: ItemId[]) {
+  const pattern = formatPattern(clue, tray);
+  const key = tray.length + pattern;
+  if (!matchCache.has(key))
+    matchCache.set(key, new Set(ORDERS[tray.length].filter((order) => order.match(pattern))));
+  return matchCache.get(key);
 }
 
-const byMention = ({ clues, tray }: LogicTrial) => [
+function listSolutions(clues: OrderClue[], tray: ItemId[]) {
+  const [smallest = ORDERS[tray.length], ...others] = clues
+    .map((clue) => getMatchingOrders(clue, tray))
+    .sort((a, b) => a.size - b.size);
+  return others.reduce((orders, matches) => orders.filter((order) => matches.has(order)), [...smallest]);
+}
+
+const parseOrder = (order: string, tray: ItemId[]) => [...order].map((digit) => tray[digit]);
+
+function findOnlySolution({ clues, tray }: LogicTrial) {
+  const solutions = listSolutions(clues, tray);
+  assert.equal(solutions.length, 1, `${solutions.length} orders fit`);
+  assert(
+    clues.every((_, index) => listSolutions(clues.toSpliced(index, 1), tray).length > 1),
+    'a clue is redundant',
+  );
+  return parseOrder(solutions[0], tray);
+}
+
+const sortByMention = ({ clues, tray }: LogicTrial) => [
   ...new Set([...clues.flatMap(({ items }) => items), ...tray]),
 ];
 
-function withPinnedItem({ clues }: LogicTrial, order: ItemId[]) {
-  const pin = clues.find(({ kind }) => kind === 'at');
-  return pin ? order.filter((item) => item !== pin.items[0]).toSpliced(pin.place, 0, pin.items[0]) : order;
+function applyFixedSlot({ clues }: LogicTrial, order: ItemId[]) {
+  const clue = clues.find(({ kind }) => kind === 'at');
+  return clue
+    ? order.filter((item) => item !== clue.items[0]).toSpliced(clue.slotIndex, 0, clue.items[0])
+    : order;
 }
 
-const READINGS: Record<string, (trial: LogicTrial) => ItemId[]> = {
+/** Sorts the items by how often a clue puts them after another item, less how often before. */
+function sortByDirectionCount({ clues, tray }: LogicTrial) {
+  const scores = Object.fromEntries(tray.map((item) => [item, 0]));
+  for (const { kind, items } of clues.filter((clue) => /before|after/i.test(clue.kind))) {
+    const direction = /after/i.test(kind) ? 1 : -1;
+    scores[items[0]] += direction;
+    scores[items[1]] -= direction;
+  }
+  return tray.toSorted((a, b) => scores[a] - scores[b]);
+}
+
+/** Creates a strategy that guesses among the orders that satisfy the clues that `selectClues` returns. */
+function createPartialSolver(
+  selectClues: (clues: OrderClue[]) => OrderClue[],
+): Strategy<LogicTrial, ItemId[]> {
+  return ({ clues, tray }, _index, _session, { random }) =>
+    parseOrder(random.pick(listSolutions(selectClues(clues), tray)), tray);
+}
+
+const BLIND_ORDERS: Record<string, (trial: LogicTrial) => ItemId[]> = {
   tray: ({ tray }) => tray,
   'tray from its second item': ({ tray }) => [...tray.slice(1), tray[0]],
   alphabet: ({ tray }) => tray.toSorted(),
   'name length': ({ tray }) => tray.toSorted((a, b) => a.length - b.length),
-  'first mention': byMention,
-  'first mention from the last clue up': (trial) => byMention({ ...trial, clues: trial.clues.toReversed() }),
+  'first mention': sortByMention,
+  'first mention from the last clue up': (trial) =>
+    sortByMention({ ...trial, clues: trial.clues.toReversed() }),
   'subjects first': (trial) => [
-    ...new Set([...trial.clues.map(({ items }) => items[0]), ...byMention(trial)]),
+    ...new Set([...trial.clues.map(({ items }) => items[0]), ...sortByMention(trial)]),
   ],
   'number of mentions': (trial) => {
-    const mentions = (item: ItemId) => trial.clues.filter(({ items }) => items.includes(item)).length;
-    return byMention(trial).sort((a, b) => mentions(a) - mentions(b));
+    const countMentions = (item: ItemId) => trial.clues.filter(({ items }) => items.includes(item)).length;
+    return sortByMention(trial).sort((a, b) => countMentions(a) - countMentions(b));
   },
 };
 
 export const logicChecker: Checker<LogicTrial, ItemId[]> = {
   check(session, { level, judge }) {
     assert.equal(session.length, level <= 2 ? 10 : 7, 'wrong number of puzzles');
-    const allowed = LEVEL_KINDS[level - 1];
-    const lettersOf = ({ clues }: LogicTrial) => clues.map(({ kind }) => KINDS[kind].letter).join('');
+    const levelIndex = Math.min(level, LEVEL_KINDS.length) - 1;
+    const allowedLetters = LEVEL_KINDS[levelIndex];
+    const formatKinds = ({ clues }: LogicTrial) => clues.map(({ kind }) => KINDS[kind].letter).join('');
 
-    const rearrangements = session.map((trial) => {
-      assert.equal(new Set(trial.tray).size, ITEM_COUNTS[level - 1], 'wrong number of items');
-      assert.match(lettersOf(trial), new RegExp(`^[${allowed}]+$`), 'a clue of another level');
-      assert.doesNotMatch(lettersOf(trial), /P.*P/, 'two items are pinned');
-      const solution = solve(trial);
+    const permutations = session.map((trial) => {
+      assert.equal(new Set(trial.tray).size, ITEM_COUNTS[levelIndex], 'wrong number of items');
+      assert(trial.clues.length <= trial.tray.length, 'more clues than items');
+      assert.match(formatKinds(trial), new RegExp(`^[${allowedLetters}]+$`), 'a clue of another level');
+      assert.doesNotMatch(formatKinds(trial), /P.*P/, 'two items have a fixed slot');
+      const solution = findOnlySolution(trial);
       assert(judge(trial, solution), 'the order that fits is judged wrong');
-      const swaps = solution.slice(1).map((item, at) => solution.toSpliced(at, 2, item, solution[at]));
-      const wrong = [null, solution.slice(0, -1), solution.toReversed(), ...swaps];
-      assert(!wrong.some((answer) => judge(trial, answer)), 'a wrong order is judged right');
-      return String(byMention(trial).map((item) => solution.indexOf(item)));
+      const swaps = solution
+        .slice(1)
+        .map((item, index) => solution.toSpliced(index, 2, item, solution[index]));
+      const wrongAnswers = [null, solution.slice(0, -1), solution.toReversed(), ...swaps];
+      assert(!wrongAnswers.some((answer) => judge(trial, answer)), 'a wrong order is judged right');
+      return String(sortByMention(trial).map((item) => solution.indexOf(item)));
     });
 
-    const casts = new Set(session.map(({ tray }) => String(tray.toSorted())));
-    assert.equal(casts.size, session.length, 'a puzzle repeats');
-    for (const rearrangement of rearrangements) {
-      const solved = rearrangements.filter((other) => other === rearrangement).length;
-      assert(solved <= 0.4 * session.length, `one order of first mention solves ${solved} puzzles`);
+    const itemSets = new Set(session.map(({ tray }) => String(tray.toSorted())));
+    assert.equal(itemSets.size, session.length, 'a puzzle repeats');
+    for (const permutation of permutations) {
+      const solvedCount = permutations.filter((other) => other === permutation).length;
+      assert(solvedCount <= 0.4 * session.length, `one order of first mention solves ${solvedCount} puzzles`);
     }
-    const withNewest = session.filter((trial) => lettersOf(trial).includes(allowed.at(-1)));
-    assert(withNewest.length >= session.length / 2, "too few puzzles hold the level's own kind of clue");
+    const featuredTrials = session.filter((trial) => formatKinds(trial).includes(allowedLetters.at(-1)));
+    assert(featuredTrials.length >= session.length / 2, 'too few puzzles contain the featured kind of clue');
   },
   blind: {
-    ...READINGS,
+    ...BLIND_ORDERS,
     ...Object.fromEntries(
-      Object.entries(READINGS).map(([name, read]) => [
+      Object.entries(BLIND_ORDERS).map(([name, getOrder]) => [
         `${name}, backwards`,
-        (trial) => read(trial).toReversed(),
+        (trial) => getOrder(trial).toReversed(),
       ]),
     ),
-    'pinned item, then first mention': (trial) => withPinnedItem(trial, byMention(trial)),
-    'pinned item, then first mention backwards': (trial) => withPinnedItem(trial, byMention(trial).reverse()),
+    'fixed item, then first mention': (trial) => applyFixedSlot(trial, sortByMention(trial)),
+    'fixed item, then first mention backwards': (trial) =>
+      applyFixedSlot(trial, sortByMention(trial).reverse()),
+  },
+  shortcuts: {
+    'only the first clue': createPartialSolver((clues) => clues.slice(0, 1)),
+    'only the last clue': createPartialSolver((clues) => clues.slice(-1)),
+    'only the first half of the clues': createPartialSolver((clues) =>
+      clues.slice(0, Math.ceil(clues.length / 2)),
+    ),
+    'all but the last clue': createPartialSolver((clues) => clues.slice(0, -1)),
+    'only clues about one item': createPartialSolver((clues) =>
+      clues.filter(({ items }) => items.length === 1),
+    ),
+    'count "before" and "after"': sortByDirectionCount,
+  },
+  /** Ignores clue order and phrasing, and from four items (level 3) also the item names. */
+  getPuzzleKey({ clues, order }) {
+    const patterns = clues.map((clue) => formatPattern(clue, order).split('|').sort().join('|'));
+    return String([patterns.sort(), order.length > 3 ? [] : order]);
   },
 };

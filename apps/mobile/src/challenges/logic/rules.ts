@@ -1,88 +1,99 @@
 import type { Random } from '@/rules/random';
 
-import type { ChallengeRules, LevelConfig } from '../challenge';
-import { drawDistinct } from '../dealing';
+import type { ChallengeRules, GenerationContext, LevelConfig } from '../challenge';
+import { generateClues } from './clue-generator';
 import type { ClueKind, OrderClue } from './clues';
 import { ITEM_PAIRS, type ItemId } from './items';
-import { drawOutline, shortcutsThrough, type Outline } from './outline';
+import { getEndlessLevel, LEVELS, type LogicParams } from './levels';
+import { listDeductions, listSteps } from './solver';
 
-/** The most of a session that any one shortcut may solve. */
-const SHORTCUT_SHARE = 0.4;
-/** Three items make so few puzzles that the shortcuts can rule out all that are left. The deal then starts again. */
-const DRAWS_PER_ATTEMPT = 200;
-
-export interface LogicParams {
-  itemCount: number;
-  kinds: ClueKind[];
-  /** One more kind, which the level is about: half of its puzzles or more hold one. */
-  featured: 'at' | 'notAt' | 'nextTo' | 'between' | 'notNextTo';
-}
+/** The largest fraction of a session that one shortcut may solve. */
+const MAX_SHORTCUT_FRACTION = 0.4;
+/** With three items, the shortcut limits can exclude every remaining puzzle. Generation then restarts. */
+const MAX_ATTEMPT_COUNT = 200;
 
 export interface LogicTrial {
   clues: OrderClue[];
-  /** The items as they are offered. */
+  /** The items in display order. */
   tray: ItemId[];
   order: ItemId[];
 }
 
-const SOMEWHERE: ClueKind[] = ['before', 'after'];
-const RELATIVE: ClueKind[] = [...SOMEWHERE, 'directlyBefore', 'directlyAfter'];
-
-const LEVEL_PARAMS: LogicParams[] = [
-  { itemCount: 3, kinds: SOMEWHERE, featured: 'at' },
-  { itemCount: 3, kinds: [...SOMEWHERE, 'at'], featured: 'notAt' },
-  { itemCount: 4, kinds: RELATIVE, featured: 'at' },
-  { itemCount: 4, kinds: RELATIVE, featured: 'notAt' },
-  { itemCount: 4, kinds: [...RELATIVE, 'notAt'], featured: 'nextTo' },
-  { itemCount: 5, kinds: RELATIVE, featured: 'notAt' },
-  { itemCount: 5, kinds: [...RELATIVE, 'notAt'], featured: 'nextTo' },
-  { itemCount: 5, kinds: [...RELATIVE, 'notAt', 'nextTo'], featured: 'between' },
-  { itemCount: 6, kinds: [...RELATIVE, 'notAt', 'nextTo'], featured: 'between' },
-  { itemCount: 6, kinds: [...RELATIVE, 'notAt', 'nextTo', 'between'], featured: 'notNextTo' },
-];
-
-function drawOutlines(level: LevelConfig<LogicParams>, random: Random): Outline[] {
-  const { trials, params } = level;
-  const { itemCount, featured } = params;
-  const kinds = [...params.kinds, featured];
-  const shortcutsSoFar: string[] = [];
-  const isUsedUp = (shortcut: string): boolean =>
-    shortcutsSoFar.filter((used) => used === shortcut).length >= Math.floor(trials * SHORTCUT_SHARE);
-
-  const draw = (opening: ClueKind): Outline | null => {
-    const outline = drawOutline(itemCount, kinds, opening, random);
-    return outline.length <= itemCount + 1 && outline.some((clue) => clue.kind === opening) ? outline : null;
-  };
-
-  const outlines = new Map<string, Outline>();
-  for (let draws = 0; outlines.size < trials; draws += 1) {
-    if (draws === DRAWS_PER_ATTEMPT) return drawOutlines(level, random);
-    // The puzzles that must hold the featured kind come first, while every shortcut still has room.
-    const outline = draw(outlines.size < trials / 2 ? featured : random.pick(params.kinds));
-    if (!outline || outlines.has(JSON.stringify(outline))) continue;
-    const shortcuts = shortcutsThrough(outline, itemCount);
-    if (shortcuts.some(isUsedUp)) continue;
-    shortcutsSoFar.push(...shortcuts);
-    outlines.set(JSON.stringify(outline), outline);
+/** Generates a puzzle with a clue of `requiredKind` that the solver completes within `params.stepRange`. */
+function generateTrial(params: LogicParams, requiredKind: ClueKind, random: Random): LogicTrial {
+  const {
+    itemCount,
+    kinds,
+    stepRange: [minStepCount, maxStepCount],
+  } = params;
+  const order = random.sample(ITEM_PAIRS, itemCount).map((pair) => random.pick<ItemId>(pair));
+  const tray = random.shuffle(order);
+  while (true) {
+    const clues = generateClues(order, [...kinds, requiredKind], requiredKind, random);
+    if (clues.length > itemCount || !clues.some(({ kind }) => kind === requiredKind)) continue;
+    const deductions = listDeductions(clues, tray);
+    const stepCount = listSteps(deductions).length;
+    if (deductions.length === itemCount && stepCount >= minStepCount && stepCount <= maxStepCount)
+      return { clues, tray, order };
   }
-  return random.shuffle([...outlines.values()]);
+}
+
+/**
+ * Lists the shortcuts that solve a puzzle without reasoning: a fixed permutation of the items in order of first
+ * mention, or placing the item of an `at` clue and copying the others forwards or backwards.
+ */
+function listShortcuts({ clues, tray, order }: LogicTrial): string[] {
+  const mentionedItems = new Set([...clues.flatMap(({ items }) => items), ...tray]);
+  const slotIndexes = [...mentionedItems].map((item) => order.indexOf(item));
+  const fixedIndex = clues.find(({ kind }) => kind === 'at')?.slotIndex;
+  const otherIndexes = slotIndexes.filter((slotIndex) => slotIndex !== fixedIndex);
+  const directions = new Set(
+    otherIndexes
+      .slice(1)
+      .map((slotIndex, index) => (slotIndex > otherIndexes[index] ? 'forwards' : 'backwards')),
+  );
+  return [slotIndexes.join(), ...(directions.size === 1 ? directions : [])];
+}
+
+/** Returns a key that is equal for puzzles that differ only in their item names and clue order. */
+function getStructureKey({ clues, order }: LogicTrial): string {
+  return clues
+    .map(({ kind, items, slotIndex }) => [kind, items.map((item) => order.indexOf(item)), slotIndex].join())
+    .sort()
+    .join();
+}
+
+function generateTrials(level: LevelConfig<LogicParams>, context: GenerationContext): LogicTrial[] {
+  const { params } = level;
+  const maxShortcutCount = Math.floor(level.trials * MAX_SHORTCUT_FRACTION);
+  const keyCounts = new Map<string, number>();
+  const trials: LogicTrial[] = [];
+
+  for (let attemptCount = 0; trials.length < level.trials; attemptCount += 1) {
+    if (attemptCount === MAX_ATTEMPT_COUNT) return generateTrials(level, context);
+    // Puzzles with the featured kind come first, before any shortcut reaches its limit.
+    const kind = trials.length < level.trials / 2 ? params.featured : context.random.pick(params.kinds);
+    const trial = generateTrial(params, kind, context.random);
+    const uniqueKeys = [getStructureKey(trial), [...trial.tray].sort().join()];
+    const shortcuts = listShortcuts(trial);
+    if (uniqueKeys.some((key) => keyCounts.has(key))) continue;
+    if (shortcuts.some((key) => keyCounts.get(key) === maxShortcutCount)) continue;
+    for (const key of [...uniqueKeys, ...shortcuts]) keyCounts.set(key, (keyCounts.get(key) ?? 0) + 1);
+    trials.push(trial);
+  }
+  return context.random.shuffle(trials);
 }
 
 export const logicRules: ChallengeRules<LogicParams, LogicTrial, ItemId[]> = {
-  levels: LEVEL_PARAMS.map((params, index) => ({ trials: index < 2 ? 10 : 7, timeLimitMs: null, params })),
-
-  generateTrials(level, { random }) {
-    const orders = drawDistinct(
-      level.trials,
-      () => random.sample(ITEM_PAIRS, level.params.itemCount).map((pair) => random.pick<ItemId>(pair)),
-      (order) => [...order].sort().join(),
-    );
-    return drawOutlines(level, random).map((outline, index) => {
-      const order = orders[index];
-      const clues = outline.map((clue) => ({ ...clue, items: clue.items.map((place) => order[place]) }));
-      return { clues, tray: random.shuffle(order), order };
-    });
-  },
-
+  levels: LEVELS,
+  getEndlessLevel,
+  generateTrials,
   judge: (trial, answer) => answer?.join() === trial.order.join(),
+  getPuzzleKey: (trial) => [trial.order, getStructureKey(trial)].join(),
+  explainsMisses: true,
+  countHints: ({ clues, tray }) => listSteps(listDeductions(clues, tray)).length,
+  // A level 1 puzzle with an `at` clue has two clues, which fit the smallest window.
+  selectExamples: (session) =>
+    session.filter(({ clues }) => clues.some(({ kind }) => kind === 'at')).slice(0, 1),
+  cues: ['tap'],
 };

@@ -1,88 +1,109 @@
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MARK_LOOKS, type Mark } from '@/components/ui/choice-button';
-import { Flow } from '@/components/flow';
-import { Icon } from '@/components/ui/icon';
+import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
+import { Icon } from '@/components/ui/icon';
+import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
+import { TouchTarget } from '@/components/ui/touch-target';
 import { usePalette } from '@/theme/scheme';
-import { withOpacity } from '@/theme/colors';
-import { radius, space } from '@/theme/tokens';
+import { GAME_COLORS, PALETTES, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
-import { ITEM_LOOKS } from './item-looks';
+import { getTargetIndex, type Board, type BoardAction } from './board';
+import { ItemLabel, type TileSize } from './item-label';
 import type { ItemId } from './items';
-import { writePlace } from './wording';
+import { formatSlot } from './wording';
+
+export const SLOT_ROW_RADIUS = 18;
+const COLORS = GAME_COLORS.logic;
 
 interface SlotProps {
   index: number;
-  item?: ItemId;
-  /** The next item that the player selects goes here. */
-  isNext: boolean;
-  mark?: Mark;
+  item: ItemId | null;
+  size: TileSize;
+  isSelected: boolean;
+  /** Whether the next item goes here. */
+  isTarget: boolean;
+  dispatch(action: BoardAction): void;
 }
 
-function Slot({ index, item, isNext, mark }: SlotProps): ReactNode {
+function Slot({ index, item, size, isSelected, isTarget, dispatch }: SlotProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-
-  function getStateStyle(): ViewStyle {
-    if (mark || isNext) {
-      const accentColor = palette[mark ? MARK_LOOKS[mark].color : 'logic'];
-      return { borderColor: accentColor, backgroundColor: withOpacity(accentColor) };
-    }
-    if (item) return { borderColor: palette.line, backgroundColor: palette.card };
-    return { borderColor: withOpacity(palette.muted, 0.4), borderStyle: 'dashed' };
-  }
-
+  const label = formatSlot(t, index, item);
+  const backgroundColor = item ? palette.card : COLORS.dark;
+  const isClearable = isSelected && item !== null;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={writePlace(t, index, item)}
-      style={[layout.fill, layout.centered, styles.slot, getStateStyle()]}
-    >
-      {item && <Icon {...ITEM_LOOKS[item]} size={24} />}
-      <View style={styles.number}>
-        <Text variant={item ? 'micro' : 'label'} bold color={mark || isNext ? 'ink' : 'muted'} maxScale={1.3}>
-          {index + 1}
-        </Text>
-        {mark && <Icon {...MARK_LOOKS[mark]} size={16} />}
-      </View>
-    </View>
+    <Announced message={isClearable ? t('logic.selectedPlace') : item && label} style={styles.cell}>
+      <TouchTarget
+        testID={`slot-${index}`}
+        aria-label={label}
+        accessibilityState={{ selected: isTarget }}
+        onTap={() => dispatch({ type: 'tapSlot', index })}
+        style={(isPressed) => [
+          layout.centered,
+          styles.slot,
+          {
+            height: size.height,
+            backgroundColor,
+            borderColor: isTarget ? PALETTES.dark.logic : backgroundColor,
+          },
+          isClearable && styles.raised,
+          getLipStyle(COLORS.lip, isPressed, 3),
+        ]}
+      >
+        {item ? (
+          <ItemLabel item={item} size={size} />
+        ) : (
+          <Text variant="label" color="onCover" maxScale={1.3}>
+            {index + 1}
+          </Text>
+        )}
+        {isClearable && (
+          <View style={[layout.centered, styles.clearBadge, { backgroundColor: palette.ink }]}>
+            <Icon icon={Minus} color="card" size={14} />
+          </View>
+        )}
+      </TouchTarget>
+    </Announced>
   );
 }
 
 interface SlotRowProps {
-  selectedItems: ItemId[];
-  correctOrder: ItemId[];
-  /** Marks each slot against `correctOrder`. */
-  judged?: boolean;
+  board: Board;
+  size: TileSize;
+  /** The padding of the row and the gap between its slots. */
+  spacing: number;
+  dispatch(action: BoardAction): void;
 }
 
-export function SlotRow({ selectedItems, correctOrder, judged }: SlotRowProps): ReactNode {
+/** The slots run in the reading direction, so that "before" in a clue is also before on the board. */
+export function SlotRow({ board, size, spacing, dispatch }: SlotRowProps): ReactNode {
+  const targetIndex = getTargetIndex(board);
   return (
-    <Flow direction="ltr" style={styles.row}>
-      {correctOrder.map((expectedItem, index) => {
-        const item = selectedItems.at(index);
-        const mark = item === expectedItem ? 'right' : 'wrong';
-        return (
-          <Slot
-            key={index}
-            index={index}
-            item={item}
-            isNext={index === selectedItems.length}
-            mark={judged ? mark : undefined}
-          />
-        );
-      })}
-    </Flow>
+    <View style={[styles.row, { padding: spacing, gap: spacing }]}>
+      {board.slots.map((item, index) => (
+        <Slot
+          key={index}
+          index={index}
+          item={item}
+          size={size}
+          isSelected={index === board.selectedIndex}
+          isTarget={index === targetIndex}
+          dispatch={dispatch}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
-  slot: { height: 52, borderRadius: radius.sm, borderWidth: 2 },
-  number: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', borderRadius: SLOT_ROW_RADIUS, backgroundColor: COLORS.base },
+  cell: { flex: 1, minWidth: TOUCH_SIZE },
+  slot: { borderRadius: radius.sm, borderWidth: 2 },
+  raised: { transform: [{ translateY: -space.sm }] },
+  clearBadge: { position: 'absolute', top: -8, end: -4, width: 20, height: 20, borderRadius: radius.pill },
 });

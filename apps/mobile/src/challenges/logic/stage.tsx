@@ -1,109 +1,94 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/announced';
-import { ChoiceButton } from '@/components/ui/choice-button';
-import { Flow } from '@/components/flow';
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
+import { MARK_LOOKS, MarkBadge, type Mark } from '@/components/ui/choice-button';
 import { Text } from '@/components/ui/text';
-import { radius, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/scheme';
+import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
-import { ClueBoard } from './clue-board';
-import { ITEM_LOOKS } from './item-looks';
+import { HintText } from '../hint-text';
+import { getCompleteOrder } from './board';
+import { BoardButtons } from './board-buttons';
+import { ClueCard } from './clue-card';
+import { ClueList } from './clue-list';
 import type { ItemId } from './items';
 import type { LogicTrial } from './rules';
-import { SlotRow } from './slot-row';
-import { nameOf, writePlace } from './wording';
+import { SLOT_ROW_RADIUS, SlotRow } from './slot-row';
+import { Tray } from './tray';
+import { useBoard } from './use-board';
+import { useHint } from './use-hint';
+import { SIDE_COLUMN_WIDTH, useStageLayout } from './use-stage-layout';
+import { formatHint } from './wording';
 
-const TALL_WINDOW = 720;
-
-// A separate component, so that React Compiler skips it when only the selection changes.
-function ItemLabel({ item, iconSize }: { item: ItemId; iconSize: number }): ReactNode {
-  const { t } = useTranslation();
+function VerdictOverlay({ mark }: { mark: Mark }): ReactNode {
+  const borderColor = usePalette()[MARK_LOOKS[mark].color];
   return (
-    <>
-      <Icon {...ITEM_LOOKS[item]} size={iconSize} />
-      <Text variant="caption" bold align="center" maxScale={1.25}>
-        {nameOf(t, item)}
-      </Text>
-    </>
+    <View style={[styles.verdict, { borderColor }]}>
+      <MarkBadge mark={mark} />
+    </View>
   );
 }
 
-export function LogicStage({ trial, moment, onAnswer, onCue }: StageProps<LogicTrial, ItemId[]>): ReactNode {
+export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
+  const { trial, moment, hintCount, onCue } = props;
   const { t } = useTranslation();
-  const { clues, tray, order } = trial;
-  const [placed, setPlaced] = useState<ItemId[]>([]);
-  const tall = useWindowDimensions().height >= TALL_WINDOW;
-  const judged = moment.phase === 'verdict';
-  // Deferred, so that marking the clues does not delay the verdict.
-  const submittedOrder = useDeferredValue(judged ? moment.answer : null);
-  const canUndo = !judged && placed.length > 0;
-  const keyHeight = (tall ? 68 : 56) + (tray.length === 3 ? space.xl : 0);
-
-  function place(item: ItemId, touchTimeMs: number): void {
-    if (placed.includes(item)) return;
-    const longer = [...placed, item];
-    setPlaced(longer);
-    if (longer.length === tray.length) onAnswer(longer, touchTimeMs);
-    else onCue('tap');
-  }
-
-  function undo(): void {
-    setPlaced(placed.slice(0, -1));
-    onCue('tap');
-  }
+  const { board, dispatch, submitOrder } = useBoard(props);
+  const hint = useHint(trial, board, hintCount);
+  const { hasTwoColumns, hasDenseClues, hasInlineCheck, tileSize, tileSpacing, buttonHeight, rowGap } =
+    useStageLayout(trial);
+  const hintedClue = hint?.step?.rule === 'clue' ? hint.step.clue : null;
 
   return (
-    <View style={[layout.fill, styles.stage]}>
-      <ClueBoard clues={clues} answer={submittedOrder} />
-      <Flow direction="ltr" style={styles.row}>
-        <Announced
-          message={placed.length > 0 ? writePlace(t, placed.length - 1, placed.at(-1)) : null}
-          style={layout.fill}
-        >
-          <SlotRow selectedItems={placed} correctOrder={order} judged={judged} />
-        </Announced>
-        <ChoiceButton
-          testID="undo"
-          aria-label={t('logic.undo')}
-          hue="logic"
-          disabled={!canUndo}
-          onTap={undo}
-          style={[styles.undo, !canUndo && styles.spent]}
-        >
-          <Icon icon={Undo2} />
-        </ChoiceButton>
-      </Flow>
-      <Flow direction="ltr" style={[layout.wrap, styles.row]}>
-        {tray.map((item, index) => (
-          <ChoiceButton
-            key={item}
-            testID={`option-${index}`}
-            hue="logic"
-            disabled={placed.includes(item)}
-            onTap={(touchTimeMs) => place(item, touchTimeMs)}
-            style={[
-              layout.grow,
-              { height: keyHeight, flexBasis: tray.length === 4 ? '40%' : '30%' },
-              placed.includes(item) && styles.spent,
-            ]}
-          >
-            <ItemLabel item={item} iconSize={Math.round(keyHeight * 0.42)} />
-          </ChoiceButton>
+    <View style={[layout.fill, { gap: rowGap }, hasTwoColumns && styles.row]}>
+      <ClueList gap={hasDenseClues ? space.xs : space.sm}>
+        {!hasDenseClues && !hint && (
+          <Text role="heading" variant="heading" color="logic" align="center">
+            {t('logic.task')}
+          </Text>
+        )}
+        {trial.clues.map((clue, index) => (
+          <ClueCard
+            key={index}
+            index={index}
+            clue={clue}
+            isDense={hasDenseClues}
+            isHinted={clue === hintedClue}
+            onCue={onCue}
+          />
         ))}
-      </Flow>
+      </ClueList>
+      <View style={[{ gap: rowGap }, hasTwoColumns && styles.sideColumn]}>
+        {hint && <HintText text={formatHint(t, hint.step)} />}
+        <View>
+          <SlotRow board={board} size={tileSize} spacing={tileSpacing} dispatch={dispatch} />
+          {moment.phase === 'verdict' && <VerdictOverlay mark={moment.correct ? 'right' : 'wrong'} />}
+        </View>
+        <View style={[{ gap: rowGap }, hasInlineCheck && styles.row]}>
+          <Tray
+            items={trial.tray}
+            slots={board.slots}
+            size={tileSize}
+            gap={tileSpacing}
+            dispatch={dispatch}
+          />
+          <BoardButtons
+            height={buttonHeight}
+            isInline={hasInlineCheck}
+            isComplete={getCompleteOrder(board) !== null}
+            dispatch={dispatch}
+            onCheck={submitOrder}
+          />
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { gap: space.md },
-  row: { flexDirection: 'row', gap: space.sm },
-  undo: { borderRadius: radius.sm },
-  spent: { opacity: 0.35 },
+  row: { flexDirection: 'row' },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'center' },
+  verdict: { position: 'absolute', inset: -6, borderWidth: 3, borderRadius: SLOT_ROW_RADIUS + 6 },
 });
