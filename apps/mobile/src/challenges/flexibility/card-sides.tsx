@@ -18,7 +18,7 @@ import { RULE_ICONS } from './rule-sign';
 const FAN_CARDS = [
   { tint: 0.26, transform: [{ translateX: '-18%' }, { rotate: '-11deg' }, { scale: 0.88 }] },
   { tint: 0.26, transform: [{ translateX: '18%' }, { rotate: '11deg' }, { scale: 0.88 }] },
-  { tint: 0.38, transform: [{ scale: 0.96 }] },
+  { tint: 0.38, transform: [{ scale: 0.99 }] },
 ] as const;
 
 export function CardFront({ card, testID }: { card: SortingCard; testID?: string }): ReactNode {

@@ -19,7 +19,8 @@ export interface SpeedTrial {
 
 // One in three is violet. At 30%, tapping every signal would score exactly the pass mark.
 const VIOLET_PERIOD = 3;
-const WAIT_MS = { min: 350, max: 800 };
+const WAIT_MS = { min: 300, max: 520 };
+const RELAXED_WAIT_FACTOR = 2;
 
 function drawFraction(min: number, max: number, random: Random): number {
   return random.int(Math.round(100 * min), Math.round(100 * max)) / 100;
@@ -41,7 +42,7 @@ export const speedRules: ChallengeRules<SpeedParams, SpeedTrial, 'tap'> = {
   quickFire: true,
   onResume: 'reshuffle',
   onEarlyAnswer: 'reshuffle',
-  verdictMs: { right: 300, wrong: 550 },
+  verdictMs: { right: 350, wrong: 600 },
 
   generateTrials: ({ trials, params }, { random }) =>
     random.shuffle(
@@ -52,7 +53,7 @@ export const speedRules: ChallengeRules<SpeedParams, SpeedTrial, 'tap'> = {
 
   judge: ({ signal }, answer) => (signal === 'cyan') === (answer === 'tap'),
 
-  getSteps: ({ waitMs }) => [{ ms: waitMs }],
+  getSteps: ({ waitMs }, relaxed) => [{ ms: waitMs * (relaxed ? RELAXED_WAIT_FACTOR : 1) }],
 
   selectExamples: (session) =>
     SIGNALS.flatMap((signal) => session.find((trial) => trial.signal === signal) ?? []),
