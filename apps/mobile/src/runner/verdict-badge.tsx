@@ -26,11 +26,16 @@ export function VerdictBadge({ run, children }: { run: Run; children?: ReactNode
 
   const { correct, answer } = verdict;
   const text = t(correct ? 'play.right' : answer === null ? 'play.late' : 'play.wrong');
+  const colors = {
+    backgroundColor: correct ? palette.good : palette.bad,
+    // Separates the badge from the time limit bar behind it.
+    boxShadow: [{ offsetX: 0, offsetY: 0, spreadDistance: 3, color: palette.page }],
+  };
   return (
     <Announced
       role="alert"
       message={text}
-      style={[layout.tightRow, styles.badge, { backgroundColor: correct ? palette.good : palette.bad }]}
+      style={[layout.tightRow, styles.badge, colors]}
     >
       <VerdictMark correct={correct} color={palette.onBrand} size={12} />
       <Text testID="verdict" variant="caption" bold color="onBrand" maxScale={1.25}>

@@ -46,6 +46,7 @@ export function EndlessRun({ categoryId, title, onFinish, onRestart }: EndlessRu
       else onFinish({ attempts: state.attempts, previousBest });
     },
   });
+  const level = useRunState(run, ({ round }) => round.level);
 
   // Restart and a kill in the background both follow a pause, so saving here keeps the score through either.
   const isPaused = useRunState(run, ({ status }) => status === 'paused');
@@ -65,7 +66,7 @@ export function EndlessRun({ categoryId, title, onFinish, onRestart }: EndlessRu
         ...(relaxed ? [{ icon: Timer, text: t('endless.relaxed') }] : []),
       ]}
       progress={<EndlessProgress run={run} />}
-      note={previousBest > 0 ? t('endless.best', { score: previousBest }) : undefined}
+      note={previousBest > 0 ? t('endless.levelAndBest', { level, score: previousBest }) : t('common.level', { level })}
       pauseOptions={{ note: t('endless.quitNote'), quitLabel: t('play.quit'), onQuit: run.finish, onRestart }}
     />
   );
