@@ -12,18 +12,27 @@ import { mixColors } from '@/theme/colors';
 import { SchemeContext } from '@/theme/scheme';
 import { GAME_COLORS, PALETTES, type Scheme } from '@/theme/tokens';
 
-function getTintStyle(categoryId: CategoryId, scheme: Scheme): ViewStyle {
+type Edge = 'top' | 'bottom';
+
+function getTintStyle(categoryId: CategoryId, scheme: Scheme, edge: Edge): ViewStyle {
   const { page, card } = PALETTES[scheme];
   const { light, dark } = GAME_COLORS[categoryId];
   return getGradientStyle(
     scheme === 'light'
-      ? `linear-gradient(180deg, ${page} 10%, ${mixColors(card, light, 0.15)})`
-      : `linear-gradient(180deg, ${page} 10%, ${mixColors(page, dark, 0.3)} 60%, ${page})`,
+      ? `linear-gradient(to ${edge}, ${page} 10%, ${mixColors(card, light, 0.15)})`
+      : `linear-gradient(to ${edge}, ${page} 10%, ${mixColors(page, dark, 0.3)} 60%, ${page})`,
   );
 }
 
+interface GameSurfaceProps {
+  categoryId: CategoryId;
+  /** Where the tint is strongest. Soft buttons need an untinted background. */
+  tintEdge?: Edge;
+  children: ReactNode;
+}
+
 /** A full screen in a game's tint, with its children inside the safe area. */
-export function GameSurface({ categoryId, children }: { categoryId: CategoryId; children: ReactNode }): ReactNode {
+export function GameSurface({ categoryId, tintEdge = 'bottom', children }: GameSurfaceProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { blackout = false } = CHALLENGES[categoryId];
@@ -37,7 +46,7 @@ export function GameSurface({ categoryId, children }: { categoryId: CategoryId; 
           layout.fill,
           { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) },
           { backgroundColor: PALETTES[scheme].page },
-          !blackout && getTintStyle(categoryId, scheme),
+          !blackout && getTintStyle(categoryId, scheme, tintEdge),
         ]}
       >
         {children}

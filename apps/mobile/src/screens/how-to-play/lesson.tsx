@@ -33,7 +33,14 @@ function Introduction({ categoryId, onBegin }: InCategory & { onBegin(): void })
         )}
         <Text align="center">{t(`categories.${categoryId}.rule`)}</Text>
       </ScrollView>
-      <Button testID="begin-example" compact tone="soft" icon={Play} label={t('howTo.begin')} onPress={onBegin} />
+      <Button
+        testID="begin-example"
+        compact
+        tone="soft"
+        icon={Play}
+        label={t('howTo.begin')}
+        onPress={onBegin}
+      />
     </>
   );
 }
@@ -55,7 +62,7 @@ export function Lesson({ categoryId, action }: InCategory & { action: LessonActi
   const [hasBegun, setHasBegun] = useState(hasRoomForRule && !hasSteps);
 
   return (
-    <GameSurface categoryId={categoryId}>
+    <GameSurface categoryId={categoryId} tintEdge="top">
       <View style={[layout.fill, layout.column, styles.lesson, !isCompact && styles.tallLesson]}>
         <TopBar>
           <Text role="heading" variant={isCompact ? 'label' : 'heading'} maxScale={1.1} style={layout.fill}>
@@ -65,7 +72,9 @@ export function Lesson({ categoryId, action }: InCategory & { action: LessonActi
         </TopBar>
         {hasBegun ? (
           <View style={layout.fill}>
-            {isFocused && <Example categoryId={categoryId} showsRule={hasRoomForRule && !(hasSteps && isCompact)} />}
+            {isFocused && (
+              <Example categoryId={categoryId} showsRule={hasRoomForRule && !(hasSteps && isCompact)} />
+            )}
           </View>
         ) : (
           <Introduction categoryId={categoryId} onBegin={() => setHasBegun(true)} />
