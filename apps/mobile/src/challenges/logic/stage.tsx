@@ -37,14 +37,22 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
   const { t } = useTranslation();
   const { board, dispatch, submitOrder } = useBoard(props);
   const hint = useHint(trial, board, hintCount);
-  const { hasTwoColumns, hasDenseClues, hasInlineCheck, tileSize, tileSpacing, buttonHeight, rowGap } =
-    useStageLayout(trial);
+  const {
+    hasTwoColumns,
+    showsHeading,
+    hasDenseClues,
+    hasInlineCheck,
+    tileSize,
+    tileSpacing,
+    buttonHeight,
+    rowGap,
+  } = useStageLayout(trial);
   const hintedClue = hint?.step?.rule === 'clue' ? hint.step.clue : null;
 
   return (
     <View style={[layout.fill, { gap: rowGap }, hasTwoColumns && styles.row]}>
       <ClueList gap={hasDenseClues ? space.xs : space.sm}>
-        {!hasDenseClues && !hint && (
+        {showsHeading && !hint && (
           <Text role="heading" variant="heading" color="logic" align="center">
             {t('logic.task')}
           </Text>

@@ -11,8 +11,9 @@ import type { LogicTrial } from './rules';
 import { formatItemName } from './wording';
 
 export const SIDE_COLUMN_WIDTH = 320;
-/** The window height that the clues need for body text and a heading. */
-const SPACIOUS_HEIGHT = { base: 480, perClue: 64 };
+/** The height of the safe area insets, the session header, the heading and the board. */
+const RESERVED_HEIGHT = 500;
+const CLUE_HEIGHTS = { dense: 56, regular: 74 };
 /** A generous average for bold `micro` text. */
 const CHARACTER_WIDTH = 7.6;
 /** Allows for three CJK characters, which are wider than `CHARACTER_WIDTH`. */
@@ -24,6 +25,7 @@ const MAX_SPACING = 8;
 interface StageLayout {
   /** Whether the clues are beside the board, and not above it. */
   hasTwoColumns: boolean;
+  showsHeading: boolean;
   hasDenseClues: boolean;
   hasInlineCheck: boolean;
   tileSize: TileSize;
@@ -47,16 +49,16 @@ export function useStageLayout({ clues, tray }: LogicTrial): StageLayout {
     : Math.max(MIN_SPACING, Math.min(MAX_SPACING, Math.floor(spareWidth / 3)));
   const slotWidth = (boardWidth - tileSpacing) / tray.length - tileSpacing;
   const inlineTileWidth = (boardWidth - INLINE_CHECK_WIDTH - space.sm) / tray.length - tileSpacing;
-  const hasInlineCheck = isCompact && !hasTwoColumns && inlineTileWidth >= TOUCH_SIZE;
+  const hasInlineCheck = isCompact && !isWide && inlineTileWidth >= TOUCH_SIZE;
 
   const nameLength = Math.max(MIN_NAME_LENGTH, ...tray.map((item) => formatItemName(t, item).length));
   const nameWidth = nameLength * CHARACTER_WIDTH * Math.min(textScale, NAME_MAX_SCALE) * sizeScale;
-  const spaciousHeight =
-    (SPACIOUS_HEIGHT.base + SPACIOUS_HEIGHT.perClue * clues.length * textScale) * sizeScale;
+  const heightPerClue = (height / sizeScale - RESERVED_HEIGHT) / (clues.length * textScale);
 
   return {
     hasTwoColumns,
-    hasDenseClues: height < spaciousHeight,
+    showsHeading: heightPerClue >= CLUE_HEIGHTS.dense,
+    hasDenseClues: heightPerClue < CLUE_HEIGHTS.regular,
     hasInlineCheck,
     tileSize: {
       height: (isCompact ? 48 : 66) * sizeScale,
