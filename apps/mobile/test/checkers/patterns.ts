@@ -81,6 +81,7 @@ export const patternsChecker: Checker<PatternsTrial, number> = {
       (option, { terms }) => (option - terms.at(-4)) % 4 === 0,
     ),
     'continue only the parity': pickMatching((option, { answer }) => option % 2 === answer % 2),
+    'an option that is not a term': pickMatching((option, { terms }) => !terms.includes(option)),
     'repeat the last gap': pickNearest(repeatLastGap),
     'repeat the last gap in the last digit only': pickMatching(
       (option, trial) => (option - repeatLastGap(trial)) % 10 === 0,

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
-import { GAME_COLORS, PALETTES, radius } from '@/theme/tokens';
+import { GAME_COLORS, PALETTES } from '@/theme/tokens';
 
 import { countMaxDigits, DIGIT_WIDTH_EM, getNumberTextStyle } from '../number-metrics';
 import { localizeSigns } from '../signs';
@@ -16,7 +16,8 @@ import { getLinkArc, HALF_HEIGHT_EM, layOutTiles, TILE_HEIGHT_EM } from './serie
 // The board has the same colours in both themes.
 const LIGHT_COLOR = PALETTES.light.onCover;
 const DARK_COLOR = GAME_COLORS.patterns.lip;
-const MAX_LABEL_WIDTH_EM = 1.74;
+const MAX_LABEL_WIDTH_EM = 1.66;
+const LABEL_PADDING_EM = 0.5;
 const MAX_LABEL_SIZE_EM = 0.72;
 
 /** How much of the solution is drawn: nothing, the gaps, the steps between the given terms, or all of it. */
@@ -48,15 +49,19 @@ function Tile({ text, left, width, em, isUnknown }: TileProps): ReactNode {
   );
 }
 
+/** A step with two parts, such as "×2−7", takes two lines, so that neighbouring labels do not touch. */
 function LinkLabel({ text, x, y, em }: { text: string; x: number; y: number; em: number }): ReactNode {
-  const widthPerFontSize = text.length * DIGIT_WIDTH_EM + 0.3;
+  const lines = text.split(/(?=[+−])/);
+  const widthPerFontSize = Math.max(...lines.map((line) => line.length)) * DIGIT_WIDTH_EM + LABEL_PADDING_EM;
   const fontSize = em * Math.min(MAX_LABEL_SIZE_EM, MAX_LABEL_WIDTH_EM / widthPerFontSize);
-  const width = MAX_LABEL_WIDTH_EM * em;
-  const bounds = { left: x * em - width / 2, top: (HALF_HEIGHT_EM + y - 0.5) * em, width, height: em };
+  const lineHeight = fontSize * 1.1;
+  const width = widthPerFontSize * fontSize;
+  const height = lines.length * lineHeight + fontSize / 4;
+  const bounds = { left: x * em - width / 2, top: (HALF_HEIGHT_EM + y) * em - height / 2, width, height };
   return (
-    <View style={[layout.centered, styles.absolute, styles.label, bounds]}>
-      <Text bold color="onCover" align="center" style={getNumberTextStyle(fontSize)}>
-        {text}
+    <View style={[layout.centered, styles.absolute, styles.label, bounds, { borderRadius: em / 2.5 }]}>
+      <Text bold color="onCover" align="center" style={{ fontSize, lineHeight }}>
+        {lines.join('\n')}
       </Text>
     </View>
   );
@@ -123,5 +128,5 @@ export function SeriesDiagram({ trial, detail, width, maxFontSize, testID }: Ser
 const styles = StyleSheet.create({
   layer: { justifyContent: 'center' },
   absolute: { position: 'absolute' },
-  label: { borderRadius: radius.pill, backgroundColor: DARK_COLOR },
+  label: { backgroundColor: DARK_COLOR },
 });

@@ -3,7 +3,7 @@ import type { SeriesLink } from './series';
 
 // All lengths are in ems of the terms' font size. The origin is at the left edge of the row's centre line.
 export const TILE_HEIGHT_EM = 2;
-export const HALF_HEIGHT_EM = 2.75;
+export const HALF_HEIGHT_EM = 3.1;
 const TILE_PADDING_EM = 0.36;
 const TILE_GAP_EM = 0.18;
 const MIN_TILE_DIGITS = 2;

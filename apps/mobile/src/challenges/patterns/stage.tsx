@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
-import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';
 import { useStageWidth } from '../number-metrics';
@@ -13,7 +12,8 @@ import { SeriesBackground } from './series-background';
 import { SeriesDiagram, type SeriesDetail } from './series-diagram';
 import { describeSeriesHint } from './wording';
 
-const FONT_SIZE_PER_WINDOW_HEIGHT = 0.06;
+const FONT_SIZE_PER_WINDOW_HEIGHT = 0.07;
+const ROW_WIDTH_FRACTION = 0.95;
 const DETAILS_BY_HINT_COUNT: SeriesDetail[] = ['terms', 'gaps', 'steps'];
 
 export function PatternsStage({
@@ -42,7 +42,7 @@ export function PatternsStage({
           testID="prompt"
           trial={trial}
           detail={showsSolution ? 'solution' : DETAILS_BY_HINT_COUNT[hintCount]}
-          width={width - space.lg}
+          width={width * ROW_WIDTH_FRACTION}
           maxFontSize={height * FONT_SIZE_PER_WINDOW_HEIGHT}
         />
       </Announced>
