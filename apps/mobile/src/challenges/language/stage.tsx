@@ -15,22 +15,34 @@ import { HintText } from '../hint-text';
 import { getChoiceMark } from '../marks';
 import type { LanguageTrial } from './generator';
 
-const BUTTON_HEIGHT = 62;
-const BANNER_MAX_HEIGHT = 250;
+const BUTTON_HEIGHT = 58;
+const CAPTION_HEIGHT = 76;
+const COVER_MAX_HEIGHT = 260;
 
-function Banner({ text }: { text: string }): ReactNode {
+/** The question or, after a right answer, the `solution`. A compact window has no room for the cover. */
+function Heading({ solution }: { solution: string | null }): ReactNode {
+  const { t } = useTranslation();
   const { isCompact, sizeScale } = useWindowClass();
+  const text = solution ?? t('language.question');
+  if (isCompact) {
+    return (
+      <Text
+        variant={solution ? 'label' : 'heading'}
+        color={solution ? 'language' : 'ink'}
+        align="center"
+        maxScale={1.15}
+      >
+        {text}
+      </Text>
+    );
+  }
   return (
-    <View
-      style={[styles.banner, getCoverBackground('language'), { maxHeight: BANNER_MAX_HEIGHT * sizeScale }]}
-    >
-      {!isCompact && (
-        <View style={layout.fill}>
-          <CoverIllustration categoryId="language" style={styles.illustration} />
-        </View>
-      )}
-      <View style={[styles.caption, !isCompact && { minHeight: 68 * sizeScale }]}>
-        <Text variant={isCompact ? 'label' : 'heading'} color="onCover" align="center" maxScale={1.15}>
+    <View style={[styles.cover, getCoverBackground('language'), { maxHeight: COVER_MAX_HEIGHT * sizeScale }]}>
+      <View style={layout.fill}>
+        <CoverIllustration categoryId="language" style={styles.illustration} />
+      </View>
+      <View style={[styles.caption, { minHeight: CAPTION_HEIGHT * sizeScale }]}>
+        <Text variant="heading" color="onCover" align="center" maxScale={1.15}>
           {text}
         </Text>
       </View>
@@ -81,7 +93,7 @@ export function LanguageStage({
   return (
     <View style={styles.stage}>
       <View style={styles.header}>
-        {!(hasHint && isCompact) && <Banner text={isSolved ? sharedSentence : t('language.question')} />}
+        {!(hasHint && isCompact) && <Heading solution={isSolved ? sharedSentence : null} />}
         {hasHint && <HintText text={t('language.hint', { sentence: sharedSentence })} />}
       </View>
       <Announced
@@ -104,10 +116,10 @@ export function LanguageStage({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, gap: space.md },
-  // Its height doesn't depend on its content, so the words stay still for a hint or a verdict.
-  header: { flex: 1, minHeight: 64, justifyContent: 'center', gap: space.sm },
-  banner: {
-    flex: 1,
+  // As tall as the longest solution, so that the words stay still during a verdict.
+  header: { flexGrow: 1, minHeight: CAPTION_HEIGHT, justifyContent: 'center', gap: space.sm },
+  cover: {
+    flexGrow: 1,
     justifyContent: 'center',
     borderRadius: radius.lg,
     paddingHorizontal: space.md,
@@ -117,7 +129,7 @@ const styles = StyleSheet.create({
   caption: { justifyContent: 'center' },
   words: { gap: space.sm },
   shrink: { flexShrink: 1 },
-  twoColumns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  halfWidth: { width: '48.5%' },
+  twoColumns: { flexDirection: 'row', flexWrap: 'wrap' },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
   word: { alignSelf: 'stretch' },
 });

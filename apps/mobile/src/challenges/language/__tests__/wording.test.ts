@@ -28,7 +28,7 @@ test('the explanation says what the outsider is and what the others are', () => 
 test.each([
   [1, '4 words · 12\u00a0s'],
   [2, '4 words · 3 close calls · 12\u00a0s'],
-  [7, '5 words · 4 traps · 18\u00a0s'],
+  [7, '5 words · 5 traps · 18\u00a0s'],
   [10, '6 words · 4 shades of meaning · 18\u00a0s'],
 ])('summarizes level %i by its hardest items', (level, expected) => {
   expect(summarizeLevel(levels[level - 1], t)).toBe(expected);
@@ -37,7 +37,7 @@ test.each([
 test.each([
   [2, 'Close calls: an odd word from a related group'],
   [4, '5 words'],
-  [7, 'Traps: an odd word that seems to belong'],
+  [6, 'Traps: an odd word that seems to belong'],
   [8, '6 words'],
   [10, 'More shades of meaning, in less time'],
 ])('describes what level %i adds', (level, expected) => {
