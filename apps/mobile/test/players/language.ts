@@ -1,14 +1,14 @@
 import { LANGUAGE_CODES } from '@/i18n/languages';
 
-import { vocabularyOf } from '../vocabulary';
-import { chooseFirstOption, chooseOption, findUniqueIndex, type SimulatedPlayer } from './player';
+import { findOutsider, getVocabulary } from '../vocabulary';
+import { chooseFirstOption, chooseOption, type SimulatedPlayer } from './player';
 
 function findOddWord(words: string[]) {
-  const vocabulary = LANGUAGE_CODES.map(vocabularyOf).find((candidate) =>
-    words.every((word) => candidate.has(word)),
-  );
-  if (!vocabulary) throw new Error(`No word set has all of: ${words}`);
-  return words[findUniqueIndex(words.map((word) => vocabulary.get(word)!.group))];
+  for (const language of LANGUAGE_CODES) {
+    const outsider = findOutsider(words, getVocabulary(language));
+    if (outsider) return outsider;
+  }
+  throw new Error(`No word set has an outsider among: ${words}`);
 }
 
 export const languagePlayer: SimulatedPlayer = {
