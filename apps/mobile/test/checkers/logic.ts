@@ -40,7 +40,7 @@ const KINDS = {
 };
 
 /** Every order, by item count. Each digit is an index into the tray. */
-export const ORDERS = Object.fromEntries(
+const ORDERS = Object.fromEntries(
   [3, 4, 5, 6].map((size) => [size, orderings([...'012345'.slice(0, size)]).map((order) => order.join(''))]),
 );
 

@@ -1,5 +1,3 @@
-import { range } from '@/rules/arithmetic';
-
 import { listAssignments, type OrderClue } from './clues';
 import type { ItemId } from './items';
 import { minimizeList } from './minimize';

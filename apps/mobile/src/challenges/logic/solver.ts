@@ -41,7 +41,7 @@ interface EliminationStep extends Fact {
 export type SolverStep = ClueStep | EliminationStep;
 
 /** The steps that place one more item. The last step is the placement. */
-interface Deduction {
+export interface Deduction {
   item: ItemId;
   slotIndex: number;
   steps: SolverStep[];
