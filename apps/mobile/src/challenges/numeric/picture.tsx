@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { Text } from '@/components/ui/text';
@@ -32,9 +33,13 @@ export function NumericPicture({ trial }: PictureProps<NumericTrial, number>): R
         width={width - space.lg}
         maxFontSize={MAX_FONT_SIZE * sizeScale}
       />
-      <Text variant="label" color="onCover" align="center" maxScale={1.4}>
-        {localizeSigns(listWorkingSteps(trial).map(writeWithResult).join('\n'), language)}
-      </Text>
+      <View>
+        {listWorkingSteps(trial).map((step, index) => (
+          <Text key={index} variant="label" color="onCover" align="center" maxScale={1.4}>
+            {localizeSigns(writeWithResult(step), language)}
+          </Text>
+        ))}
+      </View>
     </Flow>
   );
 }
