@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
@@ -18,13 +18,15 @@ import type { LanguageTrial } from './generator';
 const BUTTON_HEIGHT = 58;
 const CAPTION_HEIGHT = 76;
 const COVER_MAX_HEIGHT = 260;
+/** The cover shows if the window has this much height apart from the words. */
+const COVER_MIN_SPARE_HEIGHT = 430;
 
-/** The question or, after a right answer, the `solution`. A compact window has no room for the cover. */
-function Heading({ solution }: { solution: string | null }): ReactNode {
+/** The question or, after a right answer, the `solution`. */
+function Heading({ solution, hasCover }: { solution: string | null; hasCover: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, sizeScale } = useWindowClass();
+  const { sizeScale } = useWindowClass();
   const text = solution ?? t('language.question');
-  if (isCompact) {
+  if (!hasCover) {
     return (
       <Text
         variant={solution ? 'label' : 'heading'}
@@ -90,10 +92,14 @@ export function LanguageStage({
   const { words, outsider, sharedSentence } = trial;
   const isSolved = moment.phase === 'verdict' && moment.correct;
   const hasHint = hintCount > 0;
+  const spareHeight = useWindowDimensions().height - words.length * BUTTON_HEIGHT;
+  const hasCover = !isCompact && !hasHint && spareHeight >= COVER_MIN_SPARE_HEIGHT;
   return (
     <View style={styles.stage}>
       <View style={styles.header}>
-        {!(hasHint && isCompact) && <Heading solution={isSolved ? sharedSentence : null} />}
+        {!(hasHint && isCompact) && (
+          <Heading solution={isSolved ? sharedSentence : null} hasCover={hasCover} />
+        )}
         {hasHint && <HintText text={t('language.hint', { sentence: sharedSentence })} />}
       </View>
       <Announced
