@@ -86,6 +86,10 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
     'the lit tiles in random order': (trial, _, __, { random }) => random.shuffle(listLights(trial)),
     'the nearest lit tile, from the top left': (trial) =>
       orderByProximity(sortAscending([...new Set(listLights(trial))]), trial.side),
+    'the nearest lit tile, from the first light': (trial) => {
+      const [first, ...others] = new Set(listLights(trial));
+      return orderByProximity([first, ...sortAscending(others)], trial.side);
+    },
     'the strokes in reading order': ({ strokes }) =>
       strokes
         .map(sortAscending)
@@ -107,4 +111,7 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
       return [...recalled, ...random.sample(unused, 1)];
     },
   },
+
+  // Whoever recalls all three tiles and the first has two orders left, and passes 17% of sessions by chance.
+  exceptions: [{ name: 'the nearest lit tile, from the first light', levels: [1], limit: 0.5 }],
 };

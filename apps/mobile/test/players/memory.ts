@@ -5,7 +5,7 @@ import { findUniqueIndex, type SimulatedPlayer } from './player';
 const POLL_INTERVAL_MS = 200;
 
 /** Returns the index of each tile that changes colour, until the board accepts taps. */
-async function watchSequence(driver: ScreenDriver) {
+export async function watchSequence(driver: ScreenDriver) {
   const sequence: number[] = [];
   await driver.waitUntil(async () => {
     const tiles = await driver.readElements(/^cell-/);

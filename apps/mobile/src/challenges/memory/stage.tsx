@@ -26,12 +26,13 @@ export function MemoryStage({
   const playback = moment.phase === 'step' ? getPlayback(trial, moment.stepIndex) : null;
   const isWatching = playback !== null && playback.shownCount < total;
   const [pendingTaps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
-  const isJudged = moment.phase === 'verdict';
-  const taps = isJudged ? (moment.answer ?? []) : pendingTaps;
+  const answer = moment.phase === 'verdict' ? moment.answer : null;
+  // The path has many views, so it renders after the runner's verdict and never delays it.
+  const deferredAnswer = useDeferredValue(answer);
+  const isJudged = deferredAnswer !== null;
+  const taps = deferredAnswer ?? pendingTaps;
   const correctCount = countCorrectTaps(trial, taps);
   const isPlayersTurn = playback === null || taps.length > 0;
-  // The path has many views, so it renders after the verdict and never delays it.
-  const isPathShown = useDeferredValue(isJudged);
 
   function getHeadingText(): string {
     if (isJudged && correctCount === total) return t('memory.heading.complete', { total });
@@ -55,10 +56,10 @@ export function MemoryStage({
     <SquareStage heading={heading}>
       <LightBoard
         side={trial.side}
-        litTiles={isPathShown ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1)]}
+        litTiles={isJudged ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1), answer?.at(-1)]}
         input={input}
       />
-      {isPathShown && (
+      {isJudged && (
         <Appear fromScale={1} durationMs={120} style={styles.path}>
           <LightPath trial={trial} lightCount={correctCount} taps={taps} />
         </Appear>
