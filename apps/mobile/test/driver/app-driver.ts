@@ -58,6 +58,11 @@ export class AppDriver extends ScreenDriver {
     while (!hasElapsed) await act(async () => jest.advanceTimersToNextTimer());
   }
 
+  /** Advances time until `text` shows, and returns its element. */
+  waitForText(text: string | RegExp) {
+    return this.waitUntil(() => screen.queryByText(text), undefined, `text ${text}`);
+  }
+
   /** Returns the finger, for the other methods of `touchScreen`. */
   putFingerDown(target: TapTarget) {
     return this.touchScreen.putFingerDown(findTarget(target));

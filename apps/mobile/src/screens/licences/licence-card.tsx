@@ -3,14 +3,15 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { LanguageContext } from '@/i18n/use-locale';
+import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 export interface Licence {
@@ -20,7 +21,7 @@ export interface Licence {
   terms: string;
 }
 
-const MOST_NAMED = 2;
+const MAX_LISTED_LIBRARIES = 2;
 
 function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
   return (
@@ -38,8 +39,8 @@ function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
             )}
           </View>
         ))}
-        {terms.split('\n').map((paragraph, place) => (
-          <Text key={place} variant="caption">
+        {terms.split('\n').map((paragraph, index) => (
+          <Text key={index} variant="caption">
             {paragraph}
           </Text>
         ))}
@@ -51,29 +52,28 @@ function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
 /** A licence's name, which opens to show its copyright holders and terms. */
 export function LicenceCard({ name, credits, terms }: Licence): ReactNode {
   const { t } = useTranslation();
+  const { tint } = usePalette();
   const [isOpen, setOpen] = useState(false);
   const libraries = [...new Set(credits.flatMap((credit) => credit.libraries))];
   return (
     <Card style={styles.card}>
-      <TouchableRipple
-        role="button"
+      <Touchable
         aria-expanded={isOpen}
-        borderless
         onPress={() => setOpen(!isOpen)}
-        style={styles.header}
+        style={(isPressed) => [styles.header, isPressed && { backgroundColor: tint }]}
       >
         <View style={layout.row}>
           <View style={layout.fill}>
             <Text variant="label">{name}</Text>
             <Text variant="caption" color="muted">
-              {libraries.length > MOST_NAMED
+              {libraries.length > MAX_LISTED_LIBRARIES
                 ? t('about.projects', { count: libraries.length })
                 : libraries.join(', ')}
             </Text>
           </View>
           <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" size={18} />
         </View>
-      </TouchableRipple>
+      </Touchable>
       {isOpen && <LicenceText credits={credits} terms={terms} />}
     </Card>
   );

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
@@ -18,22 +19,22 @@ interface RadioOptionProps {
 export function RadioOption({ label, checked, onPress, style }: RadioOptionProps): ReactNode {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-checked={checked}
       onPress={onPress}
-      style={({ pressed }) => [
+      style={(isPressed) => [
         layout.tightRow,
         styles.option,
         style,
-        (checked || pressed) && { backgroundColor: palette.tint },
+        (checked || isPressed) && { backgroundColor: palette.tint },
       ]}
     >
       <Text bold={checked} color={checked ? 'brand' : 'ink'} style={layout.shrink}>
         {label}
       </Text>
       {checked && <Icon icon={Check} color="brand" size={18} />}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
 import { IconRow } from '@/components/icon-row';
+import { Touchable } from '@/components/ui/touchable';
 import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 
@@ -20,19 +21,20 @@ export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode 
   const dispatch = useAppDispatch();
   const isOn = useAppSelector((state) => state.settings[setting]);
   const title = t(`settings.${setting}`);
-  const turn = (on: boolean): void => void dispatch(changeSettings({ [setting]: on }));
+  const toggleSetting = (): void => void dispatch(changeSettings({ [setting]: !isOn }));
   return (
-    // The whole row is a target for thumbs. Keyboards and screen readers get the switch itself.
-    <Pressable accessible={false} tabIndex={-1} onPress={() => turn(!isOn)}>
+    <Touchable repeatable accessible={false} role={undefined} tabIndex={-1} onPress={toggleSetting}>
       <IconRow icon={icon} title={title} detail={detail}>
-        {/* Takes the switch's own click, which would otherwise reach the row and turn it back. */}
-        <Pressable accessible={false} tabIndex={-1}>
-          <Flow direction="ltr">
-            {/* The native Switch ignores aria-label. */}
-            <Switch accessibilityLabel={title} value={isOn} onValueChange={turn} />
-          </Flow>
-        </Pressable>
+        <Flow direction="ltr" style={styles.switch}>
+          {/* The native Switch ignores aria-label. */}
+          <Switch accessibilityLabel={title} value={isOn} onValueChange={toggleSetting} />
+        </Flow>
       </IconRow>
-    </Pressable>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // Touches go to the row, which has the double-tap guard. Screen readers and keyboards operate the switch.
+  switch: { pointerEvents: 'none' },
+});

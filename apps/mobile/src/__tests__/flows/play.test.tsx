@@ -1,0 +1,203 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchApp, type AppDriver } from '../../../test/driver/app-driver';
+import { PLAYERS } from '../../../test/players';
+import { watchSequence } from '../../../test/players/memory';
+import { findUniqueIndex } from '../../../test/players/player';
+import { playSession, playTrial, startRun, waitForVerdict } from '../../../test/players/session';
+
+async function startFirstLevel(categoryId: string, options = {}) {
+  const app = await launchApp({ route: `/play/${categoryId}/1?from=lesson`, premium: true, ...options });
+  await startRun(app);
+  return app;
+}
+
+describe('a double tap', () => {
+  test('on a Home tile starts no level', async () => {
+    const app = await launchApp();
+    await app.doubleTap('tile-memory', 'level-1');
+    expect(screen).toHavePathname('/category/memory');
+  });
+
+  test('on Back to category starts no level', async () => {
+    const app = await startFirstLevel('language');
+    await playSession(app, PLAYERS.language);
+    await app.doubleTap({ text: 'Back to category' }, 'level-1');
+    expect(screen).toHavePathname('/category/language');
+  });
+
+  test("on Review's Done stays on Result", async () => {
+    const app = await startFirstLevel('language');
+    await playSession(app, PLAYERS.language, 1);
+    await app.tap('review');
+    await app.doubleTap({ text: 'Done' }, { text: 'Retry' });
+    expect(screen).toHavePathname('/result');
+  });
+
+  test('on each answer gives one answer a trial, and one session', async () => {
+    const app = await startFirstLevel('numeric');
+    async function answerTrial() {
+      const expectedCounter = await app.readElements('trial-count');
+      await app.doubleTap('option-3', 'option-3', 80);
+      expect(await app.readElements('trial-count')).toEqual(expectedCounter);
+    }
+    await playSession(app, { answerTrial });
+    expect(screen.getByText(/\d+ of 15 correct/)).toBeOnTheScreen();
+    await app.relaunch({ route: '/achievements' });
+    expect(screen.getByText('1 of 50 sessions')).toBeOnTheScreen();
+  });
+});
+
+describe('Memory', () => {
+  async function measureFirstLight(reduceMotion: boolean) {
+    const app = await startFirstLevel('memory', { device: { reduceMotion } });
+    async function isAnyTileLit() {
+      const tiles = await app.readElements(/^cell-/);
+      return findUniqueIndex(tiles.map(({ colors }) => colors.join())) !== -1;
+    }
+    await app.waitUntil(isAnyTileLit, 10);
+    const onsetMs = Date.now();
+    await app.waitUntil(async () => !(await isAnyTileLit()), 10);
+    return Date.now() - onsetMs;
+  }
+
+  test('counts a tile that is pressed before the previous one is released', async () => {
+    const app = await startFirstLevel('memory');
+    const fingers = [];
+    for (const tile of await watchSequence(app)) {
+      fingers.push(await app.putFingerDown(`cell-${tile}`));
+      if (fingers.length > 1) await app.touchScreen.liftFinger(fingers.shift());
+    }
+    await app.touchScreen.liftFinger(fingers[0]);
+    expect(await waitForVerdict(app)).toBe('Correct');
+  });
+
+  test('keeps the duration of a light with Reduce Motion', async () => {
+    const expectedMs = await measureFirstLight(false);
+    expect(expectedMs).toBeGreaterThan(400);
+    expect(await measureFirstLight(true)).toBe(expectedMs);
+  });
+});
+
+describe('an answer', () => {
+  test('is not given by a finger that slides off', async () => {
+    const app = await startFirstLevel('numeric');
+    const finger = await app.putFingerDown('option-0');
+    await app.touchScreen.moveFinger(finger, { y: 60 });
+    await app.touchScreen.liftFinger(finger);
+    expect(await app.isVisible('verdict')).toBe(false);
+  });
+
+  test('is not given by a touch that the system cancels', async () => {
+    const app = await startFirstLevel('numeric');
+    await app.touchScreen.cancelFinger(await app.putFingerDown('option-0'));
+    expect(await app.isVisible('verdict')).toBe(false);
+  });
+
+  test('counts while another finger rests on the screen', async () => {
+    const app = await startFirstLevel('numeric');
+    await app.putFingerDown('trial-count');
+    expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
+  });
+
+  test('counts after the window was resized during the trial', async () => {
+    const app = await startFirstLevel('numeric');
+    const [{ text }] = await app.readElements('prompt');
+    await app.resize(844, 390);
+    expect(await app.readElements('prompt')).toMatchObject([{ text }]);
+    expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
+  });
+});
+
+describe('Speed', () => {
+  let app: AppDriver;
+
+  beforeEach(async () => {
+    app = await startFirstLevel('speed');
+  });
+
+  async function expectFirstTrialAnswerable() {
+    expect(await app.isVisible(/^(signal-|verdict)/)).toBe(false);
+    expect(screen.getByTestId('trial-count')).toHaveTextContent('1/36');
+    expect(await playTrial(app, PLAYERS.speed)).toBe('Correct');
+  }
+
+  test('a finger held from before the signal is no tap, even as it lifts', async () => {
+    const finger = await app.putFingerDown('touch-area');
+    await app.waitForElements('signal-cyan');
+    await app.touchScreen.liftFinger(finger);
+    expect(await waitForVerdict(app)).toBe("Time's up");
+  });
+
+  test('a second finger counts while the first is held', async () => {
+    await app.putFingerDown('touch-area');
+    await app.waitForElements('signal-cyan');
+    await app.putFingerDown('touch-area');
+    expect(await waitForVerdict(app)).toBe('Correct');
+  });
+
+  test('a hold counts on touch-down', async () => {
+    await app.waitForElements('signal-cyan');
+    await app.putFingerDown('touch-area');
+    expect(screen.getByTestId('verdict')).toHaveTextContent('Correct');
+    expect(await app.isVisible(/^signal-/)).toBe(false);
+  });
+
+  test('a hold does not count again on a later signal', async () => {
+    await app.waitForElements('signal-cyan');
+    const finger = await app.putFingerDown('touch-area');
+    await app.waitForElements('signal-violet');
+    await app.touchScreen.liftFinger(finger);
+    expect(await waitForVerdict(app)).toBe('Correct');
+  });
+
+  test('an early tap is acknowledged and costs no trial', async () => {
+    await app.tap('touch-area');
+    expect(screen.getByText('Not yet')).toBeOnTheScreen();
+    await expectFirstTrialAnswerable();
+  });
+
+  test("a screen reader's activation is a tap", async () => {
+    expect(await app.waitForElements('signal-cyan')).toMatchObject([{ label: 'Cyan circle' }]);
+    fireEvent(screen.getByRole('button', { name: 'Tap here on the cyan circle' }), 'accessibilityAction');
+    expect(await waitForVerdict(app)).toBe('Correct');
+  });
+
+  test('a pause during the signal returns to the wait', async () => {
+    await app.waitForElements(/^signal-/);
+    await app.tap('pause');
+    expect(await app.isVisible(/^signal-/)).toBe(false);
+    await app.advanceTime(3000);
+    await app.pressControl('resume');
+    await expectFirstTrialAnswerable();
+  });
+});
+
+describe('dates', () => {
+  test('a session across midnight counts on its end date', async () => {
+    const app = await startFirstLevel('memory', { now: '2026-06-10T23:59:50+02:00' });
+    await playSession(app, PLAYERS.memory, 2);
+    const relaunchedApp = await app.relaunch();
+    expect(screen.getByTestId('points-today')).toHaveTextContent('80');
+    await relaunchedApp.tap({ text: 'Progress' });
+    expect(screen.getByTestId('day-2026-06-11')).toHaveAccessibleName('Jun 11: 80 points');
+  });
+
+  test("today's points return to 0 at midnight while Home is open", async () => {
+    const app = await launchApp({ sessions: 1, now: '2026-06-10T23:59:50+02:00' });
+    expect(screen.getByTestId('points-today')).not.toHaveTextContent('0');
+    await app.advanceTime(70_000);
+    expect(screen.getByTestId('points-today')).toHaveTextContent('0');
+  });
+
+  test('a streak counts local dates across the start of daylight saving time', async () => {
+    let app: AppDriver | undefined;
+    // In UTC, these fall on the 27th, the 29th and the 29th.
+    for (const now of ['2026-03-28T00:10:00+01:00', '2026-03-29T23:30:00+02:00', '2026-03-30T00:10:00+02:00']) {
+      app = await startFirstLevel('language', { now, storage: app?.storage });
+      await playSession(app, PLAYERS.language);
+    }
+    await app.relaunch({ route: '/progress' });
+    expect(screen.getByTestId('streak')).toHaveTextContent('3 days');
+  });
+});

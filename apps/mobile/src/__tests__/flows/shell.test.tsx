@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { CATEGORY_IDS } from '@/rules/categories';
+
+import { launchApp } from '../../../test/driver/app-driver';
+import { PLAYERS } from '../../../test/players';
+import { playTrial, startRun } from '../../../test/players/session';
+
+describe('links', () => {
+  test.each([
+    ['/', "Today's points"],
+    ['/progress', 'Personal bests'],
+    ['/achievements', 'First session'],
+    ['/settings', 'Relaxed pace'],
+    ['/language', 'Deutsch'],
+    ['/licences', 'MIT'],
+    ['/category/memory', /^3 lights/],
+    ['/trend/speed', 'Recent sessions'],
+    ['/circuit', 'Daily circuit'],
+    ['/play/numeric/1', 'Get ready'],
+    ['/practice/numeric', 'Get ready'],
+  ])('%s shows "%s"', async (route, expectedText) => {
+    await launchApp({ route, premium: true, sessions: 8 });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['/play/memory/2', 'Score 70% on level 1'],
+    ['/play/speed/1?from=lesson', 'This level is part of Premium.'],
+    ['/practice/speed', 'This level is part of Premium.'],
+    ['/result', 'No result to show'],
+    ['/play/memory/11', "This page doesn't exist"],
+    ['/category/chess', "This page doesn't exist"],
+    ['/nowhere', "This page doesn't exist"],
+  ])('%s tells a new player "%s"', async (route, expectedText) => {
+    await launchApp({ route });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('an unknown route leads to Home', async () => {
+    const app = await launchApp({ route: '/nowhere' });
+    await app.tap({ text: 'Go to Home' });
+    expect(screen.getByTestId('continue')).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['/', 'tile-memory'],
+    ['/settings', 'premium'],
+    ['/settings', 'language'],
+  ])('Back returns to %s after a tap on %s', async (route, testId) => {
+    const app = await launchApp({ route });
+    await app.tap(testId);
+    expect(screen).not.toHavePathname(route);
+    await app.pressBack();
+    expect(screen).toHavePathname(route);
+  });
+}
+
+test('a rendering error shows an error screen that leads to Home', async () => {
+  const app = await launchApp({ sessions: 20 });
+  const [{ text: expectedPoints }] = await app.readElements('points-today');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  // Progress calls Math.sin while it renders the skill chart.
+  const sine = jest.spyOn(Math, 'sin').mockImplementation(() => {
+    throw new Error('Injected error');
+  });
+  await app.tap({ text: 'Progress' });
+  sine.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await app.tap({ text: 'Go to Home' });
+  expect(await app.waitForElements('points-today')).toMatchObject([{ text: expectedPoints }]);
+  expect(screen).toHavePathname('/');
+  expect(consoleError.mock.calls.filter((values) => !values.join().includes('Injected error'))).toEqual([]);
+});
+
+test('every tab and game works offline, and makes no network request', async () => {
+  const openConnection = jest.fn();
+  Object.assign(globalThis, { fetch: openConnection, XMLHttpRequest: openConnection, WebSocket: openConnection });
+  const app = await launchApp({ premium: true, sessions: 8, billing: { offline: true } });
+  for (const text of ['Progress', 'Achievements', 'Settings', 'Home']) await app.tap({ text });
+  for (const categoryId of CATEGORY_IDS) {
+    await app.pressControl(`tile-${categoryId}`);
+    await app.pressControl('level-1');
+    await startRun(app);
+    expect(await playTrial(app, PLAYERS[categoryId])).toBe('Correct');
+    for (const testId of ['pause', 'quit', 'back']) await app.tap(testId);
+  }
+  expect(openConnection).not.toHaveBeenCalled();
+});
