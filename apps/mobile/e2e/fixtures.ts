@@ -1,24 +1,26 @@
 import { test as base, expect } from '@playwright/test';
 
-import { Phone } from './phone';
+import { BrowserDriver } from './browser-driver';
 
 export { expect };
 
-/** Every test starts on 10 June 2026, and fails on any error in the console. */
-export const test = base.extend<{ consoleErrors: string[]; phone: Phone }>({
-  consoleErrors: [
-    async ({ page }, provide) => {
-      const errors: string[] = [];
-      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-      page.on('pageerror', (error) => errors.push(String(error)));
-      await provide(errors);
-      expect(errors).toEqual([]);
-    },
-    { auto: true },
-  ],
-  phone: async ({ page }, provide) => {
-    const phone = new Phone(page);
-    await phone.stopClockAt('2026-06-10T10:00:00+02:00');
-    await provide(phone);
+const OWN_FILE_PATTERN = /^GET \/(_expo\/static\/|assets\/|favicon)[^?]*$/;
+
+/** Every test starts on 10 June 2026. It fails on a console error, or a request for anything but the app's files. */
+export const test = base.extend<{ driver: BrowserDriver }>({
+  driver: async ({ page, baseURL }, provide) => {
+    const errors: string[] = [];
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on('pageerror', (error) => errors.push(String(error)));
+    page.on('request', (request) => {
+      const requestLine = `${request.method()} ${request.url().replace(baseURL, '')}`;
+      const isPageLoad = request.isNavigationRequest() && requestLine.startsWith('GET /');
+      if (!isPageLoad && !OWN_FILE_PATTERN.test(requestLine)) errors.push(`Unexpected request: ${requestLine}`);
+    });
+
+    const driver = new BrowserDriver(page);
+    await driver.stopClock('2026-06-10T10:00:00+02:00');
+    await provide(driver);
+    expect(errors).toEqual([]);
   },
 });

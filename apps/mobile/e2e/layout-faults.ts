@@ -1,18 +1,18 @@
 /** Runs in the page. Lists text that is cut off, broken or overlapping, and controls that are small or out of reach. */
-export function layoutFaults() {
-  const SLACK = 1.5;
+export function findLayoutFaults() {
+  const TOLERANCE_PX = 1.5;
   const faults = new Set<string>();
   const root = document.querySelector('[role="alertdialog"]') ?? document.body;
-  const shown = (element: Element) =>
+  const isVisible = (element: Element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
-  const scrolls = (element: Element) => /auto|scroll/.test(getComputedStyle(element).overflowY);
-  const ancestors = (element: Element | null): Element[] =>
-    element ? [element, ...ancestors(element.parentElement)] : [];
+  const isScrollable = (element: Element) => /auto|scroll/.test(getComputedStyle(element).overflowY);
+  const listAncestors = (element: Element | null): Element[] =>
+    element ? [element, ...listAncestors(element.parentElement)] : [];
 
-  function linesOf(text: Node, from = 0, to = text.textContent.length) {
+  function getLineBoxes(text: Node, start = 0, end = text.textContent.length) {
     const range = new Range();
-    range.setStart(text, from);
-    range.setEnd(text, to);
+    range.setStart(text, start);
+    range.setEnd(text, end);
     // A font's box is taller than its letters.
     return [...range.getClientRects()].map(({ left, right, top, bottom, height }) => ({
       left,
@@ -22,36 +22,36 @@ export function layoutFaults() {
     }));
   }
 
-  const placed = [];
+  const wordBoxes = [];
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const text = walker.currentNode;
-    if (!shown(text.parentElement)) continue;
-    const around = ancestors(text.parentElement);
-    const scroller = around.find(scrolls);
-    const holders = around.slice(0, scroller ? around.indexOf(scroller) : undefined).filter((holder) => {
-      const { overflow, backgroundColor } = getComputedStyle(holder);
+    if (!isVisible(text.parentElement)) continue;
+    const ancestors = listAncestors(text.parentElement);
+    const scroller = ancestors.find(isScrollable);
+    const containers = ancestors.slice(0, scroller ? ancestors.indexOf(scroller) : undefined).filter((container) => {
+      const { overflow, backgroundColor } = getComputedStyle(container);
       return (
-        overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || holder.parentElement === scroller
+        overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || container.parentElement === scroller
       );
     });
-    const boxes = holders.map((holder) => holder.getBoundingClientRect());
+    const boxes = containers.map((container) => container.getBoundingClientRect());
     for (const { 0: word, index } of text.textContent.matchAll(/[^\s/\u00ad-]+/g)) {
-      const lines = linesOf(text, index, index + word.length);
+      const lines = getLineBoxes(text, index, index + word.length);
       const breaksAnywhere = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u.test(word);
-      const afterSoftHyphen = text.textContent[index - 1] === '\u00ad';
-      if (!breaksAnywhere && !afterSoftHyphen && lines.some((line) => line.top > lines[0].bottom))
+      const followsSoftHyphen = text.textContent[index - 1] === '\u00ad';
+      if (!breaksAnywhere && !followsSoftHyphen && lines.some((line) => line.top > lines[0].bottom))
         faults.add(`broken: ${word}`);
       for (const line of lines) {
-        const sticksOut = (box) =>
+        const isOverflowed = (box) =>
           Math.max(
             box.left - line.left,
             line.right - box.right,
             box.top - line.top,
             line.bottom - box.bottom,
-          ) > SLACK;
-        if (boxes.some(sticksOut)) faults.add(`cut off: ${word}`);
-        const under = placed.find(
+          ) > TOLERANCE_PX;
+        if (boxes.some(isOverflowed)) faults.add(`cut off: ${word}`);
+        const overlappedBox = wordBoxes.find(
           (other) =>
             other.text !== text &&
             other.scroller === scroller &&
@@ -60,31 +60,31 @@ export function layoutFaults() {
               line.right - other.left,
               other.bottom - line.top,
               line.bottom - other.top,
-            ) > SLACK,
+            ) > TOLERANCE_PX,
         );
-        if (under) faults.add(`overlap: ${word} and ${under.word}`);
-        placed.push({ ...line, word, text, scroller });
+        if (overlappedBox) faults.add(`overlap: ${word} and ${overlappedBox.word}`);
+        wordBoxes.push({ ...line, word, text, scroller });
       }
     }
   }
 
   const scrollers = [...document.querySelectorAll('div')]
-    .filter(scrolls)
+    .filter(isScrollable)
     .map((scroller) => [scroller, scroller.scrollTop]);
   const controls = root.querySelectorAll('[role="button"], [role="tab"], [role="radio"], [role="switch"]');
-  for (const control of [...controls].filter((each) => each.checkVisibility())) {
-    // A switch is worked by its whole row.
+  for (const control of [...controls].filter((element) => element.checkVisibility())) {
+    // A switch is operated through its whole row.
     const target =
       control.role === 'switch'
-        ? ancestors(control).findLast((each) => each.matches('[tabindex="-1"]'))
+        ? listAncestors(control).findLast((element) => element.matches('[tabindex="-1"]'))
         : control;
     const name = control.ariaLabel ?? control.textContent;
     target.scrollIntoView({ block: 'center' });
     const { x, y, width, height } = target.getBoundingClientRect();
     if (Math.min(width, height) < 43.9) faults.add(`small: ${name}`);
-    const touched = document.elementFromPoint(x + width / 2, y + height / 2);
-    const inReach = control.ariaDisabled ? touched !== null : target.contains(touched);
-    if (!inReach) faults.add(`out of reach: ${name}`);
+    const hitElement = document.elementFromPoint(x + width / 2, y + height / 2);
+    const isReachable = control.ariaDisabled ? hitElement !== null : target.contains(hitElement);
+    if (!isReachable) faults.add(`out of reach: ${name}`);
   }
   for (const [scroller, scrollTop] of scrollers) scroller.scrollTop = scrollTop;
   return [...faults];

@@ -1,14 +1,13 @@
 import { LANGUAGE_CODES } from '../src/i18n/languages';
-import { setDeviceLanguage } from './device-language';
 import { expect, test } from './fixtures';
-import { layoutFaults } from './layout-faults';
-import { SCREEN_GROUPS, ScreenWalker, visitGame } from './screen-groups';
+import { findLayoutFaults } from './layout-faults';
+import { SCREEN_GROUPS, ScreenWalker, visitStages } from './screen-groups';
 
 const LARGE_FONT_SIZE = 32;
 const VARIANTS = [
   { title: 'in all 15 languages', languageCodes: LANGUAGE_CODES, fontSize: 16 },
   {
-    title: 'case 13: with 200% text in German and Russian',
+    title: 'with 200% text in German and Russian',
     languageCodes: ['de', 'ru'],
     fontSize: LARGE_FONT_SIZE,
   },
@@ -19,11 +18,11 @@ async function setDefaultFontSize(page, fontSize: number) {
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
 }
 
-function createLayoutWalker(phone, languageCodes: string[]) {
-  return new ScreenWalker(phone, async (screenName) => {
+function createLayoutWalker(driver, languageCodes: string[]) {
+  return new ScreenWalker(driver, async (screenName) => {
     for (const languageCode of languageCodes) {
-      await setDeviceLanguage(phone, languageCode);
-      expect.soft(await phone.page.evaluate(layoutFaults), `${screenName} in ${languageCode}`).toEqual([]);
+      await driver.setDeviceLanguage(languageCode);
+      expect.soft(await driver.page.evaluate(findLayoutFaults), `${screenName} in ${languageCode}`).toEqual([]);
     }
   });
 }
@@ -36,24 +35,24 @@ for (const { title, languageCodes, fontSize } of VARIANTS) {
     test.beforeEach(({ page }) => setDefaultFontSize(page, fontSize));
 
     for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
-      test(`on ${groupName}`, ({ phone }) => visitScreens(createLayoutWalker(phone, languageCodes)));
+      test(`on ${groupName}`, ({ driver }) => visitScreens(createLayoutWalker(driver, languageCodes)));
     }
 
     // A run keeps the word set that it started with, so each language needs its own run.
-    test("with each language's word set", async ({ phone }) => {
-      await phone.open('/?sample=200&seed=1');
+    test("with each language's word set", async ({ driver }) => {
+      await driver.loadUrl('/category/language?sample=200&seed=1');
       for (const languageCode of languageCodes) {
-        await setDeviceLanguage(phone, languageCode);
-        await visitGame(createLayoutWalker(phone, [languageCode]), 'language');
+        await driver.setDeviceLanguage(languageCode);
+        await visitStages(createLayoutWalker(driver, [languageCode]), 'language');
       }
     });
   });
 }
 
-test("text follows the device's font size", async ({ phone, page }) => {
+test("text follows the device's font size", async ({ driver, page }) => {
   await setDefaultFontSize(page, LARGE_FONT_SIZE);
-  await phone.open('/');
-  await expect(phone.text('Novice')).toHaveCSS('font-size', '32px');
+  await driver.loadUrl('/');
+  await expect(page.getByText('Novice')).toHaveCSS('font-size', '32px');
 });
 
 test('the layout check finds each kind of fault', async ({ page }) => {
@@ -62,7 +61,7 @@ test('the layout check finds each kind of fault', async ({ page }) => {
     <div style="width: 30px; overflow-wrap: anywhere">Snapped</div>
     <div>Under</div><div style="margin-top: -1em">Over</div>
     <button role="button" style="position: fixed; top: 200vh" aria-label="Lost"></button>`);
-  expect(await page.evaluate(layoutFaults)).toEqual([
+  expect(await page.evaluate(findLayoutFaults)).toEqual([
     'cut off: Clipped',
     'broken: Snapped',
     'overlap: Over and Under',

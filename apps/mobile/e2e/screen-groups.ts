@@ -1,131 +1,140 @@
-import { selectImportFile, SMALL_EXPORT } from './import-file';
-import type { Phone } from './phone';
-import { BLUNDERS } from './players';
-import { begin, hearVerdict, playSession } from './players/player';
+import { PLAYERS } from '../test/players';
+import { playSession, playTrial, startRun, waitForVerdict } from '../test/players/session';
+import type { BrowserDriver } from './browser-driver';
 
 const TAB_NAMES = ['home', 'progress', 'achievements', 'settings'];
+const EXPORT_PATH = `${__dirname}/../test/fixtures/export-v1.json`;
 
 /** Navigates by test id, so it works in any language, and calls `onScreen` with the name of each screen. */
 export class ScreenWalker {
   constructor(
-    readonly phone: Phone,
+    readonly driver: BrowserDriver,
     private readonly onScreen: (screenName: string) => Promise<void>,
   ) {}
 
-  async selectTab(tabName: string) {
-    await this.phone.tap(this.phone.page.getByRole('tab').nth(TAB_NAMES.indexOf(tabName)));
-  }
-
-  async tapControl(testId: string) {
-    await this.phone.sees(this.phone.id(testId));
-    await this.phone.tap(this.phone.id(testId).first());
-  }
-
-  async inspectScreen(screenName: string, animationMs = 300) {
-    await this.phone.wait(animationMs);
+  async inspectScreen(screenName: string, animationMs = 0) {
+    await this.driver.advanceTime(animationMs);
     await this.onScreen(screenName);
   }
 
+  async pressAndInspect(testId: string, screenName: string, animationMs = 0) {
+    await this.driver.pressControl(testId);
+    await this.inspectScreen(screenName, animationMs);
+  }
+
   async inspectLinkedScreen(testId: string) {
-    await this.tapControl(testId);
-    await this.inspectScreen(testId);
-    await this.tapControl('back');
+    await this.pressAndInspect(testId, testId);
+    await this.driver.pressControl('back');
   }
 
   async inspectTabs() {
-    for (const tabName of TAB_NAMES) {
-      await this.selectTab(tabName);
-      await this.inspectScreen(tabName);
+    for (const [index, tabName] of TAB_NAMES.entries()) {
+      await this.driver.selectTab(index);
+      await this.inspectScreen(tabName, 300);
     }
   }
 }
 
 async function visitNewPlayerScreens(walker: ScreenWalker) {
-  const { phone } = walker;
-  for (const path of ['/nowhere', '/result', '/play/speed/1', '/trend/speed', '/paywall?store=offline']) {
-    await phone.open(path);
-    await walker.inspectScreen(path);
+  const { driver } = walker;
+  for (const url of ['/nowhere', '/result', '/play/speed/1', '/trend/speed', '/paywall?store=offline']) {
+    await driver.loadUrl(url);
+    await walker.inspectScreen(url, 300);
   }
 
-  await phone.open('/?store=pending');
+  await driver.loadUrl('/?store=pending');
   await walker.inspectLinkedScreen('tile-logic');
+  await walker.inspectLinkedScreen('tile-speed');
   await walker.inspectTabs();
   await walker.inspectLinkedScreen('language');
   await walker.inspectLinkedScreen('licences');
 
-  await walker.tapControl('reset');
-  await walker.inspectScreen('reset dialog');
-  await walker.tapControl('cancel');
+  await walker.pressAndInspect('reset', 'reset dialog');
+  await driver.pressControl('cancel');
 
-  await selectImportFile(phone, SMALL_EXPORT);
-  await phone.sees(phone.id('cancel'));
-  await walker.inspectScreen('import dialog');
-  await walker.tapControl('cancel');
+  await driver.selectImportFile(EXPORT_PATH);
+  await driver.waitForElements('cancel');
+  await walker.inspectScreen('import dialog', 300);
+  await driver.pressControl('cancel');
 
-  await walker.tapControl('premium');
-  await walker.inspectScreen('paywall', 1000);
-  await walker.tapControl('buy');
-  await walker.inspectScreen('pending purchase', 1000);
+  await walker.pressAndInspect('premium', 'paywall', 700);
+  await walker.pressAndInspect('buy', 'pending purchase', 700);
 }
 
 async function visitHistoryScreens(walker: ScreenWalker) {
-  const { phone } = walker;
-  await phone.open('/?sample=200');
+  const { driver } = walker;
+  await driver.loadUrl('/?sample=200');
   await walker.inspectTabs();
-  await walker.selectTab('progress');
+  await driver.selectTab(TAB_NAMES.indexOf('progress'));
   for (const categoryId of ['memory', 'speed', 'flexibility']) {
     await walker.inspectLinkedScreen(`best-${categoryId}`);
   }
+  await driver.loadUrl('/circuit');
+  await walker.inspectScreen('circuit', 300);
+}
 
-  await phone.open('/play/logic/10?from=circuit&seed=1');
-  await walker.inspectScreen('countdown');
-  await phone.pause();
+async function visitSessionScreens(walker: ScreenWalker) {
+  const { driver } = walker;
+  await driver.loadUrl('/play/logic/10?from=circuit&sample=200&seed=1');
+  await walker.inspectScreen('countdown', 300);
+  await driver.pauseRun();
   await walker.inspectScreen('pause');
-  await phone.page.keyboard.press('Escape');
-  await playSession(phone, BLUNDERS.logic);
-  await walker.inspectScreen('result', 1500);
+  await driver.pressControl('resume');
+  await playSession(driver, { answerTrial: PLAYERS.logic.guessAnswer });
+  await walker.inspectScreen('failed result');
   await walker.inspectLinkedScreen('review');
-  await phone.open('/circuit');
-  await walker.inspectScreen('circuit');
+
+  // Attention's player reads no text, so it can pass in any language.
+  await driver.loadUrl('/play/attention/1?seed=1');
+  await playSession(driver, PLAYERS.attention, 1);
+  await walker.inspectScreen('passed result');
+
+  await driver.loadUrl('/endless/attention?seed=1');
+  await startRun(driver);
+  await playTrial(driver, PLAYERS.attention);
+  await walker.inspectScreen('endless', 200);
+  for (let missCount = 0; missCount < 3; missCount += 1) await playTrial(driver, PLAYERS.attention, false);
+  await walker.inspectScreen('endless summary', 1500);
 }
 
-/** Starts and ends on Home. */
-export async function visitGame(walker: ScreenWalker, categoryId: string) {
-  const { phone } = walker;
-  const submitAnyAnswer = BLUNDERS[categoryId];
-  await walker.tapControl(`tile-${categoryId}`);
-  await walker.inspectScreen(`${categoryId} levels`);
+/** Starts and ends on the game's Category screen. */
+export async function visitStages(walker: ScreenWalker, categoryId: string) {
+  const { driver } = walker;
+  const player = PLAYERS[categoryId];
+  await walker.pressAndInspect('how-to-play', `${categoryId} example`);
+  if (await driver.isVisible('begin-example')) await driver.pressControl('begin-example');
+  await player.guessAnswer(driver);
+  await waitForVerdict(driver);
+  await walker.inspectScreen(`${categoryId} example explanation`, 300);
+  await driver.pressControl('back');
 
-  await walker.tapControl('how-to-play');
-  await walker.inspectScreen(`${categoryId} example`);
-  if (await phone.id('begin-example').count()) await walker.tapControl('begin-example');
-  await submitAnyAnswer(phone);
-  await hearVerdict(phone);
-  await walker.inspectScreen(`${categoryId} example explanation`);
-  await walker.tapControl('back');
-
-  await walker.tapControl('practice');
-  await begin(phone);
-  await walker.inspectScreen(`${categoryId} stage`, categoryId === 'speed' ? 200 : 1100);
-  await submitAnyAnswer(phone);
-  await phone.sees(phone.id('verdict'));
+  await driver.pressControl('practice');
+  await startRun(driver);
+  await walker.inspectScreen(`${categoryId} stage`, categoryId === 'flexibility' ? 1100 : 200);
+  await player.guessAnswer(driver);
+  await driver.waitForElements('verdict');
   await walker.inspectScreen(`${categoryId} verdict`, 100);
-  await hearVerdict(phone);
-  if (await phone.id('solution').count()) await walker.inspectScreen(`${categoryId} explanation`);
-  await walker.tapControl('finish');
+  await waitForVerdict(driver);
+  if (await driver.isVisible('solution')) await walker.inspectScreen(`${categoryId} explanation`, 300);
+  await driver.pressControl('finish');
   if (categoryId === 'memory') await walker.inspectScreen('practice summary');
-  await walker.tapControl('to-category');
-  await walker.tapControl('back');
+  await driver.pressControl('to-category');
 }
 
-async function visitAllGames(walker: ScreenWalker) {
-  await walker.phone.open('/?sample=200&seed=1');
-  for (const categoryId of Object.keys(BLUNDERS)) await visitGame(walker, categoryId);
+async function visitGames(walker: ScreenWalker, categoryIds: string[]) {
+  await walker.driver.loadUrl('/?sample=200&seed=1');
+  for (const categoryId of categoryIds) {
+    await walker.pressAndInspect(`tile-${categoryId}`, `${categoryId} levels`);
+    await visitStages(walker, categoryId);
+    await walker.driver.pressControl('back');
+  }
 }
 
-/** Together, the groups cover every screen and stage. */
+/** Together, the groups cover every screen and stage. They take about equally long, to balance the workers. */
 export const SCREEN_GROUPS = {
-  'game screens': visitAllGames,
+  'the first four games': (walker: ScreenWalker) => visitGames(walker, Object.keys(PLAYERS).slice(0, 4)),
+  'the last four games': (walker: ScreenWalker) => visitGames(walker, Object.keys(PLAYERS).slice(4)),
+  'session screens': visitSessionScreens,
   'screens with history': visitHistoryScreens,
   'new player screens': visitNewPlayerScreens,
 };

@@ -1,9 +1,9 @@
 import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 
-import { Phone } from '../e2e/phone';
-import { memory } from '../e2e/players/memory';
-import { begin, playSession } from '../e2e/players/player';
+import { BrowserDriver } from '../e2e/browser-driver';
+import { memoryPlayer } from '../test/players/memory';
+import { playSession, startRun } from '../test/players/session';
 import { chromiumPath } from './chromium';
 import { WORKSPACE_ROOT } from './production-bundles';
 import { exportWebBuild, serveWebBuild } from './web-export';
@@ -11,29 +11,29 @@ import { exportWebBuild, serveWebBuild } from './web-export';
 const OUTPUT_DIRECTORY = join(WORKSPACE_ROOT, 'docs/screenshots');
 const ANIMATION_MS = 1500;
 
-async function saveScreenshot(phone: Phone, name: string): Promise<void> {
-  await phone.page.mouse.move(0, 0);
-  await phone.wait(ANIMATION_MS);
-  await phone.page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.png`), animations: 'disabled' });
+async function saveScreenshot(driver: BrowserDriver, name: string): Promise<void> {
+  await driver.page.mouse.move(0, 0);
+  await driver.advanceTime(ANIMATION_MS);
+  await driver.page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.png`), animations: 'disabled' });
 }
 
-async function captureScreens(phone: Phone): Promise<void> {
-  await phone.stopClockAt('2026-06-10T18:00:00');
-  await phone.open('/?sample=34&seed=1');
-  await saveScreenshot(phone, 'home');
+async function captureScreens(driver: BrowserDriver): Promise<void> {
+  await driver.stopClock('2026-06-10T18:00:00');
+  await driver.loadUrl('/?sample=34&seed=1');
+  await saveScreenshot(driver, 'home');
 
-  await phone.open('/play/memory/5?seed=2');
-  await playSession(phone, memory, 1);
-  await saveScreenshot(phone, 'result');
-  await phone.id('review').click();
-  await saveScreenshot(phone, 'review');
+  await driver.loadUrl('/play/memory/5?seed=2');
+  await playSession(driver, memoryPlayer, 1);
+  await saveScreenshot(driver, 'result');
+  await driver.pressControl('review');
+  await saveScreenshot(driver, 'review');
 
-  await phone.page.emulateMedia({ colorScheme: 'dark' });
-  await phone.open('/play/logic/4?seed=1');
-  await begin(phone);
-  await saveScreenshot(phone, 'logic');
-  await phone.open('/progress');
-  await saveScreenshot(phone, 'progress');
+  await driver.page.emulateMedia({ colorScheme: 'dark' });
+  await driver.loadUrl('/play/logic/4?seed=1');
+  await startRun(driver);
+  await saveScreenshot(driver, 'logic');
+  await driver.loadUrl('/progress');
+  await saveScreenshot(driver, 'progress');
 }
 
 async function writeScreenshots(): Promise<void> {
@@ -42,7 +42,7 @@ async function writeScreenshots(): Promise<void> {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
     const page = await browser.newPage({ baseURL, locale: 'en-US', viewport: { width: 390, height: 844 } });
-    await captureScreens(new Phone(page));
+    await captureScreens(new BrowserDriver(page));
   } finally {
     await browser.close();
   }

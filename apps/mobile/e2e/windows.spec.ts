@@ -1,0 +1,40 @@
+import { PLAYERS } from '../test/players';
+import { playTrial, startRun } from '../test/players/session';
+import { expect, test } from './fixtures';
+import { findLayoutFaults } from './layout-faults';
+
+const WINDOW_SIZES = {
+  'split screen': [412, 430],
+  landscape: [844, 390],
+  'unfolded phone': [841, 673],
+  tablet: [820, 1180],
+};
+
+/** Runs in the page. Lists the answer targets that overlap each other or are not wholly in the window. */
+function findBoardFaults() {
+  const TOLERANCE_PX = 1;
+  const targets = [...document.querySelectorAll('[data-testid]')]
+    .filter((element) => /^(cell-|option-|slot-|check$|touch-area$)/.test(element.dataset.testid))
+    .map((element) => ({ testId: element.dataset.testid, ...element.getBoundingClientRect().toJSON() }));
+  return targets.flatMap(({ testId, left, right, top, bottom }, index) => {
+    if (Math.max(-left, -top, right - innerWidth, bottom - innerHeight) > TOLERANCE_PX) return `outside: ${testId}`;
+    return targets
+      .slice(index + 1)
+      .filter((other) => Math.min(other.right - left, right - other.left, other.bottom - top, bottom - other.top) > TOLERANCE_PX)
+      .map((other) => `overlap: ${testId} and ${other.testId}`);
+  });
+}
+
+for (const [categoryId, player] of Object.entries(PLAYERS)) {
+  test(`${categoryId} level 10 fits each window after a resize during a trial`, async ({ driver, page }) => {
+    await driver.loadUrl(`/play/${categoryId}/10?sample=80&seed=1`);
+    await startRun(driver);
+    for (const [windowName, [width, height]] of Object.entries(WINDOW_SIZES)) {
+      await driver.advanceTime(200);
+      await driver.resize(width, height);
+      expect.soft(await page.evaluate(findBoardFaults), windowName).toEqual([]);
+      expect.soft(await page.evaluate(findLayoutFaults), windowName).toEqual([]);
+      expect(await playTrial(driver, player), windowName).toBe('Correct');
+    }
+  });
+}
