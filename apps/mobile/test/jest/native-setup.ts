@@ -10,6 +10,12 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {}, pause() {}, release() {} })),
 }));
 
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = jest.requireActual('../../app.json').expo;
+  return { __esModule: true, ...constants, default: { ...constants.default, expoConfig } };
+});
+
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 jest.mock('expo-haptics', () => ({

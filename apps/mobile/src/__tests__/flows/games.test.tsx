@@ -5,7 +5,9 @@ import { CATEGORY_IDS } from '@/rules/categories';
 
 import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
-import { playSession, waitForVerdict } from '../../../test/players/session';
+import { playSession, playTrial, startRun, waitForVerdict } from '../../../test/players/session';
+
+const TRIALS_BEFORE_LEVEL_11 = 30;
 
 describe.each(CATEGORY_IDS)('%s', (categoryId) => {
   const player = PLAYERS[categoryId];
@@ -44,6 +46,17 @@ describe.each(CATEGORY_IDS)('%s', (categoryId) => {
       expect(screen.getByTestId('accuracy')).toHaveTextContent('100%');
       expect(screen.getByText('Category complete')).toBeOnTheScreen();
       expect(screen.queryByText('Next level')).toBeNull();
+    });
+
+    test('the same player climbs past level 10 in Endless', async () => {
+      const app = await launchApp({ route: `/endless/${categoryId}`, premium: true });
+      await startRun(app);
+      for (let index = 0; index <= TRIALS_BEFORE_LEVEL_11; index += 1) {
+        expect(await playTrial(app, player)).toBe('Correct');
+      }
+      await app.pressControl('pause');
+      await app.pressControl('quit');
+      expect(screen.getByTestId('reached-level')).toHaveTextContent('11');
     });
   }
 

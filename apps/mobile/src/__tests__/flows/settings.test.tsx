@@ -13,14 +13,15 @@ function getTitle(name = 'Settings') {
 }
 
 function getSwitch(name: string) {
-  return screen.getByRole('switch', { name });
+  return screen.getByLabelText(name);
 }
 
 describe('switches', () => {
   test('each has a native accessibility label', async () => {
-    await launchApp({ route: '/settings' });
-    const labels = screen.getAllByRole('switch').map((element) => element.props.accessibilityLabel);
+    const app = await launchApp({ route: '/settings' });
+    const labels = (await app.readElements({ role: 'switch' })).map(({ label }) => label);
     expect(labels).toEqual(['Sound', 'Haptics', 'Relaxed pace']);
+    for (const label of labels) expect(getSwitch(label)).toHaveProp('accessibilityLabel', label);
   });
 
   test('a tap on a switch toggles it once', async () => {
