@@ -4,8 +4,8 @@ export function evaluateTokens(tokens: (number | string)[]): number {
   for (let index = 1; index < tokens.length; index += 2) {
     const sign = tokens[index];
     const operand = Number(tokens[index + 1]);
-    if (sign === '×' || sign === '·') terms.push(terms.pop() * operand);
-    else if (sign === '÷' || sign === ':') terms.push(terms.pop() / operand);
+    if (sign === '×' || sign === '·') terms.push(terms.pop()! * operand);
+    else if (sign === '÷' || sign === ':') terms.push(terms.pop()! / operand);
     else terms.push(sign === '+' ? operand : -operand);
   }
   return terms.reduce((total, term) => total + term);
@@ -15,13 +15,13 @@ export function evaluateTokens(tokens: (number | string)[]): number {
 export function findSolutions(equation: string, options: number[]): number[] {
   return options.filter((option) => {
     const [left, right] = equation.replace('?', String(option)).split('=');
-    return evaluateTokens(left.match(/\d+|\S/g)) === Number(right);
+    return evaluateTokens(left.match(/\d+|\S/g)!) === Number(right);
   });
 }
 
 /** Parses "? × 7 = 56" or "7 × 8 = ?" into a trial whose unknown is `answer`. */
 export function parseEquation(equation: string, answer: number) {
-  const values = equation.match(/\d+|\?/g);
+  const values = equation.match(/\d+|\?/g)!;
   const numbers = values.map((value) => (value === '?' ? answer : Number(value)));
   return {
     operands: numbers.slice(0, -1),
