@@ -18,20 +18,17 @@ export interface PageProps {
   header?: ReactNode;
   /** The main actions, pinned to the bottom if the window is tall enough. */
   footer?: ReactNode;
-  /** Pins the footer at any text size. */
-  alwaysPinned?: boolean;
   /** Omits the bottom inset, which the tab bar applies. */
   inTabs?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling, centred column inside the safe area. */
-export function Page({ children, header, footer, alwaysPinned, inTabs, scrollRef }: PageProps): ReactNode {
+export function Page({ children, header, footer, inTabs, scrollRef }: PageProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { isCompact } = useWindowClass();
-  const isTallEnough = useWindowDimensions().height / useTextScale() >= MIN_PINNING_HEIGHT;
-  const isPinned = alwaysPinned || isTallEnough;
+  const isPinned = useWindowDimensions().height / useTextScale() >= MIN_PINNING_HEIGHT;
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const spacing = isCompact && styles.compact;
   const actions = footer && (

@@ -1,11 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { useIsNarrow } from '@/components/use-is-narrow';
+import { Metric, MetricRow } from '@/components/metric';
 import { useLocale } from '@/i18n/use-locale';
 import { type Session } from '@/rules/session';
 import type { LastResult } from '@/state/last-result';
@@ -13,33 +10,6 @@ import { space } from '@/theme/tokens';
 
 import { formatAnswerTime } from '../answer-time';
 import { useCountUp } from './use-count-up';
-
-interface MetricProps {
-  label: string;
-  value: string;
-  note?: string;
-  isRecord?: boolean;
-  testID: string;
-}
-
-function Metric({ label, value, note, isRecord, testID }: MetricProps): ReactNode {
-  const isNarrow = useIsNarrow();
-  return (
-    <View accessible style={!isNarrow && styles.column}>
-      <Text variant="caption" color="muted" align="center">
-        {label}
-      </Text>
-      <Text testID={testID} variant="heading" align="center">
-        {value}
-      </Text>
-      {note !== undefined && (
-        <Text variant="micro" bold={isRecord} color={isRecord ? 'good' : 'muted'} align="center">
-          {note}
-        </Text>
-      )}
-    </View>
-  );
-}
 
 function PointsMetric({ session: { points, accuracy } }: { session: Session }): ReactNode {
   const { t } = useTranslation();
@@ -66,9 +36,8 @@ function getTimeNote(
 export function MetricsCard({ result: { session, gains } }: { result: LastResult }): ReactNode {
   const { t } = useTranslation();
   const { percent } = useLocale();
-  const isNarrow = useIsNarrow();
   return (
-    <Card style={!isNarrow && styles.columns}>
+    <MetricRow>
       <PointsMetric session={session} />
       {session.avgReactionMs !== null && (
         <Metric
@@ -86,11 +55,6 @@ export function MetricsCard({ result: { session, gains } }: { result: LastResult
         note={gains.isNewBest ? t('result.newBest') : undefined}
         isRecord
       />
-    </Card>
+    </MetricRow>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.xs },
-  column: { flex: 1 },
-});

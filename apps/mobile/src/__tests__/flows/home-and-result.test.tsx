@@ -1,0 +1,94 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { CATEGORY_IDS } from '@/rules/categories';
+
+import { launchApp } from '../../../test/driver/app-driver';
+import { played } from '../../../test/played';
+import { PLAYERS } from '../../../test/players';
+import { playSession } from '../../../test/players/session';
+
+async function playLevel(categoryId, level, { missCount = 0, history = [], premium = true } = {}) {
+  const sessions = history.map((facts) => played({ categoryId, date: '2026-06-09', ...facts }));
+  const app = await launchApp({ route: `/play/${categoryId}/${level}?from=lesson`, premium, sessions });
+  await playSession(app, PLAYERS[categoryId], missCount);
+  return app;
+}
+
+describe('Home', () => {
+  const settings = { lastCategoryId: 'memory', lastLevel: 1 };
+
+  test('offers the next level once the last played one is passed', async () => {
+    const app = await launchApp({ sessions: [played({ date: '2026-06-09' })], settings });
+    await app.tap({ text: 'Next: Level 2' });
+    expect(screen.getByText('Memory · Level 2')).toBeOnTheScreen();
+  });
+
+  test('offers no next level after a failure', async () => {
+    await launchApp({ sessions: [played({ date: '2026-06-09', correct: 6 })], settings });
+    expect(screen.queryByTestId('continue-next')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the flame unlit until today has points', async () => {
+    await launchApp({ sessions: [played({ date: '2026-06-09' })] });
+    expect(screen.getByLabelText('Streak: 1 day. Earn points today to keep it.')).toBeOnTheScreen();
+  });
+
+  test('marks the premium games that a buyer has not tried as new', async () => {
+    await launchApp({ premium: true, sessions: [played({ categoryId: 'speed', date: '2026-06-09' })] });
+    const newIds = CATEGORY_IDS.filter((id) => within(screen.getByTestId(`tile-${id}`)).queryByText('New'));
+    expect(newIds).toEqual(['attention', 'numeric', 'language', 'patterns', 'flexibility']);
+  });
+
+  test('a locked game leads to its free example', async () => {
+    const app = await launchApp({ route: '/category/numeric' });
+    await app.tap({ text: 'Try it free' });
+    expect(screen.getByTestId('prompt')).toBeOnTheScreen();
+  });
+});
+
+describe('Result', () => {
+  test('names the bonus of a perfect session', async () => {
+    await playLevel('patterns', 1);
+    expect(screen.getByText('Perfect!')).toBeOnTheScreen();
+    expect(screen.getByTestId('points-earned')).toHaveTextContent('+150');
+    expect(screen.getByText('with 50 bonus')).toBeOnTheScreen();
+  });
+
+  test('gives the 80th level and a new rank a card each', async () => {
+    // 7 × 700 + 630 points before the session, and 1,050 in it, cross Expert's 6,000.
+    const history = CATEGORY_IDS.map((categoryId) => ({
+      categoryId,
+      level: categoryId === 'patterns' ? 9 : 10,
+    }));
+    await playLevel('patterns', 10, { history });
+    const [completion, rank] = screen.getAllByTestId('milestone');
+    expect(completion).toHaveTextContent(/All 80 levels passed/);
+    expect(rank).toHaveTextContent(/New rankExpert/);
+  });
+
+  test('tells a free player about Logic after Memory 3', async () => {
+    await playLevel('memory', 3, { history: [{ level: 2 }], premium: false });
+    expect(screen.getByText('Logic is free too')).toBeOnTheScreen();
+  });
+
+  test('says how close a failure was, with a tip', async () => {
+    await playLevel('patterns', 1, { missCount: 4 });
+    expect(screen.getByText('One more would have passed')).toBeOnTheScreen();
+    expect(screen.getByTestId('tip')).toHaveTextContent(/4/);
+  });
+
+  test('does not ask for a pass of a level that is already passed', async () => {
+    await playLevel('patterns', 1, { missCount: 4, history: [{ correct: 9 }] });
+    expect(screen.getByRole('heading')).toHaveTextContent('Not your best this time');
+  });
+
+  test('offers one session at Relaxed pace after a second failure', async () => {
+    const app = await playLevel('patterns', 1, { missCount: 4, history: [{ correct: 5 }] });
+    await app.tap({ text: 'Retry relaxed' });
+    await playSession(app, PLAYERS.patterns);
+    expect(app.store.getState()).toMatchObject({
+      lastResult: { session: { relaxed: true } },
+      settings: { relaxed: false },
+    });
+  });
+});
