@@ -7,10 +7,10 @@ import { countPlays } from '@/rules/levels';
 import { seededRandom, type Random } from '@/rules/random';
 import { PASS_MARK, withScore, type Session } from '@/rules/session';
 import type { Services } from '@/services/services';
-import { ENTITLEMENT_RECORD, premiumConfirmed } from '@/state/entitlement';
+import { entitlementSlice, premiumConfirmed } from '@/state/entitlement';
 import { mergeSessions } from '@/state/history';
-import { syncWithStorage } from '@/state/saver';
-import { openStore } from '@/state/store';
+import { selectStorageError } from '@/state/storage-status';
+import { flushStorage, openStore } from '@/state/store';
 
 const SESSIONS_A_DAY = 10;
 const MS_BETWEEN_SESSIONS = 300_000;
@@ -80,10 +80,10 @@ export function sampleSessions(count: number, now: number, seed = 1): Session[] 
 
 /** Stores a premium player with `count` sessions, unless someone has already played or paid here. */
 export async function addSamplePlayer(services: Services, count: number): Promise<void> {
-  if ((await services.storage.getAllKeys()).some((key) => key.endsWith(ENTITLEMENT_RECORD.name))) return;
+  if ((await services.storage.getAllKeys()).some((key) => key.endsWith(entitlementSlice.name))) return;
   const { dispatch, getState } = openStore(services);
-  await dispatch(syncWithStorage());
-  if (getState().saving.fault || countPlays(getState().records.levels) > 0) return;
+  await dispatch(flushStorage());
+  if (selectStorageError(getState()) || countPlays(getState().records.levels) > 0) return;
   dispatch(premiumConfirmed(new Date().toISOString()));
   await dispatch(mergeSessions(sampleSessions(count, Date.now())));
 }

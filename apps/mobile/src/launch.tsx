@@ -2,10 +2,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { Provider } from 'react-redux';
 
-import { AppProviders } from './screens/shell/app-providers';
-import { StorageNotices, WhenLoaded } from './screens/shell/storage-watch';
+import { AppRoot } from './screens/shell/app-root';
 import type { Services } from './services/services';
 import { openStore } from './state/store';
 
@@ -18,14 +16,9 @@ export function launch(services: Services): void {
 
   function Root(): ReactNode {
     return (
-      <Provider store={store}>
-        <WhenLoaded>
-          <AppProviders>
-            <ExpoRoot context={routes} />
-            <StorageNotices />
-          </AppProviders>
-        </WhenLoaded>
-      </Provider>
+      <AppRoot store={store}>
+        <ExpoRoot context={routes} />
+      </AppRoot>
     );
   }
   registerRootComponent(Root);

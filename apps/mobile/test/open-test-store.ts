@@ -1,12 +1,12 @@
 import type { Services } from '@/services/services';
 import { noUsage } from '@/services/usage';
-import { openStore, type AppStore } from '@/state/store';
+import { flushStorage, openStore, type AppStore } from '@/state/store';
 
 import { testStoreFor } from '../dev/test-store';
 import { StandInStorage } from './stand-in-storage';
 
 /** Launches the app's store on stand-ins, and waits for it to load. Pass the same storage again to relaunch. */
-export function openTestStore(services: Partial<Services> = {}): Promise<AppStore> {
+export async function openTestStore(services: Partial<Services> = {}): Promise<AppStore> {
   const store = openStore({
     billing: testStoreFor(null),
     storage: new StandInStorage(),
@@ -14,5 +14,6 @@ export function openTestStore(services: Partial<Services> = {}): Promise<AppStor
     nextSeed: () => 1,
     ...services,
   });
-  return new Promise((resolve) => store.subscribe(() => store.getState().saving.loaded && resolve(store)));
+  await store.dispatch(flushStorage());
+  return store;
 }

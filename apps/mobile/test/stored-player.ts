@@ -1,6 +1,7 @@
+import { exportProgress, importProgress, planImport } from '@/backup/backup-actions';
 import type { Session } from '@/rules/session';
 import { premiumConfirmed } from '@/state/entitlement';
-import { mergeSessions } from '@/state/history';
+import { loadHistory, mergeSessions } from '@/state/history';
 import { finishSession, type PlayedSession } from '@/state/progress-actions';
 import { changeSettings } from '@/state/settings';
 import type { AppStore } from '@/state/store';
@@ -16,10 +17,9 @@ export function pastSessions(count: number, seed = 1) {
   return sampleSessions(count, Date.parse('2025-06-10T12:00:00Z') + seed, seed);
 }
 
-/** Waits for the saves already under way, and starts none. */
-export async function settle(store: AppStore) {
-  await store.dispatch((_dispatch, _getState, { saver }) => saver.inTurn(async () => {}));
-  await new Promise(setImmediate);
+/** Waits for the pending writes, which on the stand-in are all microtasks. It starts none. */
+export function settle() {
+  return new Promise(setImmediate);
 }
 
 /** The storage of a premium player who chose German and played these sessions. */
@@ -47,20 +47,33 @@ export async function play(store: AppStore, facts: Partial<PlayedSession> = {}) 
   };
   store.dispatch(finishSession(played, []));
   const { session } = store.getState().lastResult!;
-  await settle(store);
+  await settle();
   return session;
 }
 
-export function fileOf(text: string) {
-  return { bytes: Buffer.byteLength(text), text: async () => text };
+export function createPickedFile(text: string) {
+  return { size: Buffer.byteLength(text), text: async () => text };
 }
 
-/** All of the state that outlives the app. */
-export function keptBy(store: AppStore) {
-  const { records, settings, entitlement } = store.getState();
-  return { records, settings, entitlement };
+export async function exportText(store: AppStore) {
+  return (await store.dispatch(exportProgress()))!.text;
 }
 
-export async function keptIn(storage: StandInStorage) {
-  return keptBy(await openTestStore({ storage }));
+/** Resolves to the number of sessions added. */
+export async function importText(store: AppStore, text: string) {
+  const { progress } = await store.dispatch(planImport(createPickedFile(text)));
+  return store.dispatch(importProgress(progress));
+}
+
+export async function loadSessions(store: AppStore) {
+  return (await store.dispatch(loadHistory())).sessions;
+}
+
+export function getPersistentState(store: AppStore) {
+  const { lastResult, review, storageStatus, ...state } = store.getState();
+  return state;
+}
+
+export async function loadPersistentState(storage: StandInStorage) {
+  return getPersistentState(await openTestStore({ storage }));
 }

@@ -23,48 +23,51 @@ export type AchievementId = (typeof ACHIEVEMENT_IDS)[number];
 /** When each earned achievement was earned. */
 export type EarnedAchievements = Partial<Record<AchievementId, string>>;
 
-interface Standing {
+interface GoalInputs {
   levels: PlayedLevels;
   dailyPoints: DailyPoints;
   today: DayKey;
 }
 
-type Gauge = (standing: Standing) => number;
+type Metric = (inputs: GoalInputs) => number;
 
-function perCategory(levels: PlayedLevels, read: (levels: PlayedLevels, id: CategoryId) => number): number[] {
+function mapCategories(
+  levels: PlayedLevels,
+  read: (levels: PlayedLevels, id: CategoryId) => number,
+): number[] {
   return CATEGORY_IDS.map((categoryId) => read(levels, categoryId));
 }
 
-const GAUGES = {
+const METRICS = {
   sessions: ({ levels }) => countPlays(levels),
   accuracy: ({ levels }) => Math.max(0, ...Object.values(levels).map((level) => level.bestAccuracy)),
-  levelUnlocked: ({ levels }) => Math.max(...perCategory(levels, highestUnlocked)),
-  levelPassed: ({ levels }) => Math.max(...perCategory(levels, highestPassed)),
+  levelUnlocked: ({ levels }) => Math.max(...mapCategories(levels, highestUnlocked)),
+  levelPassed: ({ levels }) => Math.max(...mapCategories(levels, highestPassed)),
   categories: ({ levels }) => new Set(Object.values(levels).map((level) => level.categoryId)).size,
   days: ({ dailyPoints, today }) => getStreakLength(dailyPoints, today),
   points: ({ dailyPoints }) => totalOf(dailyPoints),
-  levels: ({ levels }) => sum(perCategory(levels, highestUnlocked)),
-} satisfies Record<string, Gauge>;
+  levels: ({ levels }) => sum(mapCategories(levels, highestUnlocked)),
+} satisfies Record<string, Metric>;
 
-/** An achievement is earned when its gauge reaches its target. */
-export const GOALS: Record<AchievementId, { gauge: keyof typeof GAUGES; target: number }> = {
-  firstSession: { gauge: 'sessions', target: 1 },
-  firstPerfect: { gauge: 'accuracy', target: 100 },
-  levelFive: { gauge: 'levelUnlocked', target: 5 },
-  levelTen: { gauge: 'levelPassed', target: TOP_LEVEL },
-  allCategories: { gauge: 'categories', target: CATEGORY_IDS.length },
-  streak3: { gauge: 'days', target: 3 },
-  streak7: { gauge: 'days', target: 7 },
-  points1k: { gauge: 'points', target: 1_000 },
-  points10k: { gauge: 'points', target: 10_000 },
-  sessions50: { gauge: 'sessions', target: 50 },
-  allLevels: { gauge: 'levels', target: CATEGORY_IDS.length * TOP_LEVEL },
+/** An achievement is earned when its metric reaches its target. */
+export const GOALS: Record<AchievementId, { metric: keyof typeof METRICS; target: number }> = {
+  firstSession: { metric: 'sessions', target: 1 },
+  firstPerfect: { metric: 'accuracy', target: 100 },
+  levelFive: { metric: 'levelUnlocked', target: 5 },
+  levelTen: { metric: 'levelPassed', target: TOP_LEVEL },
+  allCategories: { metric: 'categories', target: CATEGORY_IDS.length },
+  streak3: { metric: 'days', target: 3 },
+  streak7: { metric: 'days', target: 7 },
+  points1k: { metric: 'points', target: 1_000 },
+  points10k: { metric: 'points', target: 10_000 },
+  sessions50: { metric: 'sessions', target: 50 },
+  allLevels: { metric: 'levels', target: CATEGORY_IDS.length * TOP_LEVEL },
 };
 
-export function headwayOn(id: AchievementId, standing: Standing): number {
-  return GAUGES[GOALS[id].gauge](standing);
+export function getGoalProgress(id: AchievementId, inputs: GoalInputs): number {
+  return METRICS[GOALS[id].metric](inputs);
 }
 
-export function newlyEarned(earned: EarnedAchievements, standing: Standing): AchievementId[] {
-  return ACHIEVEMENT_IDS.filter((id) => !earned[id] && headwayOn(id, standing) >= GOALS[id].target);
+export function listNewlyEarned(earned: EarnedAchievements, inputs: GoalInputs): AchievementId[] {
+  return ACHIEVEMENT_IDS.filter((id) => !earned[id] && getGoalProgress(id, inputs) >= GOALS[id].target);
 }

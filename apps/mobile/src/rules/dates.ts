@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 /** A local calendar date, as YYYY-MM-DD. */
 export type DayKey = string;
 
+export const DAY_MS = 86_400_000;
+
 export function dayOf(moment: Date | string | number): DayKey {
   return dayjs(moment).format('YYYY-MM-DD');
 }
@@ -20,6 +22,11 @@ export function dayBefore(day: DayKey): DayKey {
 /** The `count` days that end on `lastDay`, oldest first. */
 export function daysUpTo(lastDay: DayKey, count: number): DayKey[] {
   return Array.from({ length: count }, (_, index) => shiftDay(lastDay, index + 1 - count));
+}
+
+/** Days from the UTC date of `timestamp` to `localDate`: −1, 0 or 1 in any time zone. */
+export function getUtcDayOffset(localDate: DayKey, timestamp: string): number {
+  return Date.parse(localDate) / DAY_MS - Math.floor(Date.parse(timestamp) / DAY_MS);
 }
 
 export function msUntilMidnight(now: Date): number {

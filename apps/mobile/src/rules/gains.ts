@@ -36,7 +36,7 @@ function getFastestPassMs({ levels }: PlayerRecords, session: Session): number |
   return progressAt(levels, session)?.fastestPassMs[session.relaxed ? 'relaxed' : 'standard'] ?? null;
 }
 
-export function gainsFrom(session: Session, before: PlayerRecords, after: PlayerRecords): Gains {
+export function getGains(session: Session, before: PlayerRecords, after: PlayerRecords): Gains {
   const previousBest = progressAt(before.levels, session)?.bestAccuracy ?? null;
   const previousFastestMs = getFastestPassMs(before, session);
   const totalPoints = totalOf(after.dailyPoints);

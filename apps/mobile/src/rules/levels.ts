@@ -61,7 +61,9 @@ export function playedIn(levels: PlayedLevels, categoryId: CategoryId): LevelPro
 
 /** 0 until level 1 is passed. */
 export function highestPassed(levels: PlayedLevels, categoryId: CategoryId): number {
-  return playedIn(levels, categoryId).findLast(({ bestAccuracy }) => isPass(bestAccuracy))?.level ?? 0;
+  const isPassed = (level: number): boolean =>
+    isPass(progressAt(levels, { categoryId, level })?.bestAccuracy ?? 0);
+  return LEVEL_NUMBERS.findLast(isPassed) ?? 0;
 }
 
 export function highestUnlocked(levels: PlayedLevels, categoryId: CategoryId): number {

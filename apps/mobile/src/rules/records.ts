@@ -1,4 +1,5 @@
-import { newlyEarned, type EarnedAchievements } from './achievements';
+import { listNewlyEarned, type EarnedAchievements } from './achievements';
+import type { LevelRef } from './categories';
 import type { DailyPoints } from './daily-points';
 import type { DayKey } from './dates';
 import { levelKey, progressAt, updateLevelProgress, type PlayedLevels } from './levels';
@@ -11,12 +12,22 @@ export interface PlayerRecords {
   achievements: EarnedAchievements;
   /** The levels as they stood before the latest day of play, so that the day's circuit holds still. */
   daybreak: { date: DayKey; levels: PlayedLevels } | null;
+  lastPlayed: LevelRef | null;
 }
 
-export const NO_RECORDS: PlayerRecords = { levels: {}, dailyPoints: {}, achievements: {}, daybreak: null };
+export const NO_RECORDS: PlayerRecords = {
+  levels: {},
+  dailyPoints: {},
+  achievements: {},
+  daybreak: null,
+  lastPlayed: null,
+};
 
-/** Applies finished sessions, oldest first. Finishing, recovery and import all come through here. */
+/** Applies finished sessions, in order of play. Live play, a rebuild and an import all use it. */
 export function applySessions(records: PlayerRecords, sessions: readonly Session[]): PlayerRecords {
+  const last = sessions.at(-1);
+  if (!last) return records;
+
   // Copied once and then changed in place, so that replaying years of history stays linear.
   const levels = { ...records.levels };
   const dailyPoints = { ...records.dailyPoints };
@@ -27,9 +38,10 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
     if (daybreak?.date !== session.date) daybreak = { date: session.date, levels: { ...levels } };
     levels[levelKey(session)] = updateLevelProgress(progressAt(levels, session), session);
     dailyPoints[session.date] = (dailyPoints[session.date] ?? 0) + session.points;
-    for (const id of newlyEarned(achievements, { levels, dailyPoints, today: session.date })) {
+    for (const id of listNewlyEarned(achievements, { levels, dailyPoints, today: session.date })) {
       achievements[id] = session.endedAt;
     }
   }
-  return { levels, dailyPoints, achievements, daybreak };
+  const lastPlayed = { categoryId: last.categoryId, level: last.level };
+  return { levels, dailyPoints, achievements, daybreak, lastPlayed };
 }

@@ -3,7 +3,7 @@ import type { DayKey } from './dates';
 
 export const PASS_MARK = 70;
 const POINTS_PER_ANSWER = 10;
-const FLAWLESS_BONUS = 50;
+export const PERFECT_BONUS = 50;
 
 /** What happened in a session. Its score follows from these. */
 export interface SessionFacts extends LevelRef {
@@ -19,6 +19,8 @@ export interface SessionFacts extends LevelRef {
   /** The game's own whole-number measure: longest sequence, false taps, or switch cost in milliseconds. */
   measure: number | null;
   relaxed: boolean;
+  /** Added to `endedAt` to give the order of play. Present only if the clock had been set back. */
+  orderOffsetMs?: number;
 }
 
 export interface Session extends SessionFacts {
@@ -26,9 +28,13 @@ export interface Session extends SessionFacts {
   points: number;
 }
 
+export function getAccuracy(correct: number, total: number): number {
+  return Math.round((100 * correct) / total);
+}
+
 export function withScore(facts: SessionFacts): Session {
-  const accuracy = Math.round((100 * facts.correct) / facts.total);
-  const bonus = accuracy === 100 ? FLAWLESS_BONUS : 0;
+  const accuracy = getAccuracy(facts.correct, facts.total);
+  const bonus = accuracy === 100 ? PERFECT_BONUS : 0;
   return { ...facts, accuracy, points: facts.correct * POINTS_PER_ANSWER * facts.level + bonus };
 }
 

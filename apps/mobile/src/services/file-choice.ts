@@ -1,17 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { openPicked } from './files';
+import { JSON_MIME_TYPE, type PickedFile } from './file-types';
+import { openPickedFile } from './files';
 
-export interface ChosenFile {
-  bytes: number;
-  text(): Promise<string>;
-}
+// Mail and cloud apps give a JSON file any of these types.
+const MIME_TYPES = [JSON_MIME_TYPE, 'text/plain', 'application/octet-stream'];
 
-// Mail and cloud apps label a JSON file in any of these ways.
-const JSON_TYPES = ['application/json', 'text/plain', 'application/octet-stream'];
-
-/** Opens the document picker. Null if the player chose nothing. */
-export async function chooseJsonFile(): Promise<ChosenFile | null> {
-  const { assets } = await getDocumentAsync({ type: JSON_TYPES, base64: false });
-  return assets?.[0] ? openPicked(assets[0]) : null;
+/** Opens the document picker. Resolves to null if it is cancelled. */
+export async function chooseJsonFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: MIME_TYPES, base64: false });
+  return assets?.[0] ? openPickedFile(assets[0]) : null;
 }

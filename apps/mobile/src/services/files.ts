@@ -1,18 +1,40 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { ChosenFile } from './file-choice';
+import { JSON_MIME_TYPE, type PickedFile, type TextFile } from './file-types';
 
-/** Opens the share sheet. The file stays in the cache, since the receiving app may read it much later. */
-export async function handOverJsonFile(name: string, text: string): Promise<void> {
+// The directory picker rejects when it is cancelled, with one code on Android and another on iOS.
+const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+function getUnusedName(directory: Directory, name: string): string {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let candidate = name;
+  for (let suffix = 2; usedNames.has(candidate); suffix += 1)
+    candidate = name.replace('.json', `-${suffix}.json`);
+  return candidate;
+}
+
+/** Saves into a directory that the player picks. Resolves to false if the picker is cancelled. */
+export async function saveJsonFile({ name, text }: TextFile): Promise<boolean> {
+  const directory = await Directory.pickDirectoryAsync().catch((error: { code: string }) =>
+    CANCELLATION_CODES.includes(error.code) ? null : Promise.reject(error),
+  );
+  directory?.createFile(getUnusedName(directory, name), JSON_MIME_TYPE).write(text);
+  return directory !== null;
+}
+
+/** The file stays in the cache, since the receiving app may read it much later. */
+async function openShareSheet({ name, text }: TextFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await shareAsync(file.uri, { mimeType: JSON_MIME_TYPE, UTI: 'public.json' });
 }
 
-export function openPicked({ uri }: DocumentPickerAsset): ChosenFile {
-  const file = new File(uri);
-  return { bytes: file.size, text: () => file.text() };
+/** Null on a platform without a share sheet. */
+export const shareJsonFile: typeof openShareSheet | null = openShareSheet;
+
+export function openPickedFile({ uri }: DocumentPickerAsset): PickedFile {
+  return new File(uri);
 }

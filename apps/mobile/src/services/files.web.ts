@@ -1,19 +1,22 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { ChosenFile } from './file-choice';
+import { JSON_MIME_TYPE, type PickedFile, type TextFile } from './file-types';
 
-const DOWNLOAD_START_MS = 60_000;
+const DOWNLOAD_START_TIMEOUT_MS = 60_000;
 
 /** Downloads the file. */
-export async function handOverJsonFile(name: string, text: string): Promise<void> {
+export async function saveJsonFile({ name, text }: TextFile): Promise<boolean> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  link.href = URL.createObjectURL(new Blob([text], { type: JSON_MIME_TYPE }));
   link.download = name;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_TIMEOUT_MS);
+  return true;
 }
 
-export function openPicked({ file }: DocumentPickerAsset): ChosenFile {
-  if (!file) throw new Error('The browser gave no file');
-  return { bytes: file.size, text: () => file.text() };
+export const shareJsonFile = null;
+
+export function openPickedFile({ file, name }: DocumentPickerAsset): PickedFile {
+  if (!file) throw new Error(`The picked asset "${name}" has no File object`);
+  return file;
 }

@@ -1,19 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 
 import { PREMIUM_PRODUCT_ID } from '@/services/billing';
-
-import type { SliceRecord } from './saver';
-
-const entitlementSchema = v.object({
-  premium: v.boolean(),
-  productId: v.string(),
-  purchasedAt: v.nullable(v.string()),
-  /** When the store last said that the player owns premium, or that it was refunded. */
-  lastVerifiedAt: v.nullable(v.string()),
-});
-
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+import type { Entitlement } from '@/storage/schemas';
 
 const initialState: Entitlement = {
   premium: false,
@@ -38,24 +26,14 @@ export const entitlementSlice = createSlice({
       purchasedAt: null,
       lastVerifiedAt: now,
     }),
-    entitlementRead: (_, { payload }: PayloadAction<Entitlement>) => payload,
+    loaded(state, { payload: stored }: PayloadAction<Entitlement>) {
+      if (state.lastVerifiedAt === null) return stored;
+      // The store answered before the record was read. Its answer is newer, but lacks the purchase date.
+      return state.premium && stored.premium ? { ...state, purchasedAt: stored.purchasedAt } : state;
+    },
   },
   selectors: { selectIsPremium: ({ premium }) => premium },
 });
 
 export const { premiumConfirmed, premiumRefunded } = entitlementSlice.actions;
 export const { selectIsPremium } = entitlementSlice.selectors;
-
-export const ENTITLEMENT_RECORD: SliceRecord<Entitlement> = {
-  name: 'entitlement',
-  version: 1,
-  schema: entitlementSchema,
-  initial: initialState,
-  select: (state) => state.entitlement,
-  merge({ ours, stored }) {
-    if ((stored.lastVerifiedAt ?? '') >= (ours.lastVerifiedAt ?? '')) return stored;
-    // The store can confirm a purchase before the record that knows its date has been read.
-    return ours.premium && stored.premium ? { ...ours, purchasedAt: stored.purchasedAt } : ours;
-  },
-  adopt: entitlementSlice.actions.entitlementRead,
-};

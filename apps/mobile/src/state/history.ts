@@ -1,60 +1,58 @@
-import { shallowEqual } from 'react-redux';
-
 import type { CategoryId } from '@/rules/categories';
+import { listNewSessions, mergeCarryovers, sortSessions, type History } from '@/rules/history';
 import type { Session } from '@/rules/session';
+import { splitProgress, type ProgressCallback } from '@/storage/progress-callback';
+import type { SessionLog } from '@/storage/session-log';
 
-import type { Thunk } from './store';
-import { commitImport, readHead } from './stored/history-head';
-import {
-  inHalves,
-  inOrderOfPlay,
-  readAllSessions,
-  readLatestSessions,
-  type OnHeadway,
-} from './stored/history-reading';
-import type { Shelf } from './stored/shelf';
+import { selectUnsavedSessions } from './storage-status';
+import type { RootState, Thunk } from './store';
 
-/** A category's latest sessions, oldest first. Rejects with a `StorageFault` if they can't be read. */
+async function readFullHistory(
+  log: SessionLog,
+  state: RootState,
+  onProgress?: ProgressCallback,
+): Promise<History> {
+  const { sessions, carryover } = await log.readHistory(onProgress);
+  return { sessions: sessions.concat(await log.orderLast(selectUnsavedSessions(state))), carryover };
+}
+
+/** The whole history, with any unsaved sessions. Rejects with a `StorageError` if it can't be read. */
+export function loadHistory(onProgress?: ProgressCallback): Thunk<Promise<History>> {
+  return (_, getState, { persistence }) =>
+    persistence.runTask((log) => readFullHistory(log, getState(), onProgress));
+}
+
+/** A category's latest sessions, in order of play. Rejects with a `StorageError` if they can't be read. */
 export function loadLatestSessions(categoryId: CategoryId, limit: number): Thunk<Promise<Session[]>> {
-  return (_, getState, { saver }) =>
-    saver.inTurn(async (shelf) => {
-      const stored = await readLatestSessions(shelf, await readHead(shelf), categoryId, limit);
-      const unsaved = getState().saving.unsaved.filter((session) => session.categoryId === categoryId);
-      const sessions = inOrderOfPlay(stored.concat(unsaved));
-      return sessions.slice(Math.max(0, sessions.length - limit));
+  return (_, getState, { persistence }) =>
+    persistence.runTask(async (log) => {
+      const stored = await log.readLatestSessions(categoryId, limit);
+      const unsaved = selectUnsavedSessions(getState()).filter(
+        (session) => session.categoryId === categoryId,
+      );
+      return stored.concat(unsaved).slice(-limit);
     });
 }
 
-/** Every session, oldest first. Rejects with a `StorageFault` if any can't be read. */
-export function loadAllSessions(onHeadway?: OnHeadway): Thunk<Promise<Session[]>> {
-  return (_, getState, { saver }) =>
-    saver.inTurn(async (shelf) => {
-      const stored = await readAllSessions(shelf, await readHead(shelf), onHeadway);
-      return inOrderOfPlay(stored.concat(getState().saving.unsaved));
-    });
-}
-
-export function notAmong(known: readonly Session[], sessions: readonly Session[]): Session[] {
-  const ids = new Set(known.map(({ id }) => id));
-  return sessions.filter(({ id }) => !ids.has(id));
-}
-
-/** Adds the sessions whose ids are new, and counts them. Rejects with a `StorageFault`, and adds none, if that fails. */
-export function mergeSessions(sessions: readonly Session[], onHeadway?: OnHeadway): Thunk<Promise<number>> {
-  const [comparing, replaying] = inHalves(onHeadway);
-  async function commit(shelf: Shelf): Promise<number> {
-    const head = await readHead(shelf);
-    const known = await readAllSessions(shelf, head, comparing);
-    const added = inOrderOfPlay(notAmong(known, sessions));
-    await comparing(1);
-    // Reading a long history leaves another tab time to write.
-    if (!shallowEqual((await readHead(shelf)).stamp, head.stamp)) return commit(shelf);
-    await commitImport(shelf, head, added);
-    return added.length;
-  }
-  return async (_dispatch, _getState, { saver }) => {
-    const added = await saver.inTurn(commit);
-    await saver.sync({ onHeadway: replaying });
-    return added;
-  };
+/** Adds the sessions whose ids are new, and returns their count. On a `StorageError` it adds none. */
+export function mergeSessions(
+  sessions: Session[],
+  carryover: History['carryover'] = null,
+  onProgress?: ProgressCallback,
+): Thunk<Promise<number>> {
+  const incoming = { sessions, carryover };
+  const [onReadProgress, onReloadProgress] = splitProgress(onProgress);
+  return (_, getState, { persistence }) =>
+    persistence.runTask(
+      async (log) => {
+        const current = await readFullHistory(log, getState(), onReadProgress);
+        const added = sortSessions(listNewSessions(current, incoming));
+        await onReadProgress(1);
+        if (added.length > 0 || carryover) {
+          await log.append({ sessions: added, carryover: mergeCarryovers(current, incoming) });
+        }
+        return added.length;
+      },
+      { onProgress: onReloadProgress },
+    );
 }

@@ -1,8 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import type { Attempt } from '@/challenges/challenge';
 import type { Gains } from '@/rules/gains';
 import type { Session } from '@/rules/session';
+
+import { progressReset, sessionFinished } from './events';
 
 /** The session that Result shows. It is never stored. */
 export interface LastResult {
@@ -14,9 +16,9 @@ export interface LastResult {
 export const lastResultSlice = createSlice({
   name: 'lastResult',
   initialState: null as LastResult | null,
-  reducers: {
-    resultChanged: (_, { payload }: PayloadAction<LastResult | null>) => payload,
-  },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionFinished, (_, { payload: { records, ...result } }) => result)
+      .addCase(progressReset, () => null),
 });
-
-export const { resultChanged } = lastResultSlice.actions;

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { progressReset } from './events';
+
 const MAX_RECENT_WORDS = 300;
 
 /** A word that is shown again moves to the end. */
@@ -14,7 +16,9 @@ export const recentWordsSlice = createSlice({
   reducers: {
     wordsShown: (recentWords, { payload }: PayloadAction<readonly string[]>) =>
       appendWords(recentWords, payload),
+    loaded: (recentWords, { payload: stored }: PayloadAction<string[]>) => appendWords(stored, recentWords),
   },
+  extraReducers: (builder) => builder.addCase(progressReset, () => []),
   selectors: {
     /** Oldest first. */
     selectRecentWords: (recentWords) => recentWords,

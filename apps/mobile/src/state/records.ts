@@ -1,4 +1,4 @@
-import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
+import { createSelector, type Reducer } from '@reduxjs/toolkit';
 
 import type { EarnedAchievements } from '@/rules/achievements';
 import { getStreakLength, totalOf, type DailyPoints } from '@/rules/daily-points';
@@ -7,17 +7,12 @@ import type { PlayedLevels } from '@/rules/levels';
 import { getRank } from '@/rules/ranks';
 import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
-import type { HistorySummary } from './summary';
+import { progressReset, recordsLoaded, sessionFinished } from './events';
 
-export const summaryChanged = createAction<HistorySummary>('records/summaryChanged');
-
-/** A plain reducer, because a slice would walk and freeze years of daily points on every change. */
+/** A plain reducer, because a slice would traverse and freeze years of daily points on every change. */
 export const recordsReducer: Reducer<PlayerRecords> = (records = NO_RECORDS, action) => {
-  if (!summaryChanged.match(action)) return records;
-  const { levels, dailyPoints, achievements, daybreak } = action.payload;
-  // Most saves only confirm what is shown, and needn't cause a render. Every session changes the levels.
-  const isShown = JSON.stringify(levels) === JSON.stringify(records.levels);
-  return isShown ? records : { levels, dailyPoints, achievements, daybreak };
+  if (sessionFinished.match(action) || recordsLoaded.match(action)) return action.payload.records;
+  return progressReset.match(action) ? NO_RECORDS : records;
 };
 
 interface WithRecords {

@@ -4,7 +4,7 @@ import type { Attempt } from '@/challenges/challenge';
 import type { CategoryId } from '@/rules/categories';
 
 import { finishEndlessRun } from './endless';
-import { resultChanged } from './last-result';
+import { progressReset, sessionFinished } from './events';
 
 /** The attempts of the latest session or Endless run. They are never stored. */
 interface ReviewState {
@@ -18,10 +18,11 @@ export const reviewSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(
-        resultChanged,
-        (_, { payload }) => payload && { categoryId: payload.session.categoryId, attempts: payload.attempts },
-      )
+      .addCase(sessionFinished, (_, { payload: { session, attempts } }) => ({
+        categoryId: session.categoryId,
+        attempts,
+      }))
+      .addCase(progressReset, () => null)
       .addCase(finishEndlessRun, (_, { payload: { categoryId, attempts } }) => ({ categoryId, attempts })),
   selectors: { selectReview: (review) => review },
 });

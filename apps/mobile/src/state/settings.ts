@@ -1,66 +1,55 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CategoryId } from '@/rules/categories';
+import { preferencesSchema, type Preferences } from '@/storage/schemas';
 
-import { summaryChanged } from './records';
-import type { SliceRecord } from './saver';
+import { progressReset, recordsLoaded, sessionFinished } from './events';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const APPEARANCES = preferencesSchema.entries.appearance.options;
 
-const choicesSchema = v.object({
-  language: v.string(),
-  appearance: v.picklist(APPEARANCES),
-  sound: v.boolean(),
-  haptics: v.boolean(),
-  relaxed: v.boolean(),
-});
+/** The last category and level are derived from the history, and stored with its summaries. */
+interface Settings extends Preferences {
+  lastCategoryId: CategoryId | null;
+  lastLevel: number | null;
+}
 
-type Choices = v.InferOutput<typeof choicesSchema>;
-
-const FIRST_CHOICES: Choices = {
+const initialState: Settings = {
   language: 'system',
   appearance: 'system',
   sound: true,
   haptics: true,
   relaxed: false,
+  lastCategoryId: null,
+  lastLevel: null,
 };
-
-/** The last category and level follow from the history, so they change in the same write as it does. */
-interface Settings extends Choices {
-  lastCategoryId: CategoryId | null;
-  lastLevel: number | null;
-}
-
-const initialState: Settings = { ...FIRST_CHOICES, lastCategoryId: null, lastLevel: null };
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    changeSettings: (state, { payload }: PayloadAction<Partial<Choices>>) => ({ ...state, ...payload }),
-    settingsRead: (state, { payload }: PayloadAction<Choices>) => ({ ...state, ...payload }),
+    changeSettings: (settings, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...settings,
+      ...payload,
+    }),
+    loaded(settings, { payload: stored }: PayloadAction<Preferences>) {
+      const changes = Object.entries(settings).filter(
+        ([key, value]) => value !== initialState[key as keyof Settings],
+      );
+      return { ...settings, ...stored, ...Object.fromEntries(changes) };
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(summaryChanged, (state, { payload: { lastPlayed } }) => {
-      state.lastCategoryId = lastPlayed?.categoryId ?? null;
-      state.lastLevel = lastPlayed?.level ?? null;
-    }),
-  selectors: { selectSettings: (settings) => settings },
+    builder
+      .addCase(progressReset, (settings) => ({ ...settings, lastCategoryId: null, lastLevel: null }))
+      .addMatcher(isAnyOf(sessionFinished, recordsLoaded), (settings, { payload: { records } }) => {
+        settings.lastCategoryId = records.lastPlayed?.categoryId ?? null;
+        settings.lastLevel = records.lastPlayed?.level ?? null;
+      }),
+  selectors: {
+    selectSettings: (settings) => settings,
+    selectPreferences: ({ lastCategoryId, lastLevel, ...preferences }) => preferences,
+  },
 });
 
 export const { changeSettings } = settingsSlice.actions;
-export const { selectSettings } = settingsSlice.selectors;
-
-export const SETTINGS_RECORD: SliceRecord<Choices> = {
-  name: 'settings',
-  version: 1,
-  schema: choicesSchema,
-  initial: FIRST_CHOICES,
-  select: ({ settings: { lastCategoryId, lastLevel, ...choices } }) => choices,
-  merge({ base, ours, stored }) {
-    const changedHere = Object.entries(ours).filter(([key, value]) => value !== base[key as keyof Choices]);
-    return { ...stored, ...Object.fromEntries(changedHere) };
-  },
-  adopt: settingsSlice.actions.settingsRead,
-};
+export const { selectSettings, selectPreferences } = settingsSlice.selectors;

@@ -1,8 +1,6 @@
 import {
-  combineSlices,
   configureStore,
-  isAnyOf,
-  type Middleware,
+  createAsyncThunk,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -11,59 +9,41 @@ import {
 
 import type { Services } from '@/services/services';
 
-import { endlessBestsSlice } from './endless';
-import { recentWordsSlice } from './recent-words';
-import { reviewSlice } from './review';
-import { entitlementSlice, premiumConfirmed, premiumRefunded } from './entitlement';
-import { lastResultSlice } from './last-result';
-import { recordsReducer, summaryChanged } from './records';
-import { Saver } from './saver';
-import { savingSlice, sessionQueued } from './saving';
-import { changeSettings, settingsSlice } from './settings';
+import { createPersistenceMiddleware, Persistence } from './persistence';
+import { rootReducer, type RootState } from './root-reducer';
 
-const reducer = combineSlices(
-  settingsSlice,
-  entitlementSlice,
-  lastResultSlice,
-  savingSlice,
-  endlessBestsSlice,
-  recentWordsSlice,
-  reviewSlice,
-  {
-    records: recordsReducer,
-  },
-);
+// The development checks would otherwise traverse years of records on every action.
+const DEV_CHECK_OPTIONS = { ignoredPaths: ['records'], warnAfter: 1000 };
 
-const needsSaving = isAnyOf(sessionQueued, changeSettings, premiumConfirmed, premiumRefunded);
+type ThunkServices = Services & { persistence: Persistence };
 
-type ThunkServices = Services & { saver: Saver };
-
-export type RootState = ReturnType<typeof reducer>;
+export type { RootState };
 export type Thunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-/** Opens on defaults and starts to load. `saving.loaded` tells when that has ended. */
+export const createAppAsyncThunk = createAsyncThunk.withTypes<{ state: RootState; extra: ThunkServices }>();
+
+/** Returns a store with the default state, and starts to load it. See `selectIsLoaded`. */
 export function openStore(services: Services): AppStore {
-  const saver: Saver = new Saver(services.storage, {
+  const persistence: Persistence = new Persistence(services.storage, {
     dispatch: (action) => store.dispatch(action),
     getState: () => store.getState(),
   });
-  const saveChanges: Middleware = () => (next) => (action) => {
-    const result = next(action);
-    if (needsSaving(action)) void saver.sync({ afterChange: true });
-    return result;
-  };
   const store: AppStore = configureStore({
-    reducer,
-    middleware: (defaults) =>
-      defaults({
-        thunk: { extraArgument: { ...services, saver } },
-        // In development, these checks would walk years of records on every action.
-        immutableCheck: { ignoredPaths: ['records'] },
-        serializableCheck: { ignoredPaths: ['records'], ignoredActions: [summaryChanged.type] },
-      }).concat(saveChanges),
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { ...services, persistence } },
+        immutableCheck: DEV_CHECK_OPTIONS,
+        serializableCheck: { ...DEV_CHECK_OPTIONS, ignoredActionPaths: ['payload.records'] },
+      }).concat(createPersistenceMiddleware(persistence)),
   });
-  void saver.sync();
+  void persistence.load();
   return store;
+}
+
+/** Retries failed reads and writes. Resolves once every earlier change is stored or has failed. */
+export function flushStorage(): Thunk<Promise<void>> {
+  return (_dispatch, _getState, { persistence }) => persistence.flush();
 }

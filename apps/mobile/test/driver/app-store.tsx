@@ -1,8 +1,5 @@
-import { Provider } from 'react-redux';
-
 import type { Session } from '@/rules/session';
-import { AppProviders } from '@/screens/shell/app-providers';
-import { StorageNotices } from '@/screens/shell/storage-watch';
+import { AppRoot } from '@/screens/shell/app-root';
 import type { Services } from '@/services/services';
 import { premiumConfirmed } from '@/state/entitlement';
 import { mergeSessions } from '@/state/history';
@@ -35,13 +32,6 @@ export async function createPlayerStore(
 
 export function createAppWrapper(store: AppStore) {
   return function AppWrapper({ children }) {
-    return (
-      <Provider store={store}>
-        <AppProviders>
-          {children}
-          <StorageNotices />
-        </AppProviders>
-      </Provider>
-    );
+    return <AppRoot store={store}>{children}</AppRoot>;
   };
 }

@@ -1,13 +1,13 @@
 import { played } from '../../../test/played';
 import { CATEGORY_IDS } from '../categories';
 import { countAnswersToPass, shouldOfferRelaxedPace } from '../failure';
-import { gainsFrom } from '../gains';
+import { getGains } from '../gains';
 import { applySessions, NO_RECORDS } from '../records';
 import { countCategoryStars, countStars } from '../stars';
 
 function getLastGains(...facts) {
   const sessions = facts.map((fact) => played(fact));
-  return gainsFrom(
+  return getGains(
     sessions.at(-1),
     applySessions(NO_RECORDS, sessions.slice(0, -1)),
     applySessions(NO_RECORDS, sessions),

@@ -20,7 +20,7 @@ interface AchievementCardProps {
 export function AchievementCard({ id, earnedAt, current }: AchievementCardProps): ReactNode {
   const { t } = useTranslation();
   const { date } = useLocale();
-  const { gauge, target } = GOALS[id];
+  const { metric, target } = GOALS[id];
   return (
     <Card testID={`achievement-${id}`} accessible style={styles.card}>
       <View style={styles.emblem}>
@@ -40,7 +40,7 @@ export function AchievementCard({ id, earnedAt, current }: AchievementCardProps)
         <>
           <ProgressBar fraction={Math.min(1, current / target)} />
           <Text variant="micro" color="muted" align="center" style={styles.count}>
-            {t(`achievements.progress.${gauge}`, { current, count: target })}
+            {t(`achievements.progress.${metric}`, { current, count: target })}
           </Text>
         </>
       )}

@@ -7,7 +7,7 @@ import { Page } from '@/components/page';
 import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
-import { ACHIEVEMENT_IDS, headwayOn } from '@/rules/achievements';
+import { ACHIEVEMENT_IDS, getGoalProgress } from '@/rules/achievements';
 import { useAppSelector } from '@/state/hooks';
 
 import { useToday } from '../use-today';
@@ -37,7 +37,7 @@ export function Achievements(): ReactNode {
             key={id}
             id={id}
             earnedAt={records.achievements[id]}
-            current={headwayOn(id, { ...records, today })}
+            current={getGoalProgress(id, { ...records, today })}
           />
         ))}
       </Grid>

@@ -22,16 +22,18 @@ export function useOffer(): Offer {
 
   useEffect(() => {
     if (state.step !== 'loading') return;
-    dispatch(fetchPremiumProduct()).then(
-      ({ localizedPrice }) => setState({ step: 'ready', price: localizedPrice }),
-      () => setState({ step: 'unavailable' }),
-    );
+    dispatch(fetchPremiumProduct())
+      .unwrap()
+      .then(
+        ({ localizedPrice }) => setState({ step: 'ready', price: localizedPrice }),
+        () => setState({ step: 'unavailable' }),
+      );
   }, [dispatch, state.step]);
 
   const buy = async (): Promise<void> => {
     if (state.step !== 'ready') return;
     setState({ ...state, step: 'buying' });
-    const outcome = await dispatch(buyPremium());
+    const outcome = await dispatch(buyPremium()).unwrap();
     setState(outcome.status === 'pending' ? { step: 'waiting' } : state);
     if (outcome.status === 'failed') toast('error', outcome.message || t('paywall.unavailable'));
   };

@@ -23,7 +23,7 @@ export function useRestore(): Restorer {
   const [restoring, setRestoring] = useState(false);
   const restore = async (): Promise<void> => {
     setRestoring(true);
-    const { kind, key } = REPORTS[await dispatch(restorePremium())];
+    const { kind, key } = REPORTS[await dispatch(restorePremium()).unwrap()];
     setRestoring(false);
     toast(kind, t(key));
   };

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { countPlays } from '@/rules/levels';
 import { useAppSelector } from '@/state/hooks';
-import { selectTotalPoints } from '@/state/stats';
+import { selectTotalPoints } from '@/state/records';
 
 import { useToday } from '../use-today';
 import { Bests } from './bests';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconRow, RowGroup } from '@/components/icon-row';
 import { RANKS } from '@/rules/ranks';
 import { useAppSelector } from '@/state/hooks';
-import { selectRank } from '@/state/stats';
+import { selectRank } from '@/state/records';
 
 const RUNGS = {
   behind: { icon: Check, color: 'good', note: 'progress.reached' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/figure';
 import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
-import { selectStreak } from '@/state/stats';
+import { selectStreak } from '@/state/records';
 
 export function StreakFigure({ today }: { today: DayKey }): ReactNode {
   const { t } = useTranslation();

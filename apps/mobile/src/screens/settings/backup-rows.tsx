@@ -4,21 +4,32 @@ import { useTranslation } from 'react-i18next';
 
 import { IconRow } from '@/components/icon-row';
 import { useAppSelector } from '@/state/hooks';
+import { selectDamage, selectStorageError } from '@/state/storage-status';
 
+import { getDamageMessage } from './error-message';
 import { ExportRow } from './export-row';
 import { ImportRow } from './import-row';
 
 export function BackupRows(): ReactNode {
   const { t } = useTranslation();
-  const fault = useAppSelector((state) => state.saving.fault);
+  const error = useAppSelector(selectStorageError);
+  const damage = useAppSelector(selectDamage);
   return (
     <>
-      {fault && (
+      {error && (
         <IconRow
           icon={TriangleAlert}
           color="warn"
           title={t('storage.faultTitle')}
-          detail={t(`storage.fault.${fault.kind}`)}
+          detail={t(`storage.fault.${error.kind}`)}
+        />
+      )}
+      {damage && (
+        <IconRow
+          icon={TriangleAlert}
+          color="warn"
+          title={t('storage.damageTitle')}
+          detail={getDamageMessage(t, damage.lostSessionCount)}
         />
       )}
       <ExportRow />

@@ -1,32 +1,41 @@
+import Share from 'lucide-react-native/icons/share-2';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/dialog';
+import { exportProgress } from '@/backup/backup-actions';
 import { IconRow } from '@/components/icon-row';
+import { toast } from '@/components/toasts';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
-import { handOverJsonFile } from '@/services/files';
+import type { TextFile } from '@/services/file-types';
+import { saveJsonFile, shareJsonFile } from '@/services/files';
 import { useAppDispatch } from '@/state/hooks';
-import { packProgress, type OutgoingProgress } from '@/state/transfer-actions';
 
-import { HeadwayDialog } from './headway-dialog';
-import { useErrand } from './use-errand';
+import { PlayerFacts } from './player-facts';
+import { ProgressDialog } from './progress-dialog';
+import { useAsyncTask } from './use-async-task';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [headway, run] = useErrand();
-  const [withGaps, setWithGaps] = useState<OutgoingProgress | null>(null);
+  const [progress, runTask] = useAsyncTask();
+  const [preparedFile, setPreparedFile] = useState<TextFile | null>(null);
 
-  const start = (): void =>
-    run(t('storage.export.working'), async (onHeadway) => {
-      const file = await dispatch(packProgress(onHeadway));
-      if (file.missing > 0) setWithGaps(file);
-      else await handOverJsonFile(file.name, file.text);
+  const saveFile = async (file: TextFile): Promise<void> => {
+    if (await saveJsonFile(file)) toast('success', t('storage.export.saved'));
+  };
+  const prepareFile = (): void =>
+    runTask(t('storage.export.working'), async (onProgress) => {
+      const file = await dispatch(exportProgress(onProgress));
+      if (!file) toast('info', t('storage.export.empty'));
+      else if (shareJsonFile) setPreparedFile(file);
+      else await saveFile(file);
     });
-  const goOn = ({ name, text }: OutgoingProgress): void => {
-    setWithGaps(null);
-    run(t('storage.export.working'), () => handOverJsonFile(name, text));
+  const closeAndRun = (task: () => Promise<void>): void => {
+    setPreparedFile(null);
+    runTask(t('storage.export.working'), task);
   };
 
   return (
@@ -36,17 +45,25 @@ export function ExportRow(): ReactNode {
         icon={Upload}
         title={t('storage.export.title')}
         detail={t('storage.export.detail')}
-        onPress={start}
+        onPress={prepareFile}
       />
-      {headway && <HeadwayDialog {...headway} />}
-      {withGaps && (
+      {progress && <ProgressDialog {...progress} />}
+      {preparedFile && (
         <Dialog
-          title={t('storage.export.gapsTitle')}
-          action={t('storage.export.action')}
-          onConfirm={() => goOn(withGaps)}
-          onCancel={() => setWithGaps(null)}
+          title={t('storage.export.ready')}
+          action={t('storage.export.save')}
+          onConfirm={() => closeAndRun(() => saveFile(preparedFile))}
+          onCancel={() => setPreparedFile(null)}
         >
-          <Text color="muted">{t('storage.export.gapsBody', { count: withGaps.missing })}</Text>
+          <PlayerFacts />
+          <Text color="muted">{t('storage.export.note')}</Text>
+          <Button
+            testID="export-share"
+            tone="soft"
+            icon={Share}
+            label={t('storage.export.share')}
+            onPress={() => closeAndRun(async () => shareJsonFile?.(preparedFile))}
+          />
         </Dialog>
       )}
     </>

@@ -2,37 +2,65 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/dialog';
+import { importProgress, planImport, type ImportPlan } from '@/backup/backup-actions';
+import { isProgressEmpty } from '@/backup/progress-file';
 import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
+import { Dialog } from '@/components/ui/dialog';
+import { Text } from '@/components/ui/text';
+import { useLocale } from '@/i18n/use-locale';
 import { chooseJsonFile } from '@/services/file-choice';
-import { mergeSessions } from '@/state/history';
 import { useAppDispatch } from '@/state/hooks';
-import { inspectProgressFile, type IncomingProgress } from '@/state/transfer-actions';
 
-import { FileFindings } from './file-findings';
-import { HeadwayDialog } from './headway-dialog';
-import { useErrand } from './use-errand';
+import { Fact, FactList } from './fact-list';
+import { ProgressDialog } from './progress-dialog';
+import { useAsyncTask } from './use-async-task';
+
+function FileFacts({ progress: { sessions }, newSessionCount, newBestCount }: ImportPlan): ReactNode {
+  const { t } = useTranslation();
+  const { number, date } = useLocale();
+  const dates = sessions.map((session) => session.date).sort();
+  return (
+    <FactList>
+      <Fact label={t('storage.import.found')} value={number(sessions.length)} />
+      <Fact label={t('storage.import.new')} value={number(newSessionCount)} />
+      {newBestCount > 0 && <Fact label={t('storage.import.newBests')} value={number(newBestCount)} />}
+      {dates.length > 0 && (
+        <>
+          <Fact label={t('storage.import.first')} value={date(dates[0], 'full')} />
+          <Fact label={t('storage.import.last')} value={date(dates[dates.length - 1], 'full')} />
+        </>
+      )}
+    </FactList>
+  );
+}
 
 export function ImportRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [headway, run] = useErrand();
-  const [offered, setOffered] = useState<IncomingProgress | null>(null);
+  const [progress, runTask] = useAsyncTask();
+  const [pendingPlan, setPendingPlan] = useState<ImportPlan | null>(null);
 
-  const choose = (): void =>
-    run(t('storage.import.checking'), async (onHeadway) => {
+  const chooseFile = (): void =>
+    runTask(t('storage.import.checking'), async (onProgress) => {
       const file = await chooseJsonFile();
       if (!file) return;
-      const found = await dispatch(inspectProgressFile(file, onHeadway));
-      if (found.newCount > 0) setOffered(found);
-      else toast('info', t(found.sessions.length > 0 ? 'storage.import.nothingNew' : 'storage.import.empty'));
+      const plan = await dispatch(planImport(file, onProgress));
+      if (plan.hasChanges) setPendingPlan(plan);
+      else
+        toast(
+          'info',
+          t(isProgressEmpty(plan.progress) ? 'storage.import.empty' : 'storage.import.nothingNew'),
+        );
     });
-  const accept = ({ sessions }: IncomingProgress): void => {
-    setOffered(null);
-    run(t('storage.import.working'), async (onHeadway) => {
-      const count = await dispatch(mergeSessions(sessions, onHeadway));
-      toast('success', t('storage.import.done', { count }));
+  const confirmImport = (plan: ImportPlan): void => {
+    setPendingPlan(null);
+    runTask(t('storage.import.working'), async (onProgress) => {
+      const count = await dispatch(importProgress(plan.progress, onProgress));
+      toast(
+        'success',
+        count > 0 ? t('storage.import.done', { count }) : t('storage.import.doneWithoutSessions'),
+      );
     });
   };
 
@@ -43,17 +71,18 @@ export function ImportRow(): ReactNode {
         icon={Download}
         title={t('storage.import.title')}
         detail={t('storage.import.detail')}
-        onPress={choose}
+        onPress={chooseFile}
       />
-      {headway && <HeadwayDialog {...headway} />}
-      {offered && (
+      {progress && <ProgressDialog {...progress} />}
+      {pendingPlan && (
         <Dialog
           title={t('storage.import.question')}
           action={t('storage.import.action')}
-          onConfirm={() => accept(offered)}
-          onCancel={() => setOffered(null)}
+          onConfirm={() => confirmImport(pendingPlan)}
+          onCancel={() => setPendingPlan(null)}
         >
-          <FileFindings {...offered} />
+          <FileFacts {...pendingPlan} />
+          <Text color="muted">{t('storage.import.note')}</Text>
         </Dialog>
       )}
     </>

@@ -2,24 +2,27 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/dialog';
 import { IconRow } from '@/components/icon-row';
 import { toast } from '@/components/toasts';
+import { Callout } from '@/components/ui/callout';
+import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
-import { useAppDispatch } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resetProgress } from '@/state/progress-actions';
 
-import { whyItStopped } from './failure-message';
+import { getErrorMessage } from './error-message';
+import { PlayerFacts } from './player-facts';
 
 export function ResetRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [asking, setAsking] = useState(false);
-  const reset = (): void => {
-    setAsking(false);
+  const hasPlayed = useAppSelector((state) => state.records.lastPlayed !== null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmReset = (): void => {
+    setIsConfirming(false);
     dispatch(resetProgress()).then(
       () => toast('success', t('settings.resetDone')),
-      (error: unknown) => toast('error', whyItStopped(t, error)),
+      (error: unknown) => toast('error', getErrorMessage(t, error)),
     );
   };
   return (
@@ -29,17 +32,23 @@ export function ResetRow(): ReactNode {
         icon={Trash}
         color="bad"
         title={t('settings.reset')}
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      {asking && (
+      {isConfirming && (
         <Dialog
           destructive
           title={t('settings.resetTitle')}
           action={t('settings.resetAction')}
-          onConfirm={reset}
-          onCancel={() => setAsking(false)}
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirming(false)}
         >
+          {hasPlayed && <PlayerFacts />}
           <Text color="muted">{t('settings.resetBody')}</Text>
+          {hasPlayed && (
+            <Callout>
+              <Text variant="caption">{t('storage.resetTip')}</Text>
+            </Callout>
+          )}
         </Dialog>
       )}
     </>

@@ -3,42 +3,46 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { toast } from '@/components/toasts';
-import { useAppSelector, useAppDispatch } from '@/state/hooks';
-import { syncWithStorage } from '@/state/saver';
-import type { FaultKind } from '@/state/stored/shelf';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectDamage, selectIsLoaded, selectStorageError } from '@/state/storage-status';
+import { flushStorage } from '@/state/store';
+import type { StorageErrorKind } from '@/storage/storage-error';
 
-const RETRY_MS = 5000;
+import { getDamageMessage } from '../settings/error-message';
 
-/** Leaves the splash screen up until the first read has ended, so that no screen flashes its defaults. */
+const RETRY_INTERVAL_MS = 5000;
+
+/** Keeps the splash screen up until the store is loaded, so that no screen flashes its defaults. */
 export function WhenLoaded({ children }: { children: ReactNode }): ReactNode {
-  return useAppSelector((state) => state.saving.loaded) ? children : null;
+  return useAppSelector(selectIsLoaded) ? children : null;
 }
 
-/** Tells the player of storage faults, and keeps trying until they have passed. */
+/** Tells the player of damage and storage errors, and retries until an error clears. */
 export function StorageNotices(): null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const fault = useAppSelector((state) => state.saving.fault);
-  const foundDamage = useAppSelector((state) => state.saving.foundDamage);
-  const tell = useEffectEvent((kind: FaultKind | 'damaged') => toast('error', t(`storage.fault.${kind}`)));
+  const error = useAppSelector(selectStorageError);
+  const damage = useAppSelector(selectDamage);
+  const showDamage = useEffectEvent((lostCount: number) => toast('error', getDamageMessage(t, lostCount)));
+  const showError = useEffectEvent((kind: StorageErrorKind) => toast('error', t(`storage.fault.${kind}`)));
 
   useEffect(() => {
-    if (foundDamage) tell('damaged');
-  }, [foundDamage]);
+    if (damage) showDamage(damage.lostSessionCount);
+  }, [damage]);
 
   useEffect(() => {
-    if (!fault) return;
-    tell(fault.kind);
-    if (fault.kind === 'newer') return;
-    const timer = setInterval(() => void dispatch(syncWithStorage()), RETRY_MS);
-    return () => clearInterval(timer);
-  }, [fault, dispatch]);
-
-  useEffect(() => {
-    // Leaving is the last chance to save; on return, another browser tab may have been played in.
-    const subscription = AppState.addEventListener('change', () => void dispatch(syncWithStorage()));
-    return () => subscription.remove();
-  }, [dispatch]);
+    if (!error) return;
+    showError(error.kind);
+    if (error.kind === 'newer') return;
+    const retryFlush = (): void => void dispatch(flushStorage());
+    const interval = setInterval(retryFlush, RETRY_INTERVAL_MS);
+    // Moving to the background is the last chance to save, and the player may return with space freed.
+    const subscription = AppState.addEventListener('change', retryFlush);
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+    };
+  }, [error, dispatch]);
 
   return null;
 }

@@ -26,22 +26,22 @@ afterEach(() => jest.useRealTimers());
 describe('the price', () => {
   test('is waited for until 8 seconds are up', async () => {
     billing.script.delayMs = 7999;
-    const product = dispatch(fetchPremiumProduct());
+    const product = dispatch(fetchPremiumProduct()).unwrap();
     await jest.advanceTimersByTimeAsync(7999);
     expect(await product).toEqual({ productId: PREMIUM, localizedPrice: '$4.99' });
   });
 
   test('is given up on at 8 seconds', async () => {
     billing.script.delayMs = 8001;
-    const product = dispatch(fetchPremiumProduct());
+    const product = dispatch(fetchPremiumProduct()).unwrap();
     jest.advanceTimersByTime(8000);
-    await expect(product).rejects.toThrow('too long');
+    await expect(product).rejects.toMatchObject({ message: 'getProduct timed out after 8000 ms' });
   });
 });
 
 describe('buying', () => {
   test('success grants premium, with its dates', async () => {
-    expect(await dispatch(buyPremium())).toEqual({ status: 'success' });
+    expect(await dispatch(buyPremium()).unwrap()).toEqual({ status: 'success' });
     expect(entitlement()).toEqual({
       premium: true,
       productId: PREMIUM,
@@ -55,7 +55,7 @@ describe('buying', () => {
     async (outcome) => {
       const before = entitlement();
       billing.script.outcome = outcome;
-      expect(await dispatch(buyPremium())).toEqual(outcome);
+      expect(await dispatch(buyPremium()).unwrap()).toEqual(outcome);
       expect(entitlement()).toBe(before);
       billing.script.outcome = { status: 'success' };
       await dispatch(buyPremium());
@@ -66,7 +66,7 @@ describe('buying', () => {
   test('two taps share one purchase, however long it takes', async () => {
     const buy = jest.spyOn(billing, 'buy');
     billing.script.delayMs = 120_000;
-    const outcomes = Promise.all([dispatch(buyPremium()), dispatch(buyPremium())]);
+    const outcomes = Promise.all([dispatch(buyPremium()).unwrap(), dispatch(buyPremium()).unwrap()]);
     await jest.advanceTimersByTimeAsync(120_000);
     expect(await outcomes).toEqual([{ status: 'success' }, { status: 'success' }]);
     expect(buy).toHaveBeenCalledTimes(1);
@@ -88,7 +88,7 @@ test.each([
   [{ owned: [PREMIUM], offline: true }, 'failed'],
 ])('restoring from the store %j ends in "%s"', async (script, outcome) => {
   Object.assign(billing.script, script);
-  expect(await dispatch(restorePremium())).toBe(outcome);
+  expect(await dispatch(restorePremium()).unwrap()).toBe(outcome);
   expect(entitlement().premium).toBe(outcome === 'restored');
 });
 

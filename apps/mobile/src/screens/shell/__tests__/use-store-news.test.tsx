@@ -35,7 +35,7 @@ describe.each(['ios', 'android'])('with store billing on %s', (system) => {
     const storage = new StandInStorage();
     const first = await launch(storage);
     iap.needApproval();
-    expect(await first.dispatch(buyPremium())).toEqual({ status: 'pending' });
+    expect(await first.dispatch(buyPremium()).unwrap()).toEqual({ status: 'pending' });
     first.kill();
     iap.approve();
     expect(first.premium()).toBe(false);

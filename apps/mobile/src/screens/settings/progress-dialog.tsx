@@ -8,11 +8,11 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 
-import type { Headway } from './use-errand';
+import type { TaskProgress } from './use-async-task';
 
-export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
+export function ProgressDialog({ title, fraction }: TaskProgress): ReactNode {
   const { percent } = useLocale();
-  const done = Math.round(100 * fraction);
+  const percentage = Math.round(100 * fraction);
   return (
     <Portal>
       <Modal visible dismissable={false} contentContainerStyle={[layout.column, { boxShadow: 'none' }]}>
@@ -22,7 +22,7 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
             accessible
             role="progressbar"
             aria-label={title}
-            aria-valuenow={done}
+            aria-valuenow={percentage}
             aria-valuemin={0}
             aria-valuemax={100}
             style={layout.spread}
@@ -30,7 +30,7 @@ export function HeadwayDialog({ title, fraction }: Headway): ReactNode {
             <Text variant="label" style={layout.shrink}>
               {title}
             </Text>
-            <Text color="muted">{percent(done)}</Text>
+            <Text color="muted">{percent(percentage)}</Text>
           </Announced>
           <ProgressBar fraction={fraction} />
         </Card>

@@ -1,0 +1,46 @@
+import { getCarryover, type Carryover } from './carryover';
+import { applySessions, NO_RECORDS, type PlayerRecords } from './records';
+import type { Session } from './session';
+
+/** Everything that a player's records are derived from. */
+export interface History {
+  /** In order of play. */
+  sessions: Session[];
+  carryover: Carryover | null;
+}
+
+export function getOrderMs({ endedAt, orderOffsetMs = 0 }: Session): number {
+  return Date.parse(endedAt) + orderOffsetMs;
+}
+
+/** Returns each session once, in order of play. */
+export function sortSessions(sessions: readonly Session[]): Session[] {
+  const entries = new Map(sessions.map((session) => [session.id, { session, orderMs: getOrderMs(session) }]));
+  return [...entries.values()].sort((a, b) => a.orderMs - b.orderMs).map(({ session }) => session);
+}
+
+/** Sets `orderOffsetMs` where needed, so that `sessions` sort as given and after `latestOrderMs`. */
+export function orderSessionsAfter(latestOrderMs: number, sessions: readonly Session[]): Session[] {
+  let orderMs = latestOrderMs;
+  return sessions.map((session) => {
+    const endMs = Date.parse(session.endedAt);
+    orderMs = Math.max(endMs, orderMs + 1);
+    return orderMs === endMs ? session : { ...session, orderOffsetMs: orderMs - endMs };
+  });
+}
+
+export function replayHistory({ sessions, carryover }: History): PlayerRecords {
+  return applySessions({ ...NO_RECORDS, ...carryover }, sessions);
+}
+
+export function listNewSessions(current: History, incoming: History): Session[] {
+  const knownIds = new Set(current.sessions.map(({ id }) => id));
+  return incoming.sessions.filter(({ id }) => !knownIds.has(id));
+}
+
+/** The carryover of two merged histories. It shrinks when one holds sessions that the other has lost. */
+export function mergeCarryovers(current: History, incoming: History): Carryover | null {
+  if (!current.carryover && !incoming.carryover) return null;
+  const sessions = sortSessions(current.sessions.concat(listNewSessions(current, incoming)));
+  return getCarryover([replayHistory(current), replayHistory(incoming)], sessions);
+}

@@ -1,0 +1,18 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Attempt } from '@/challenges/challenge';
+import type { Gains } from '@/rules/gains';
+import type { PlayerRecords } from '@/rules/records';
+import type { Session } from '@/rules/session';
+
+export const sessionFinished = createAction<{
+  session: Session;
+  gains: Gains;
+  attempts: readonly Attempt[];
+  /** The records with the session counted. */
+  records: PlayerRecords;
+}>('progress/sessionFinished');
+
+export const recordsLoaded = createAction<{ records: PlayerRecords }>('progress/recordsLoaded');
+
+export const progressReset = createAction('progress/reset');

@@ -1,0 +1,25 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { endlessBestsSlice } from './endless';
+import { entitlementSlice } from './entitlement';
+import { lastResultSlice } from './last-result';
+import { recentWordsSlice } from './recent-words';
+import { recordsReducer } from './records';
+import { reviewSlice } from './review';
+import { settingsSlice } from './settings';
+import { storageStatusSlice } from './storage-status';
+
+export const rootReducer = combineSlices(
+  endlessBestsSlice,
+  entitlementSlice,
+  lastResultSlice,
+  recentWordsSlice,
+  reviewSlice,
+  settingsSlice,
+  storageStatusSlice,
+  { records: recordsReducer },
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export const INITIAL_STATE = rootReducer(undefined, { type: 'init' });

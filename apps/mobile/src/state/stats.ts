@@ -1,1 +1,0 @@
-export { selectRank, selectStreak, selectTotalPoints } from './records';

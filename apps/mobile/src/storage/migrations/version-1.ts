@@ -1,0 +1,103 @@
+import * as v from 'valibot';
+
+import { getCarryover, type Carryover } from '@/rules/carryover';
+import { sortSessions } from '@/rules/history';
+import { NO_RECORDS } from '@/rules/records';
+import type { Session } from '@/rules/session';
+
+import { EMPTY_HEAD, listPageNames, readPages, ROWS_PER_PAGE, type HistoryHead } from '../history-records';
+import { carryoverSchema, countSchema } from '../schemas';
+import { decodeRows, encodeRow, rowSchema } from '../session-rows';
+import type { VersionedStorage } from '../versioned-storage';
+
+const HEAD_NAME = 'sessions';
+const SUMMARY_NAMES = ['progress', 'dailyPoints', 'achievements'];
+const ROW_PATTERN = /\["[^[\]]+\]/g;
+
+const stampSchema = v.object({ resetAt: countSchema, count: countSchema });
+const headSchema = v.object({ stamp: stampSchema, pages: v.array(v.number()), recent: v.array(rowSchema) });
+const summarySchema = v.object({ stamp: stampSchema, ...v.partial(carryoverSchema).entries });
+const rowTextSchema = v.pipe(v.string(), v.parseJson(), rowSchema);
+
+type Version1Head = v.InferOutput<typeof headSchema>;
+type Version1Summary = v.InferOutput<typeof summarySchema>;
+
+/** Finds the time of the last reset and the pages committed since, named `sessions.<resetAt>.<index>`. */
+async function locateHistory(
+  storage: VersionedStorage,
+  head: Version1Head | undefined,
+  summaries: Version1Summary[],
+): Promise<{ resetAt: number; pageNames: string[] }> {
+  const pages = (await listPageNames(storage))
+    .map((name) => {
+      const [, resetAt, index] = name.split('.').map(Number);
+      return { name, resetAt, index };
+    })
+    .sort((a, b) => a.index - b.index);
+  // The head has no checksum, so each of its claims is compared with a second source.
+  const pageCount = head
+    ? Math.max(head.pages.length, (head.stamp.count - head.recent.length) / ROWS_PER_PAGE)
+    : Infinity;
+  const isHeadConsistent =
+    head && (pageCount === 0 || pages.some((page) => page.resetAt === head.stamp.resetAt));
+  const resetAt = isHeadConsistent
+    ? head.stamp.resetAt
+    : Math.max(0, ...pages.map((page) => page.resetAt), ...summaries.map(({ stamp }) => stamp.resetAt));
+  const committed = pages.filter((page) => page.resetAt === resetAt && page.index < pageCount);
+  return { resetAt, pageNames: committed.map(({ name }) => name) };
+}
+
+/** A reset in version 1 left the damaged records in place, so those from before the last one are skipped. */
+async function listSetAsideNames(storage: VersionedStorage, resetAt: number): Promise<string[]> {
+  const records = [];
+  for (const name of await storage.listNames([`damaged.${HEAD_NAME}.`])) {
+    const match =
+      /\.(\d+)\.\d+\.\d+$/.exec(name) ?? /"resetAt":(\d+),/.exec((await storage.readText(name)) ?? '');
+    records.push({ name, resetAt: Number(match?.[1] ?? 0) });
+  }
+  const lastResetAt = Math.max(resetAt, ...records.map((record) => record.resetAt));
+  return records.filter((record) => record.resetAt === lastResetAt).map(({ name }) => name);
+}
+
+/** Extracts the intact rows of records that may not be valid JSON, except those in `known`. */
+async function extractSessions(
+  storage: VersionedStorage,
+  names: string[],
+  known: Session[],
+): Promise<Session[]> {
+  const texts = await Promise.all(names.map((name) => storage.readText(name)));
+  const rows = texts
+    .flatMap((text) => text?.match(ROW_PATTERN) ?? [])
+    .map((rowText) => v.safeParse(rowTextSchema, rowText))
+    .flatMap((result) => (result.success ? [result.output] : []));
+  const knownIds = new Set(known.map(({ id }) => id));
+  return sortSessions(decodeRows(rows)).filter(({ id }) => !knownIds.has(id));
+}
+
+/**
+ * Returns a version 2 head for a version 1 history, or null if there is none. It writes nothing: the pages keep
+ * their names and rows, and get their checksum and second copy from the ordinary repair.
+ */
+export async function migrateVersion1(storage: VersionedStorage): Promise<HistoryHead | null> {
+  const summaries = (
+    await Promise.all(
+      SUMMARY_NAMES.map((name) => storage.read({ name, schema: summarySchema, kind: 'cache' })),
+    )
+  ).filter((summary) => summary !== undefined);
+  const headText = await storage.readText(HEAD_NAME);
+  if (summaries.length === 0 && !headText?.startsWith('{"version":1,"data":{"stamp"')) return null;
+
+  const head = await storage.read({ name: HEAD_NAME, schema: headSchema, kind: 'single' });
+  const { resetAt, pageNames } = await locateHistory(storage, head, summaries);
+  const { pages, sessions } = await readPages(storage, pageNames);
+  const damagedNames = pageNames.filter((name) => storage.isDamaged(name));
+  const setAsideNames = await listSetAsideNames(storage, resetAt);
+  const recent = await extractSessions(storage, [...setAsideNames, ...damagedNames, HEAD_NAME], sessions);
+
+  // Version 1 kept the points of lost sessions in its summaries, so they carry over too.
+  const summary = summaries
+    .filter(({ stamp }) => stamp.resetAt >= resetAt)
+    .reduce<Carryover>((merged, part) => ({ ...merged, ...part }), NO_RECORDS);
+  const carryover = getCarryover([summary], sortSessions(sessions.concat(recent)));
+  return { ...EMPTY_HEAD, pages, recent: recent.map(encodeRow), carryover };
+}

@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+
+import { ACHIEVEMENT_IDS } from '@/rules/achievements';
+import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
+import { ENDLESS_KEYS } from '@/rules/endless-bests';
+import { levelKey } from '@/rules/levels';
+
+export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** `Date.parse` alone would read 30 February as 2 March. */
+export function startsWithValidDate(text: string): boolean {
+  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+}
+
+export const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(startsWithValidDate));
+
+export const levelRefFields = { categoryId: v.picklist(CATEGORY_IDS), level: v.picklist(LEVEL_NUMBERS) };
+
+const levelProgressSchema = v.object({
+  ...levelRefFields,
+  bestAccuracy: v.pipe(countSchema, v.maxValue(100)),
+  bestPoints: countSchema,
+  plays: countSchema,
+  lastPlayedAt: v.pipe(v.string(), v.isoTimestamp()),
+  // Version 1 lacks these two fields.
+  fastestPassMs: v.optional(v.object({ standard: v.nullable(v.number()), relaxed: v.nullable(v.number()) }), {
+    standard: null,
+    relaxed: null,
+  }),
+  consecutiveFailures: v.optional(countSchema, 0),
+});
+
+export const levelsSchema = v.pipe(
+  v.record(v.string(), levelProgressSchema),
+  v.check((levels) => Object.entries(levels).every(([key, level]) => key === levelKey(level))),
+);
+
+export const achievementsSchema = v.record(v.picklist(ACHIEVEMENT_IDS), v.pipe(v.string(), v.isoTimestamp()));
+
+export const carryoverSchema = v.object({
+  levels: levelsSchema,
+  dailyPoints: v.record(dateSchema, countSchema),
+  achievements: achievementsSchema,
+});
+
+export const endlessBestsSchema = v.record(v.picklist(ENDLESS_KEYS), countSchema);
+
+export const recentWordsSchema = v.array(v.string());
+
+export const entitlementSchema = v.object({
+  premium: v.boolean(),
+  productId: v.string(),
+  purchasedAt: v.nullable(v.string()),
+  /** When the store last confirmed the purchase or its refund. */
+  lastVerifiedAt: v.nullable(v.string()),
+});
+
+export const preferencesSchema = v.object({
+  language: v.string(),
+  appearance: v.picklist(['system', 'light', 'dark']),
+  sound: v.boolean(),
+  haptics: v.boolean(),
+  relaxed: v.boolean(),
+});
+
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
