@@ -40,7 +40,7 @@ export function PauseSheet({ categoryId, note, quitLabel, onQuit, onRestart, onR
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <View style={[layout.column, styles.backdrop, { paddingTop: insets.top + space.sm }]}>
-        <IconButton icon={Play} label={t('play.tapToResume')} onPress={onResume} />
+        <IconButton testID="pause-toggle" icon={Play} label={t('play.tapToResume')} onPress={onResume} />
         {!isShort && (
           <View style={[layout.fill, layout.centered]}>
             <GameCover categoryId={categoryId} style={styles.cover} />

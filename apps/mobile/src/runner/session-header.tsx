@@ -96,7 +96,7 @@ export function SessionHeader(props: SessionHeaderProps): ReactNode {
   const { isShort, sizeScale } = useWindowClass();
   const { run, progress, actions, note } = props;
   return (
-    <View style={[layout.column, styles.header]}>
+    <View style={[layout.column, styles.header, isShort && styles.shortHeader]}>
       <View style={[layout.row, styles.mainRow]}>
         <IconButton testID="pause" icon={Pause} label={t('play.pause')} onPress={run.pause} />
         <View style={layout.fill}>
@@ -133,7 +133,8 @@ export function SessionHeader(props: SessionHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.sm, paddingBottom: space.xs },
+  header: { paddingVertical: space.sm },
+  shortHeader: { paddingBottom: space.xs },
   mainRow: { height: 48 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   note: { maxWidth: '55%' },
