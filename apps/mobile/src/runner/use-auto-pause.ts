@@ -3,11 +3,15 @@ import { useEffect } from 'react';
 import { AppState, BackHandler, Platform } from 'react-native';
 
 import type { Run } from './run';
+import { useRunState } from './use-run';
 
 /** Pauses `run` when the app or the screen loses focus. Android's Back button pauses it, or resumes it. */
 export function useAutoPause(run: Run): void {
   const isFocused = useIsFocused();
+  const hasStarted = useRunState(run, ({ status }) => status !== 'idle');
   useEffect(() => {
+    // The latest Back handler runs first. After a launch by link, the navigator adds its own in the mount commit.
+    if (!hasStarted) return;
     if (!isFocused) {
       run.pause();
       return;
@@ -24,5 +28,5 @@ export function useAutoPause(run: Run): void {
       );
     }
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [isFocused, run]);
+  }, [hasStarted, isFocused, run]);
 }

@@ -73,6 +73,16 @@ describe('a level', () => {
     expect([await readText(app, 'trial-count'), await app.isVisible('verdict')]).toEqual(['2/10', false]);
   });
 
+  test('of Speed ends on a Result that ignores continued tapping', async () => {
+    const app = await launchRun('/play/speed/1');
+    while (!(await app.isVisible('accuracy'))) await app.advanceTime(400);
+    for (let tapCount = 0; tapCount < 4; tapCount += 1) {
+      await app.tap({ text: 'Retry' });
+      await app.advanceTime(400);
+    }
+    expect(screen).toHavePathname('/result');
+  });
+
   test('records only the words that it has shown', async () => {
     const app = await launchRun('/play/language/1');
     const words = (await app.readElements(/^option-/)).map(({ text }) => text);
