@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Challenge } from '@/challenges/challenge';
 import { Appear } from '@/components/appear';
@@ -33,10 +32,8 @@ export function LiveStage({ challenge, run }: LiveStageProps): ReactNode {
   const stageKey = useRunState(run, (state) => (challenge.blackout ? 0 : state.stageKey));
   const fromOpacity = challenge.quickFire ? 1 : 0.35;
   return (
-    <GestureHandlerRootView style={layout.fill}>
-      <Appear key={stageKey} fromScale={1} fromOpacity={fromOpacity} durationMs={160} style={layout.fill}>
-        <ConnectedStage challenge={challenge} run={run} />
-      </Appear>
-    </GestureHandlerRootView>
+    <Appear key={stageKey} fromScale={1} fromOpacity={fromOpacity} durationMs={160} style={layout.fill}>
+      <ConnectedStage challenge={challenge} run={run} />
+    </Appear>
   );
 }
