@@ -1,22 +1,16 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { withOpacity } from '@/theme/colors';
 import { GAME_COLORS, SIGNAL_HUES } from '@/theme/tokens';
 
 import type { Signal } from './rules';
+import { getSignalOutline } from './signal-outline';
 
-// A square whose side is this fraction of a circle's diameter has the circle's area.
-const SQUARE_SIDE_RATIO = 0.886;
 const BOLT_COLOR = GAME_COLORS.speed.dark;
-
-export function getSignalOutline(signal: Signal, size: number): ViewStyle {
-  const side = Math.round(signal === 'cyan' ? size : size * SQUARE_SIDE_RATIO);
-  return { width: side, height: side, borderRadius: side / (signal === 'cyan' ? 2 : 10) };
-}
 
 interface SignalShapeProps {
   signal: Signal;

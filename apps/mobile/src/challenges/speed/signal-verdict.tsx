@@ -11,7 +11,7 @@ import { usePalette } from '@/theme/scheme';
 
 import { Ripple } from './ripple';
 import type { Signal } from './rules';
-import { getSignalOutline } from './signal-shape';
+import { getSignalOutline } from './signal-outline';
 
 interface SignalVerdictProps {
   signal: Signal;

@@ -1,7 +1,7 @@
 import { sum } from '@/rules/arithmetic';
 import { PALETTES, SIGNAL_HUES } from '@/theme/tokens';
 
-import { getSignalOutline } from '../signal-shape';
+import { getSignalOutline } from '../signal-outline';
 
 const LUMINANCE = [0.2126, 0.7152, 0.0722];
 
