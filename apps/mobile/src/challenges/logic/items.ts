@@ -1,4 +1,4 @@
-/** Two items to a colour. A puzzle takes one of each pair at most, so its items all differ in colour too. */
+/** The items of a pair share a colour. A puzzle uses at most one of each pair, so its colours are distinct. */
 export const ITEM_PAIRS = [
   ['sun', 'star'],
   ['leaf', 'tree'],

@@ -27,7 +27,7 @@ const LEVEL_PARAMS: LogicParams[] = [
   { itemCount: 3, stepRange: [3, 4], featured: 'at', kinds: BASIC_KINDS },
   { itemCount: 3, stepRange: [3, 5], featured: 'notAt', kinds: [...BASIC_KINDS, 'at'] },
   { itemCount: 4, stepRange: [4, 6], featured: 'at', kinds: [...BASIC_KINDS, 'notAt'] },
-  { itemCount: 4, stepRange: [5, 8], featured: 'notAt', kinds: BASIC_KINDS },
+  { itemCount: 4, stepRange: [5, 7], featured: 'notAt', kinds: BASIC_KINDS },
   { itemCount: 4, stepRange: [5, 9], featured: 'nextTo', kinds: [...BASIC_KINDS, 'notAt'] },
   { itemCount: 5, stepRange: [7, 9], featured: 'notAt', kinds: [...BASIC_KINDS, 'at'] },
   { itemCount: 5, stepRange: [7, 11], featured: 'nextTo', kinds: [...BASIC_KINDS, 'notAt'] },

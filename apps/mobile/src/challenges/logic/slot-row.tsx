@@ -10,7 +10,7 @@ import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { TouchTarget } from '@/components/ui/touch-target';
 import { usePalette } from '@/theme/scheme';
-import { GAME_COLORS, PALETTES, radius, space, TOUCH_SIZE } from '@/theme/tokens';
+import { GAME_COLORS, PALETTES, radius, TOUCH_SIZE } from '@/theme/tokens';
 
 import { getTargetIndex, type Board, type BoardAction } from './board';
 import { ItemLabel, type TileSize } from './item-label';
@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: SLOT_ROW_RADIUS, backgroundColor: COLORS.base },
   cell: { flex: 1, minWidth: TOUCH_SIZE },
   slot: { borderRadius: radius.sm, borderWidth: 2 },
-  raised: { transform: [{ translateY: -space.sm }] },
+  raised: { transform: [{ translateY: -3 }, { scale: 1.06 }] },
   clearBadge: { position: 'absolute', top: -8, end: -4, width: 20, height: 20, borderRadius: radius.pill },
 });
