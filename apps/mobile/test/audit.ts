@@ -20,6 +20,10 @@ export interface Measurement {
   limit: number;
 }
 
+export function exceedsLimit({ count, sampleSize, limit }: Measurement): boolean {
+  return limit < 1 && count / sampleSize >= limit;
+}
+
 export function listAuditedLevels(categoryId: CategoryId): number[] {
   return GAME_RULES[categoryId].getEndlessLevel ? [...LEVEL_NUMBERS, ...ENDLESS_LEVELS] : LEVEL_NUMBERS;
 }

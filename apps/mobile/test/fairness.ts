@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 import { CATEGORY_IDS } from '@/rules/categories';
 
-import { auditLevel, listAuditedLevels, type Measurement } from './audit';
+import { auditLevel, exceedsLimit, listAuditedLevels, type Measurement } from './audit';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -16,8 +16,6 @@ const { values, positionals } = parseArgs({
 });
 
 const wordSetCodes = values['word-set'] === 'all' ? LANGUAGE_CODES : [values['word-set']];
-
-const exceedsLimit = ({ count, sampleSize, limit }: Measurement) => limit < 1 && count / sampleSize >= limit;
 
 function formatMeasurement(measurement: Measurement): string {
   const { kind, name, count, sampleSize, limit } = measurement;

@@ -2,11 +2,12 @@ import { LANGUAGE_CODES } from '@/i18n/languages';
 import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
-import { auditLevel, listAuditedLevels } from '../../../test/audit';
+import { auditLevel, exceedsLimit, listAuditedLevels } from '../../../test/audit';
 import { GAME_RULES } from '../../../test/game-rules';
 
 const SEED_COUNT = 100;
 const SEED_COUNT_PER_WORD_SET = 12;
+const CONFIRMATION_SEED_COUNT = 2000;
 const STANDARD_DEVIATIONS = 3;
 
 /**
@@ -18,13 +19,21 @@ function exceedsUpperBound({ count, sampleSize, limit }) {
   return count > Math.ceil(sampleSize * limit + STANDARD_DEVIATIONS * standardDeviation);
 }
 
+/** Among about 2,000 measurements, one can still exceed its bound by chance, so a large sample confirms it. */
+function listFailures(categoryId, level, seedCount, languageCode) {
+  if (!auditLevel(categoryId, level, seedCount, languageCode).some(exceedsUpperBound)) return [];
+  return auditLevel(categoryId, level, CONFIRMATION_SEED_COUNT, languageCode)
+    .filter(exceedsLimit)
+    .map((measurement) => ({ level, ...measurement }));
+}
+
 describe.each(CATEGORY_IDS)('%s', (categoryId) => {
   const rules = GAME_RULES[categoryId];
   const generateSession = (seed) =>
     rules.generateTrials(rules.levels[4], { random: seededRandom(seed), language: 'en' });
 
   test.each(listAuditedLevels(categoryId))('level %i passes its audit', (level) => {
-    expect(auditLevel(categoryId, level, SEED_COUNT).filter(exceedsUpperBound)).toEqual([]);
+    expect(listFailures(categoryId, level, SEED_COUNT, 'en')).toEqual([]);
   });
 
   test('generates the same session from the same seed', () => {
@@ -38,9 +47,7 @@ describe.each(CATEGORY_IDS)('%s', (categoryId) => {
 
 test.each(LANGUAGE_CODES)('every level of Language passes its audit in %s', (languageCode) => {
   const failures = LEVEL_NUMBERS.flatMap((level) =>
-    auditLevel('language', level, SEED_COUNT_PER_WORD_SET, languageCode)
-      .filter(exceedsUpperBound)
-      .map((measurement) => ({ level, ...measurement })),
+    listFailures('language', level, SEED_COUNT_PER_WORD_SET, languageCode),
   );
   expect(failures).toEqual([]);
 });
