@@ -28,7 +28,9 @@ async function runStep(step: Step, store: AppStore, history: Session[], imported
   if (step === 'play') return { next: [...history, await play(store)], succeeded: true };
   const task = step === 'reset' ? store.dispatch(resetProgress()) : store.dispatch(mergeSessions(imported));
   const [{ status }] = await Promise.allSettled([task]);
-  const merged = [...new Set([...history, ...imported])].sort((a, b) => Date.parse(a.endedAt) - Date.parse(b.endedAt));
+  const merged = [...new Set([...history, ...imported])].sort(
+    (a, b) => Date.parse(a.endedAt) - Date.parse(b.endedAt),
+  );
   return { next: step === 'reset' ? [] : merged, succeeded: status === 'fulfilled' };
 }
 
@@ -94,7 +96,7 @@ test('a failure or a kill at any storage call leaves the old state or the new', 
   const examples: [number, number, Step[]][] = [
     [99, 2, ['play', 'reset', 'play']],
     [3, 205, ['import', 'play']],
-    [0, 2, ['import', 'play']],
+    [0, 2, ['import', 'play', 'play']],
     [0, 2, ['play', 'reset', 'import', 'reset']],
   ];
   await fc.assert(property, { seed: 8, numRuns: 7, examples, endOnFailure: true });
