@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import type { Facts, WordSet } from '@/i18n/word-sets';
 
-export interface Sense {
+interface Sense {
   text: string;
   groupId: string;
   concept?: string;
