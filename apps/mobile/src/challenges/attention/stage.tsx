@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
@@ -31,10 +31,12 @@ export function AttentionStage({
   onAnswer,
 }: StageProps<AttentionTrial, number>): ReactNode {
   const isHinted = hintCount > 0;
+  // The marks render after the runner's verdict, so they never delay it.
+  const verdict = useDeferredValue(moment.phase === 'verdict' ? moment : null);
   return (
     <SquareStage heading={<Prompt trial={trial} isHinted={isHinted} />}>
       <ShapeBoard trial={trial} isHinted={isHinted} onChoose={onAnswer} />
-      {moment.phase === 'verdict' && <BoardMarks trial={trial} answer={moment.answer} />}
+      {verdict && <BoardMarks trial={trial} answer={verdict.answer} />}
     </SquareStage>
   );
 }
