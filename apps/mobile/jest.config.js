@@ -34,6 +34,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx', `**/__tests__/**/*.test.{native,${platform}}.ts?(x)`],
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/jest/lucide-icon.ts' },
     resolver: 'react-native-worklets/jest/resolver',
     transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],

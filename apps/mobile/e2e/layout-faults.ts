@@ -29,12 +29,16 @@ export function findLayoutFaults() {
     if (!isVisible(text.parentElement)) continue;
     const ancestors = listAncestors(text.parentElement);
     const scroller = ancestors.find(isScrollable);
-    const containers = ancestors.slice(0, scroller ? ancestors.indexOf(scroller) : undefined).filter((container) => {
-      const { overflow, backgroundColor } = getComputedStyle(container);
-      return (
-        overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || container.parentElement === scroller
-      );
-    });
+    const containers = ancestors
+      .slice(0, scroller ? ancestors.indexOf(scroller) : undefined)
+      .filter((container) => {
+        const { overflow, backgroundColor } = getComputedStyle(container);
+        return (
+          overflow !== 'visible' ||
+          backgroundColor !== 'rgba(0, 0, 0, 0)' ||
+          container.parentElement === scroller
+        );
+      });
     const boxes = containers.map((container) => container.getBoundingClientRect());
     for (const { 0: word, index } of text.textContent.matchAll(/[^\s/\u00ad-]+/g)) {
       const lines = getLineBoxes(text, index, index + word.length);
@@ -68,11 +72,13 @@ export function findLayoutFaults() {
     }
   }
 
-  const scrollers = [...document.querySelectorAll('div')]
+  const controls = [
+    ...root.querySelectorAll('[role="button"], [role="tab"], [role="radio"], [role="switch"]'),
+  ].filter((element) => element.checkVisibility());
+  const scrollers = [...new Set(controls.flatMap(listAncestors))]
     .filter(isScrollable)
     .map((scroller) => [scroller, scroller.scrollTop]);
-  const controls = root.querySelectorAll('[role="button"], [role="tab"], [role="radio"], [role="switch"]');
-  for (const control of [...controls].filter((element) => element.checkVisibility())) {
+  for (const control of controls) {
     // A switch is operated through its whole row.
     const target =
       control.role === 'switch'

@@ -42,10 +42,13 @@ async function visitNewPlayerScreens(walker: ScreenWalker) {
     await walker.inspectScreen(url, 300);
   }
 
-  await driver.loadUrl('/?store=pending');
+  await driver.loadUrl('/');
   await walker.inspectLinkedScreen('tile-logic');
   await walker.inspectLinkedScreen('tile-speed');
   await walker.inspectTabs();
+
+  // A page load unmounts the other tabs, which would render again for each language.
+  await driver.loadUrl('/settings?store=pending');
   await walker.inspectLinkedScreen('language');
   await walker.inspectLinkedScreen('licences');
 
@@ -65,7 +68,7 @@ async function visitHistoryScreens(walker: ScreenWalker) {
   const { driver } = walker;
   await driver.loadUrl('/?sample=200');
   await walker.inspectTabs();
-  await driver.selectTab(TAB_NAMES.indexOf('progress'));
+  await driver.loadUrl('/progress');
   for (const categoryId of ['memory', 'speed', 'flexibility']) {
     await walker.inspectLinkedScreen(`best-${categoryId}`);
   }

@@ -1,7 +1,7 @@
 const POLL_INTERVAL_MS = 100;
 const TIMEOUT_MS = 60_000;
 /** Two taps that are this far apart are not a double tap. */
-export const DOUBLE_TAP_WINDOW_MS = 350;
+const DOUBLE_TAP_WINDOW_MS = 350;
 
 /** A test id, a pattern of test ids, or an accessibility role. */
 export type ElementQuery = string | RegExp | { role: string };

@@ -57,10 +57,9 @@ function memoizeGetters(moduleExports: object) {
 
 memoizeGetters(jest.requireActual('react-native'));
 
-// In development React captures a stack for each element, and Jest raises its length to 100 frames.
-Error.stackTraceLimit = 8;
-
-// The preset's `performance.now` is a `jest.fn`, which would record React's calls for every render.
-performance.now = Date.now;
+// In development React captures a stack for up to 10,000 elements in each second of `performance.now()`.
+// Short stacks and a constant clock keep that cheap. Fake timers install a `performance` of their own.
+Error.stackTraceLimit = 10;
+performance.now = () => 0;
 
 beforeEach(resetDevice);

@@ -10,6 +10,9 @@ export async function startRun(driver: ScreenDriver): Promise<void> {
   await driver.waitForElements(/^(start|pause)$/);
   if (await driver.isVisible('start')) await driver.pressControl('start');
   await driver.waitForElements('pause');
+  const [countdown] = await driver.readElements('countdown');
+  // Only the last second needs polling.
+  if (countdown) await driver.advanceTime((Number(countdown.text) - 1) * 1000);
   await driver.waitUntil(async () => !(await driver.isVisible('countdown')), POLL_INTERVAL_MS);
 }
 
