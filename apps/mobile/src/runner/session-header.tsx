@@ -18,7 +18,7 @@ import type { Run } from './run';
 import type { RunState } from './run-state';
 import { StatusChip } from './status-chip';
 import { TimeLimitBar } from './time-limit-bar';
-import { useRunState } from './use-run';
+import { useDeferredRunState, useRunState } from './use-run';
 import { VERDICT_HEIGHT, VerdictBadge } from './verdict-badge';
 
 /** Two lines of a caption. */
@@ -41,8 +41,8 @@ export interface SessionHeaderProps {
 function Status({ run, caption, note, isPassSecured }: SessionHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
-  const isSecured = useRunState(run, (state) => isPassSecured?.(state) ?? false);
-  const streak = useRunState(run, ({ attempts }) => {
+  const isSecured = useDeferredRunState(run, (state) => isPassSecured?.(state) ?? false);
+  const streak = useDeferredRunState(run, ({ attempts }) => {
     const length = getAnswerStreak(attempts);
     return length >= MIN_STREAK_LENGTH ? length : null;
   });

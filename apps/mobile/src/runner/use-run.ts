@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import type { ChallengeRules } from '@/challenges/challenge';
 import { useTouchTracker } from '@/components/ui/touch-surface';
@@ -57,4 +57,9 @@ export function useRun({ rules, cueSettings, createMode, onTrialShown, onFinish 
 /** Re-renders only when the selected value changes, so `select` must not create an object. */
 export function useRunState<Value>(run: Run, select: (state: RunState) => Value): Value {
   return useSyncExternalStore(run.subscribe, () => select(run.getState()));
+}
+
+/** Like `useRunState`, but in a second, low-priority render that does not delay the verdict. */
+export function useDeferredRunState<Value>(run: Run, select: (state: RunState) => Value): Value {
+  return useDeferredValue(useRunState(run, select));
 }

@@ -253,11 +253,12 @@ describe('Endless', () => {
     expect(getBest(app)).toBe(1);
   });
 
-  test('records its score when the app goes to the background', async () => {
+  test('keeps its score if the app is killed in the background', async () => {
     const app = await launchRun('/endless/numeric');
     await playSums(app, '+');
     await app.setAppState('background');
-    expect(getBest(app)).toBe(1);
+    await app.advanceTime(100);
+    expect(getBest(await app.relaunch())).toBe(1);
   });
 });
 

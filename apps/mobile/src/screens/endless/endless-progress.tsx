@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { countLives, getEndlessScore, LIFE_COUNT } from '@/modes/endless';
 import { range } from '@/rules/arithmetic';
 import type { Run } from '@/runner/run';
-import { useRunState } from '@/runner/use-run';
+import { useDeferredRunState } from '@/runner/use-run';
 import { usePalette } from '@/theme/scheme';
 import { TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
@@ -24,7 +24,7 @@ function Life({ isRemaining }: { isRemaining: boolean }): ReactNode {
 
 function Lives({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
-  const count = useRunState(run, ({ attempts }) => countLives(attempts));
+  const count = useDeferredRunState(run, ({ attempts }) => countLives(attempts));
   return (
     <View
       testID="lives"
@@ -42,7 +42,7 @@ function Lives({ run }: { run: Run }): ReactNode {
 
 function Score({ run }: { run: Run }): ReactNode {
   const { isShort } = useWindowClass();
-  const score = useRunState(run, ({ attempts }) => getEndlessScore(attempts));
+  const score = useDeferredRunState(run, ({ attempts }) => getEndlessScore(attempts));
   return (
     <Text
       testID="endless-score"

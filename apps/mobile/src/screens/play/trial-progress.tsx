@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import type { Run } from '@/runner/run';
 import { TrialBar } from '@/runner/trial-bar';
-import { useRunState } from '@/runner/use-run';
+import { useDeferredRunState, useRunState } from '@/runner/use-run';
 import { space, type ColorName } from '@/theme/tokens';
 
 interface TrialProgressProps {
@@ -17,7 +17,7 @@ interface TrialProgressProps {
 }
 
 function LiveTrialBar({ run, ...barProps }: TrialProgressProps & { currentIndex: number }): ReactNode {
-  const attempts = useRunState(run, (state) => state.attempts);
+  const attempts = useDeferredRunState(run, (state) => state.attempts);
   return <TrialBar {...barProps} results={attempts.map(({ correct }) => correct)} />;
 }
 

@@ -11,7 +11,7 @@ import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import type { Run } from '@/runner/run';
-import { useRunState } from '@/runner/use-run';
+import { useDeferredRunState } from '@/runner/use-run';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, TOUCH_SIZE, type ColorName } from '@/theme/tokens';
 
@@ -44,7 +44,7 @@ function ActionButton({ icon, color, label, ...props }: ActionButtonProps): Reac
 
 function HintButton({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
-  const canShowHint = useRunState(run, run.canShowHint);
+  const canShowHint = useDeferredRunState(run, run.canShowHint);
   return (
     <ActionButton
       testID="hint"
