@@ -16,14 +16,18 @@ import { ExplanationScene } from './explanation-scene';
 import { GameSurface } from './game-surface';
 import { LiveStage } from './live-stage';
 import { PauseSheet, type PauseOptions } from './pause-sheet';
-import { SessionHeader, type SessionHeaderProps } from './session-header';
+import { RunHeader, type RunHeaderProps } from './run-header';
 import { useAutoPause } from './use-auto-pause';
 import { useRunState } from './use-run';
 
 function LeadIn({ hue }: { hue: ColorName }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Announced testID="lead-in" message={t('play.getReady')} style={[layout.fill, layout.centered, layout.column]}>
+    <Announced
+      testID="lead-in"
+      message={t('play.getReady')}
+      style={[layout.fill, layout.centered, layout.column]}
+    >
       <Appear fromScale={0.7} fromOpacity={1}>
         <Text variant="title" color={hue} align="center">
           {t('play.getReady')}
@@ -33,7 +37,7 @@ function LeadIn({ hue }: { hue: ColorName }): ReactNode {
   );
 }
 
-interface SessionLayoutProps extends Omit<SessionHeaderProps, 'caption'> {
+interface SessionLayoutProps extends Omit<RunHeaderProps, 'caption'> {
   /** Such as "Logic · Level 6". */
   title: string;
   facts: CountdownFact[];
@@ -55,7 +59,7 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
     <GameSurface categoryId={categoryId}>
       {/* A pause hides the stage without unmounting it, so that it keeps its state. */}
       <View style={[layout.fill, status === 'paused' && layout.hidden]}>
-        <SessionHeader {...headerProps} caption={scene === 'countdown' ? '' : title} />
+        <RunHeader {...headerProps} caption={scene === 'countdown' ? '' : title} />
         {status === 'resuming' && <LeadIn hue={categoryId} />}
         <View
           style={[
@@ -64,7 +68,9 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
             status === 'resuming' && layout.hidden,
           ]}
         >
-          {scene === 'countdown' && <CountdownScene categoryId={categoryId} run={run} title={title} facts={facts} />}
+          {scene === 'countdown' && (
+            <CountdownScene categoryId={categoryId} run={run} title={title} facts={facts} />
+          )}
           {scene === 'trial' && <LiveStage challenge={challenge} run={run} />}
           {scene === 'explanation' && <ExplanationScene challenge={challenge} run={run} />}
         </View>

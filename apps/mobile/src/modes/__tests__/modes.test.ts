@@ -3,6 +3,7 @@ import { LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
 import { createModeContext, ECHO_RULES } from '../../../test/fake-run';
+import { GAME_RULES } from '../../../test/game-rules';
 import { createEndlessMode } from '../endless';
 import { createLevelMode, isPassSecured } from '../level';
 import { createPracticeMode } from '../practice';
@@ -101,24 +102,27 @@ describe('practice', () => {
     expect(createPractice({ ...ECHO_RULES, quickFire }).takeRound([]).timeLimitMs).toBe(timeLimitMs);
   });
 
-  test.each([false, true])("settles within one level of a player's skill from level 1 (quickFire: %s)", (quickFire) => {
-    const errors = LEVEL_NUMBERS.flatMap((skill) =>
-      range(5).map((seed) => {
-        const random = seededRandom(seed * 10 + skill);
-        const mode = createPractice({ ...ECHO_RULES, quickFire });
-        const attempts = [];
-        const levels = range(200).map(() => {
-          const { level } = mode.takeRound(attempts);
-          // Accuracy is 70% at `skill` and falls linearly, between a guessing rate and a lapse rate.
-          const accuracy = Math.max(25, Math.min(97, 70 - 15 * (level - skill)));
-          attempts.push({ correct: random.int(1, 100) <= accuracy, isHinted: false });
-          return level;
-        });
-        return Math.abs(mean(levels.slice(60)) - skill);
-      }),
-    );
-    expect(Math.max(...errors)).toBeLessThan(1);
-  });
+  test.each([false, true])(
+    "settles within one level of a player's skill from level 1 (quickFire: %s)",
+    (quickFire) => {
+      const errors = LEVEL_NUMBERS.flatMap((skill) =>
+        range(5).map((seed) => {
+          const random = seededRandom(seed * 10 + skill);
+          const mode = createPractice({ ...ECHO_RULES, quickFire });
+          const attempts = [];
+          const levels = range(200).map(() => {
+            const { level } = mode.takeRound(attempts);
+            // Accuracy is 70% at `skill` and falls linearly, between a guessing rate and a lapse rate.
+            const accuracy = Math.max(25, Math.min(97, 70 - 15 * (level - skill)));
+            attempts.push({ correct: random.int(1, 100) <= accuracy, isHinted: false });
+            return level;
+          });
+          return Math.abs(mean(levels.slice(60)) - skill);
+        }),
+      );
+      expect(Math.max(...errors)).toBeLessThan(1);
+    },
+  );
 });
 
 describe('repeats within a run', () => {
@@ -144,6 +148,12 @@ describe('repeats within a run', () => {
     const rules = { ...ECHO_RULES, generateTrials, listWords: (word) => [word] };
     listRounds(createPractice(rules, { recentWords: ['a'] }), '+++');
     expect(generateTrials.mock.lastCall[1].recentWords).toEqual(['a', 'b', 'c', 'd']);
+  });
+
+  test('Language shows no word twice on the way to level 11', () => {
+    const rounds = listRounds(createEndlessMode(createModeContext(GAME_RULES.language)), '+'.repeat(30));
+    const words = rounds.flatMap(({ trial }) => trial.words);
+    expect(words).toEqual([...new Set(words)]);
   });
 
   test('a quick-fire game starts each level at the first trial of a session', () => {

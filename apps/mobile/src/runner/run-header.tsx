@@ -24,7 +24,7 @@ import { VERDICT_HEIGHT, VerdictBadge } from './verdict-badge';
 /** Two lines of a caption. */
 const CAPTION_HEIGHT = 38;
 
-export interface SessionHeaderProps {
+export interface RunHeaderProps {
   categoryId: CategoryId;
   run: Run;
   /** One line, at most 24 pt tall in a short window, such as the trial bar or the lives. */
@@ -38,7 +38,7 @@ export interface SessionHeaderProps {
   isPassSecured?(state: RunState): boolean;
 }
 
-function Status({ run, caption, note, isPassSecured }: SessionHeaderProps): ReactNode {
+function Status({ run, caption, note, isPassSecured }: RunHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
   const isSecured = useDeferredRunState(run, (state) => isPassSecured?.(state) ?? false);
@@ -67,7 +67,13 @@ function Status({ run, caption, note, isPassSecured }: SessionHeaderProps): Reac
         />
       )}
       {streak === null && !isSecured && !isShort && (
-        <Text variant="caption" color="muted" align={note ? 'start' : 'center'} maxScale={1} style={layout.shrink}>
+        <Text
+          variant="caption"
+          color="muted"
+          align={note ? 'start' : 'center'}
+          maxScale={1}
+          style={layout.shrink}
+        >
           {caption}
         </Text>
       )}
@@ -76,7 +82,7 @@ function Status({ run, caption, note, isPassSecured }: SessionHeaderProps): Reac
 }
 
 /** The verdict appears over the middle of the time limit bar. */
-function TimerRow({ categoryId, run }: SessionHeaderProps): ReactNode {
+function TimerRow({ categoryId, run }: RunHeaderProps): ReactNode {
   const { sizeScale } = useWindowClass();
   const stageKey = useRunState(run, (state) => state.stageKey);
   const limitMs = useRunState(run, ({ scene, round }) => (scene === 'trial' ? round.timeLimitMs : null));
@@ -91,7 +97,7 @@ function TimerRow({ categoryId, run }: SessionHeaderProps): ReactNode {
 }
 
 /** Every row has a fixed height, so that the stage never moves when the text changes. */
-export function SessionHeader(props: SessionHeaderProps): ReactNode {
+export function RunHeader(props: RunHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isShort, sizeScale } = useWindowClass();
   const { run, progress, actions, note } = props;
