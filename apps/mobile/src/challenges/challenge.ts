@@ -42,7 +42,7 @@ export interface ChallengeRules<Params = unknown, Trial = unknown, Answer = unkn
   /** Levels 1 to 10, in order. */
   levels: readonly LevelConfig<Params>[];
   /** Returns the configuration of a `level` above 10, which only Endless reaches. It has no upper bound. */
-  getEndlessLevel?(level: number): LevelConfig<Params>;
+  getEndlessLevel(level: number): LevelConfig<Params>;
   /** Generates a whole session. */
   generateTrials(level: LevelConfig<Params>, context: GenerationContext): Trial[];
   /** Returns whether `answer` is correct. It is null after a timeout. */
@@ -135,10 +135,10 @@ export interface Challenge<Params = unknown, Trial = unknown, Answer = unknown> 
   /** Describes a level, such as "5 lights". */
   summarize(level: LevelConfig<Params>, t: TFunction): string;
   /** Describes what `level`, from 2 to 10, adds to the level below it, such as "A third rule: match by fill". */
-  describeLevelChange?(level: number, t: TFunction): string;
+  describeLevelChange(level: number, t: TFunction): string;
   explain(trial: Trial, answer: Answer | null, t: TFunction): Explanation;
   /** `misses` has at least one attempt. */
-  getTip?(misses: Attempt<Trial, Answer>[], t: TFunction): Tip;
+  getTip(misses: Attempt<Trial, Answer>[], t: TFunction): Tip;
   /** Review shows mistakes with equal keys once. The default key is the JSON of the trial and the answer. */
   getMistakeKey?(trial: Trial, answer: Answer | null): string;
 }

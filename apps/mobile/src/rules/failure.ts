@@ -1,12 +1,12 @@
 import { range } from './arithmetic';
-import { isPass, withScore, type Session } from './session';
+import { getAccuracy, isPass, type Session } from './session';
 
 const FAILURES_BEFORE_RELAXED_OFFER = 2;
 
 /** Returns how many more correct answers `session` needed to pass. */
 export function countAnswersToPass(session: Session): number {
   const passingCount = range(session.total + 1).findIndex((correct) =>
-    isPass(withScore({ ...session, correct }).accuracy),
+    isPass(getAccuracy(correct, session.total)),
   );
   return Math.max(0, passingCount - session.correct);
 }

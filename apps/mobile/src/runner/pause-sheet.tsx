@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { Button } from '@/components/ui/button';
-import { GameCover } from '@/components/ui/cover';
+import { CategoryCover } from '@/components/ui/cover';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { CategoryId } from '@/rules/categories';
@@ -31,7 +31,14 @@ interface PauseSheetProps extends PauseOptions {
   onResume(): void;
 }
 
-export function PauseSheet({ categoryId, note, quitLabel, onQuit, onRestart, onResume }: PauseSheetProps): ReactNode {
+export function PauseSheet({
+  categoryId,
+  note,
+  quitLabel,
+  onQuit,
+  onRestart,
+  onResume,
+}: PauseSheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -43,7 +50,7 @@ export function PauseSheet({ categoryId, note, quitLabel, onQuit, onRestart, onR
         <IconButton testID="pause-toggle" icon={Play} label={t('play.tapToResume')} onPress={onResume} />
         {!isShort && (
           <View style={[layout.fill, layout.centered]}>
-            <GameCover categoryId={categoryId} style={styles.cover} />
+            <CategoryCover categoryId={categoryId} style={styles.cover} />
           </View>
         )}
       </View>
@@ -75,7 +82,13 @@ export function PauseSheet({ categoryId, note, quitLabel, onQuit, onRestart, onR
           <Button testID="resume" label={t('play.resume')} onPress={onResume} />
           <View style={layout.wrap}>
             {onRestart && (
-              <Button testID="restart" tone="soft" label={t('play.restart')} onPress={onRestart} style={styles.half} />
+              <Button
+                testID="restart"
+                tone="soft"
+                label={t('play.restart')}
+                onPress={onRestart}
+                style={styles.half}
+              />
             )}
             <Button testID="quit" tone="soft" label={quitLabel} onPress={onQuit} style={styles.half} />
           </View>

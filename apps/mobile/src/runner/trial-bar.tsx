@@ -7,7 +7,7 @@ import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import type { ColorName } from '@/theme/tokens';
 
-import { VerdictMark } from './verdict-mark';
+import { VerdictMark } from '@/components/ui/verdict-mark';
 
 /** With more trials than this, a segment is too narrow for a tick or a cross on a small phone. */
 const MAX_MARKED_TRIALS = 15;

@@ -10,7 +10,7 @@ import { radius, space } from '@/theme/tokens';
 
 import type { Run } from './run';
 import { useRunState } from './use-run';
-import { VerdictMark } from './verdict-mark';
+import { VerdictMark } from '@/components/ui/verdict-mark';
 
 /** The height that a parent reserves for the badge, before `sizeScale`. */
 export const VERDICT_HEIGHT = 24;
@@ -32,11 +32,7 @@ export function VerdictBadge({ run, children }: { run: Run; children?: ReactNode
     boxShadow: [{ offsetX: 0, offsetY: 0, spreadDistance: 3, color: palette.page }],
   };
   return (
-    <Announced
-      role="alert"
-      message={text}
-      style={[layout.tightRow, styles.badge, colors]}
-    >
+    <Announced role="alert" message={text} style={[layout.tightRow, styles.badge, colors]}>
       <VerdictMark correct={correct} color={palette.onBrand} size={12} />
       <Text testID="verdict" variant="caption" bold color="onBrand" maxScale={1.25}>
         {text}

@@ -8,9 +8,9 @@ import { usePalette } from '@/theme/scheme';
 import { radius, TOUCH_SIZE, type ColorName } from '@/theme/tokens';
 
 import { layout } from '../layout';
-import { Icon } from './icon';
 import { getLipStyle } from './lip';
 import { TouchTarget, type TouchTargetProps } from './touch-target';
+import { VerdictMark } from './verdict-mark';
 
 export type Mark = 'right' | 'wrong';
 
@@ -22,10 +22,10 @@ export const MARK_LOOKS = {
 /** A tick or a cross on its parent's corner, so that right and wrong never differ by colour alone. */
 export function MarkBadge({ mark }: { mark: Mark }): ReactNode {
   const palette = usePalette();
-  const { icon, color } = MARK_LOOKS[mark];
+  const { color } = MARK_LOOKS[mark];
   return (
     <View style={[layout.centered, styles.badge, { backgroundColor: palette[color] }]}>
-      <Icon icon={icon} color="card" size={15} />
+      <VerdictMark correct={mark === 'right'} color={palette.card} size={11} />
     </View>
   );
 }

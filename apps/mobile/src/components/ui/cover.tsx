@@ -56,7 +56,7 @@ export function CoverIllustration({ categoryId, style }: IllustrationProps): Rea
 }
 
 /** A game's illustration on its gradient. `style` sets the size, and children lie over it. */
-export function GameCover({
+export function CategoryCover({
   categoryId,
   style,
   children,

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
-import { GameCover } from '@/components/ui/cover';
+import { CategoryCover } from '@/components/ui/cover';
 import { StarCount } from '@/components/ui/stars';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -32,12 +32,12 @@ export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProp
       style={styles.tile}
       onPress={() => router.navigate(`/category/${categoryId}`)}
     >
-      <GameCover categoryId={categoryId} style={styles.cover}>
+      <CategoryCover categoryId={categoryId} style={styles.cover}>
         {needsPremium && !isPremium && <Tag icon={Lock} label={t('common.premium')} />}
         {needsPremium && isPremium && isUntried && (
           <Tag icon={LockOpen} color="good" label={t('home.newGame')} />
         )}
-      </GameCover>
+      </CategoryCover>
       <View style={styles.details}>
         <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
         <View style={[layout.spread, styles.progress]}>

@@ -8,7 +8,7 @@ import { CHALLENGES } from '@/challenges/catalog';
 import { layout } from '@/components/layout';
 import { TopBar } from '@/components/top-bar';
 import { Button } from '@/components/ui/button';
-import { GameCover } from '@/components/ui/cover';
+import { CategoryCover } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
 import { GameSurface } from '@/runner/game-surface';
 import { useTextScale } from '@/theme/text-scale';
@@ -29,7 +29,10 @@ function Introduction({ categoryId, onBegin }: InCategory & { onBegin(): void })
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.introduction}>
         {!isShort && !hasLargeText && (
-          <GameCover categoryId={categoryId} style={[styles.cover, { aspectRatio: isCompact ? 2 : 8 / 5 }]} />
+          <CategoryCover
+            categoryId={categoryId}
+            style={[styles.cover, { aspectRatio: isCompact ? 2 : 8 / 5 }]}
+          />
         )}
         <Text align="center">{t(`categories.${categoryId}.rule`)}</Text>
       </ScrollView>

@@ -20,7 +20,7 @@ export function listLevelFacts(
 ): CountdownFact[] {
   const challenge = CHALLENGES[categoryId];
   const { timeLimitMs } = getLevelConfig(challenge, level, relaxed);
-  const change = level > 1 && challenge.describeLevelChange?.(level, t);
+  const change = level > 1 && challenge.describeLevelChange(level, t);
   return [
     {
       icon: Sparkles,

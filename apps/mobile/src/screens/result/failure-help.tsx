@@ -13,13 +13,13 @@ import type { CategoryId, LevelRef } from '@/rules/categories';
 
 export function SessionTip({ categoryId, misses }: { categoryId: CategoryId; misses: Attempt[] }): ReactNode {
   const { t } = useTranslation();
-  const tip = CHALLENGES[categoryId].getTip?.(misses, t);
+  const tip = CHALLENGES[categoryId].getTip(misses, t);
   return (
     <Callout testID="tip" accessible>
       <Text variant="caption" bold>
-        {tip?.finding}
+        {tip.finding}
       </Text>
-      <Text variant="caption">{tip?.advice}</Text>
+      <Text variant="caption">{tip.advice}</Text>
     </Callout>
   );
 }

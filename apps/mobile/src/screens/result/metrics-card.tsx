@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Metric, MetricRow } from '@/components/metric';
 import { useLocale } from '@/i18n/use-locale';
-import { type Session } from '@/rules/session';
+import { PERFECT_BONUS, type Session } from '@/rules/session';
 import type { LastResult } from '@/state/last-result';
 import { space } from '@/theme/tokens';
 
@@ -18,7 +18,7 @@ function PointsMetric({ session: { points, accuracy } }: { session: Session }): 
       testID="points-earned"
       label={t('result.points')}
       value={t('result.gained', { points: useCountUp(points) })}
-      note={accuracy === 100 ? t('result.bonus', { points: 50 }) : undefined}
+      note={accuracy === 100 ? t('result.bonus', { points: PERFECT_BONUS }) : undefined}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Appear } from '@/components/appear';
 import { Card } from '@/components/ui/card';
-import { GameCover } from '@/components/ui/cover';
+import { CategoryCover } from '@/components/ui/cover';
 import { RankEmblem } from '@/components/ui/emblem';
 import { getGradientStyle } from '@/components/ui/gradient';
 import { Text } from '@/components/ui/text';
@@ -58,7 +58,7 @@ export function Milestones({ result: { session, gains } }: { result: LastResult 
           detail={t('result.allCompleteDetail')}
         >
           {CATEGORY_IDS.map((categoryId) => (
-            <GameCover key={categoryId} categoryId={categoryId} style={styles.smallCover} />
+            <CategoryCover key={categoryId} categoryId={categoryId} style={styles.smallCover} />
           ))}
         </MilestoneCard>
       )}
@@ -68,7 +68,7 @@ export function Milestones({ result: { session, gains } }: { result: LastResult 
           title={t(`categories.${session.categoryId}.name`)}
           detail={t('result.categoryCompleteDetail')}
         >
-          <GameCover categoryId={session.categoryId} style={styles.largeCover} />
+          <CategoryCover categoryId={session.categoryId} style={styles.largeCover} />
         </MilestoneCard>
       )}
       {gains.newRank && (

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { Appear } from '@/components/appear';
-import { GameCover } from '@/components/ui/cover';
+import { CategoryCover } from '@/components/ui/cover';
 import { AchievementEmblem } from '@/components/ui/emblem';
 import { RowCard } from '@/components/ui/row-card';
 import type { AchievementId } from '@/rules/achievements';
@@ -40,7 +40,7 @@ export function NewAchievements({ ids }: { ids: AchievementId[] }): ReactNode {
 export function NextLevelPreview({ result: { session, gains } }: { result: LastResult }): ReactNode {
   const { t } = useTranslation();
   const { categoryId, level } = session;
-  const cover = <GameCover categoryId={categoryId} style={styles.cover} />;
+  const cover = <CategoryCover categoryId={categoryId} style={styles.cover} />;
   if (level === TOP_LEVEL) {
     return (
       <RowCard
@@ -55,7 +55,7 @@ export function NextLevelPreview({ result: { session, gains } }: { result: LastR
     <RowCard
       picture={cover}
       title={t('result.unlocked', { level: level + 1 })}
-      detail={CHALLENGES[categoryId].describeLevelChange?.(level + 1, t)}
+      detail={CHALLENGES[categoryId].describeLevelChange(level + 1, t)}
     />
   );
 }
@@ -71,7 +71,7 @@ export function FreeGameSuggestion({ result: { session } }: { result: LastResult
   if (isPremium || !hasFreeLogicLevel || !isLastFreeMemoryLevel) return null;
   return (
     <RowCard
-      picture={<GameCover categoryId="logic" style={styles.cover} />}
+      picture={<CategoryCover categoryId="logic" style={styles.cover} />}
       title={t('result.logicIsFree')}
       detail={t('categories.logic.tagline')}
       onPress={() => router.replace('/category/logic')}
