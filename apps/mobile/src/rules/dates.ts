@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 /** A local calendar date, as YYYY-MM-DD. */
 export type DayKey = string;
 
-export const DAY_MS = 86_400_000;
+export const DAY_DURATION_MS = 86_400_000;
 
 export function dayOf(moment: Date | string | number): DayKey {
   return dayjs(moment).format('YYYY-MM-DD');
@@ -26,7 +26,7 @@ export function daysUpTo(lastDay: DayKey, count: number): DayKey[] {
 
 /** Days from the UTC date of `timestamp` to `localDate`: −1, 0 or 1 in any time zone. */
 export function getUtcDayOffset(localDate: DayKey, timestamp: string): number {
-  return Date.parse(localDate) / DAY_MS - Math.floor(Date.parse(timestamp) / DAY_MS);
+  return Date.parse(localDate) / DAY_DURATION_MS - Math.floor(Date.parse(timestamp) / DAY_DURATION_MS);
 }
 
 export function msUntilMidnight(now: Date): number {

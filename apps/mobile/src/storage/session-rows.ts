@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { CATEGORY_IDS, type CategoryId } from '@/rules/categories';
-import { DAY_MS, getUtcDayOffset } from '@/rules/dates';
+import { DAY_DURATION_MS, getUtcDayOffset } from '@/rules/dates';
 import { withScore, type Session } from '@/rules/session';
 
 import { epochMsSchema, sessionSchema } from './session-schema';
@@ -53,7 +53,7 @@ function decodeRow(row: SessionRow): Session {
     level,
     startedAt: new Date(endMs - durationMs).toISOString(),
     endedAt: new Date(endMs).toISOString(),
-    date: new Date(endMs + dayOffset * DAY_MS).toISOString().slice(0, 10),
+    date: new Date(endMs + dayOffset * DAY_DURATION_MS).toISOString().slice(0, 10),
     correct,
     total,
     avgReactionMs,

@@ -14,7 +14,7 @@ export function FactList({ children }: { children: ReactNode }): ReactNode {
 export function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible style={[layout.spread, styles.fact]}>
-      <Text color="muted" style={layout.shrink}>
+      <Text color="muted" style={styles.label}>
         {label}
       </Text>
       <Text variant="label">{value}</Text>
@@ -25,4 +25,5 @@ export function Fact({ label, value }: { label: string; value: string }): ReactN
 const styles = StyleSheet.create({
   list: { gap: space.sm, padding: space.md, borderRadius: radius.sm },
   fact: { rowGap: 0 },
+  label: { maxWidth: '100%' },
 });
