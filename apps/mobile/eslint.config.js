@@ -34,6 +34,22 @@ const zones = [
   { target: ['./src', './store-billing', './index.ts'], from: ['./dev', './test', './e2e', './bench'] },
 ];
 
+// These bypass the double-tap guard, and play Android's touch click with Sound off.
+const unguardedControls = Object.entries({
+  'react-native': '^(Pressable|Touchable\\w+|Button)$',
+  'react-native-gesture-handler': '^(Pressable|Touchable\\w+|\\w+Button)$',
+  '@gorhom/bottom-sheet': '^Touchable',
+  'expo-router': '^Link$',
+}).map(([name, importNamePattern]) => ({ group: [name], importNamePattern }));
+const paperControls = {
+  group: ['react-native-paper'],
+  allowImportNames: ['DefaultTheme', 'MD3Theme', 'PaperProvider', 'Portal', 'Switch'],
+};
+const restrictedImports = [...unguardedControls, paperControls].map((pattern) => ({
+  ...pattern,
+  message: 'Use Touchable, or a control built on it, from src/components/ui.',
+}));
+
 const tests = ['**/__tests__/**', 'e2e/**', 'test/**'];
 
 module.exports = defineConfig([
@@ -53,5 +69,10 @@ module.exports = defineConfig([
   {
     files: ['src/{state,storage,backup}/**/*.ts'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/components/ui/{touchable,dialog}.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns: restrictedImports }] },
   },
 ]);

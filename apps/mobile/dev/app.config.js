@@ -2,12 +2,12 @@ const { resolve } = require('node:path');
 
 const { expo } = require('../app.json');
 
-const inApp = (path) => resolve(__dirname, '..', path);
+const resolveAppPath = (path) => resolve(__dirname, '..', path);
 
 module.exports = {
   ...expo,
-  icon: inApp(expo.icon),
-  web: { ...expo.web, favicon: inApp(expo.web.favicon) },
-  plugins: [],
+  icon: resolveAppPath(expo.icon),
+  web: { ...expo.web, favicon: resolveAppPath(expo.web.favicon) },
+  plugins: expo.plugins.filter(([name]) => name === 'expo-router'),
   experiments: { ...expo.experiments, typedRoutes: false },
 };

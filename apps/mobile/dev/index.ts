@@ -6,23 +6,23 @@ import { freshSeed, type Services } from '@/services/services';
 import { noUsage } from '@/services/usage';
 
 import { addSamplePlayer } from './sample-player';
-import { testStoreFor } from './test-store';
+import { createTestStore } from './test-store';
 
-const address = new URLSearchParams(globalThis.location?.search);
+const urlParams = new URLSearchParams(globalThis.location?.search);
 
-/** With `seed=N`, runs are dealt from N, N + 1 and so on. */
-function seedsFrom(first: string | null): () => number {
-  let seed = Number(first);
-  return first === null ? freshSeed : () => seed++;
+/** With `seed=N`, runs use the seeds N, N + 1 and so on. */
+function createSeedSource(firstSeed: string | null): () => number {
+  let seed = Number(firstSeed);
+  return firstSeed === null ? freshSeed : () => seed++;
 }
 
 const services: Services = {
-  billing: testStoreFor(address.get('store')),
+  billing: createTestStore(urlParams.get('store')),
   storage: AsyncStorage,
   usage: noUsage,
-  nextSeed: seedsFrom(address.get('seed')),
+  nextSeed: createSeedSource(urlParams.get('seed')),
 };
 
-const sampleSize = Number(address.get('sample'));
+const sampleSize = Number(urlParams.get('sample'));
 if (sampleSize > 0) void addSamplePlayer(services, sampleSize).finally(() => launch(services));
 else launch(services);

@@ -12,12 +12,12 @@ const SCRIPTS: Record<string, Partial<StandInScript>> = {
   slow: { delayMs: 12_000 },
   pending: { outcome: { status: 'pending' } },
   cancelled: { outcome: { status: 'cancelled' } },
-  failed: { outcome: { status: 'failed', message: 'Your payment was declined.' } },
+  failed: { outcome: { status: 'failed', message: 'Payment declined', reason: 'declined' } },
   owned: { owned: [PREMIUM_PRODUCT_ID] },
 };
 
-/** The store that `store=<mode>` asks for. With no mode, Buy succeeds. */
-export function testStoreFor(mode: string | null): Billing {
+/** Returns the store for the URL parameter `store=<mode>`. With no mode, Buy succeeds. */
+export function createTestStore(mode: string | null): Billing {
   globalThis.testStore = new BillingStandIn(SCRIPTS[mode ?? '']);
   return globalThis.testStore;
 }

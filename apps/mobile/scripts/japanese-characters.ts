@@ -1,12 +1,22 @@
+import { LANGUAGES } from '@/i18n/languages';
 import strings from '@/i18n/strings/ja.json';
 import words from '@/i18n/words/ja.json';
 import { range } from '@/rules/arithmetic';
 
 const PRINTABLE_ASCII = String.fromCharCode(...range(95).map((offset) => 32 + offset));
-const DATE_CHARACTERS_AND_SYMBOLS = '日本語年月火水木金土·×÷−';
+const DATE_CHARACTERS_AND_SYMBOLS = '年月日火水木金土·×÷−';
+// The store formats the price, in the currency of the player's account.
+const PRICE_SYMBOLS = '¥￥円€£\u00A0';
+const LANGUAGE_NAMES = Object.values(LANGUAGES).flatMap(({ name, typeface }) =>
+  typeface === 'system' ? [] : name,
+);
 
 /** Returns every character that the app can render in Japanese, sorted and without duplicates. */
 export function getJapaneseCharacters(): string {
-  const text = JSON.stringify([strings, words]) + PRINTABLE_ASCII + DATE_CHARACTERS_AND_SYMBOLS;
+  const text =
+    JSON.stringify([strings, words, LANGUAGE_NAMES]) +
+    PRINTABLE_ASCII +
+    DATE_CHARACTERS_AND_SYMBOLS +
+    PRICE_SYMBOLS;
   return [...new Set(text)].sort().join('');
 }

@@ -7,39 +7,40 @@ import {
   type Purchase,
 } from 'expo-iap';
 
-import type { BuyOutcome } from '@/services/billing';
+import { STORE_UNAVAILABLE, type BuyOutcome } from '@/services/billing';
 
-import { acknowledge, connect, isPaid, isRefunded, purchasesOf } from './purchases';
+import { getFailureReason } from './failure-reason';
+import { acknowledge, connect, isPaid, isPending, isRefunded, listProductPurchases } from './purchases';
 
-// How long a request that came back empty waits for an event, so that Buy is never busy for good.
-const EVENT_PATIENCE_MS = 60_000;
+// How long a request that resolved without a purchase waits for an event, so that `buy` always settles.
+const EVENT_TIMEOUT_MS = 60_000;
 
-interface SheetAnswer {
+interface SheetResult {
   purchase?: Purchase;
   error?: ExpoPurchaseError;
 }
 
 /** Opens the store's payment sheet. It answers by an event, by the promise or by both: the first counts. */
-function openPaymentSheet(productId: string): Promise<SheetAnswer> {
+function openPaymentSheet(productId: string): Promise<SheetResult> {
   return new Promise((resolve) => {
-    let settled = false;
-    let patience: ReturnType<typeof setTimeout> | undefined;
+    let isSettled = false;
+    let timeout: ReturnType<typeof setTimeout> | undefined;
     const listeners = [
-      purchaseUpdatedListener(hear),
+      purchaseUpdatedListener(handlePurchase),
       purchaseErrorListener((error) => {
         // iOS reports a failed price fetch here too.
         if (error.code !== ErrorCode.QueryProduct) settle({ error });
       }),
     ];
 
-    function settle(answer: SheetAnswer): void {
-      settled = true;
-      clearTimeout(patience);
+    function settle(result: SheetResult): void {
+      isSettled = true;
+      clearTimeout(timeout);
       listeners.forEach((listener) => listener.remove());
-      resolve(answer);
+      resolve(result);
     }
 
-    function hear(purchase: Purchase | null): void {
+    function handlePurchase(purchase: Purchase | null): void {
       if (purchase?.productId === productId && !isRefunded(purchase)) settle({ purchase });
     }
 
@@ -48,46 +49,43 @@ function openPaymentSheet(productId: string): Promise<SheetAnswer> {
       request: { apple: { sku: productId }, google: { skus: [productId] } },
     }).then(
       (result) => {
-        [result].flat().forEach(hear);
-        if (!settled) patience = setTimeout(() => settle({}), EVENT_PATIENCE_MS);
+        [result].flat().forEach(handlePurchase);
+        if (!isSettled) timeout = setTimeout(() => settle({}), EVENT_TIMEOUT_MS);
       },
       (error: ExpoPurchaseError) => settle({ error }),
     );
   });
 }
 
-function outcomeOf(purchases: Purchase[], otherwise: BuyOutcome): BuyOutcome {
+function getOutcome(purchases: Purchase[], fallback: BuyOutcome): BuyOutcome {
   if (purchases.some(isPaid)) return { status: 'success' };
-  return purchases.some(({ purchaseState }) => purchaseState === 'pending')
-    ? { status: 'pending' }
-    : otherwise;
+  return purchases.some(isPending) ? { status: 'pending' } : fallback;
 }
 
-async function outcomeOfError({ code, message }: ExpoPurchaseError, productId: string): Promise<BuyOutcome> {
-  switch (code) {
+async function getErrorOutcome(error: ExpoPurchaseError, productId: string): Promise<BuyOutcome> {
+  const failure: BuyOutcome = { status: 'failed', message: error.message, reason: getFailureReason(error) };
+  switch (error.code) {
     case ErrorCode.UserCancelled:
       return { status: 'cancelled' };
     case ErrorCode.DeferredPayment:
     case ErrorCode.Pending:
       return { status: 'pending' };
     case ErrorCode.AlreadyOwned:
-      return outcomeOf(await purchasesOf(productId), { status: 'failed', message });
+      return getOutcome(await listProductPurchases(productId), failure);
     default:
-      return { status: 'failed', message };
+      return failure;
   }
 }
 
-const NO_ANSWER: BuyOutcome = { status: 'failed', message: '' };
-
-export async function checkOut(productId: string): Promise<BuyOutcome> {
+export async function buyProduct(productId: string): Promise<BuyOutcome> {
   try {
     await connect();
     const { purchase, error } = await openPaymentSheet(productId);
-    if (error) return await outcomeOfError(error, productId);
-    if (!purchase) return outcomeOf(await purchasesOf(productId), NO_ANSWER);
+    if (error) return await getErrorOutcome(error, productId);
+    if (!purchase) return getOutcome(await listProductPurchases(productId), STORE_UNAVAILABLE);
     acknowledge(purchase);
-    return outcomeOf([purchase], NO_ANSWER);
+    return getOutcome([purchase], STORE_UNAVAILABLE);
   } catch {
-    return NO_ANSWER;
+    return STORE_UNAVAILABLE;
   }
 }

@@ -2,8 +2,16 @@ import { fetchProducts, purchaseUpdatedListener, restorePurchases } from 'expo-i
 
 import type { Billing, Ownership, StoreProduct } from '@/services/billing';
 
-import { checkOut } from './checkout';
-import { acknowledge, collectPurchases, connect, isPaid, isRefunded, purchasesOf } from './purchases';
+import { buyProduct } from './checkout';
+import {
+  acknowledge,
+  collectPurchases,
+  connect,
+  isPaid,
+  isPending,
+  isRefunded,
+  listProductPurchases,
+} from './purchases';
 
 async function getProduct(productId: string): Promise<StoreProduct> {
   await connect();
@@ -21,8 +29,9 @@ async function restore(): Promise<string[]> {
 }
 
 async function checkOwnership(productId: string): Promise<Ownership> {
-  const purchases = await purchasesOf(productId);
+  const purchases = await listProductPurchases(productId);
   if (purchases.some(isPaid)) return 'owned';
+  if (purchases.some(isPending)) return 'pending';
   return purchases.some(isRefunded) ? 'refunded' : 'unknown';
 }
 
@@ -40,4 +49,4 @@ function onPurchase(listener: (productId: string) => void): () => void {
 }
 
 /** Billing on StoreKit and Google Play. */
-export const storeBilling: Billing = { getProduct, buy: checkOut, restore, checkOwnership, onPurchase };
+export const storeBilling: Billing = { getProduct, buy: buyProduct, restore, checkOwnership, onPurchase };

@@ -14,6 +14,10 @@ export function isPaid(purchase: Purchase): boolean {
   return purchase.purchaseState === 'purchased' && !isRefunded(purchase);
 }
 
+export function isPending(purchase: Purchase): boolean {
+  return purchase.purchaseState === 'pending';
+}
+
 /** Tells the store that a paid purchase was delivered, or Android refunds it in three days. Safe to repeat. */
 export function acknowledge(purchase: Purchase): void {
   if (!isPaid(purchase) || ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid)) return;
@@ -30,6 +34,6 @@ export async function collectPurchases(): Promise<Purchase[]> {
   return purchases;
 }
 
-export async function purchasesOf(productId: string): Promise<Purchase[]> {
+export async function listProductPurchases(productId: string): Promise<Purchase[]> {
   return (await collectPurchases()).filter((purchase) => purchase.productId === productId);
 }

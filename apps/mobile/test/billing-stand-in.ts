@@ -1,5 +1,6 @@
 import {
   PREMIUM_PRODUCT_ID,
+  STORE_UNAVAILABLE,
   type Billing,
   type BuyOutcome,
   type Ownership,
@@ -47,7 +48,7 @@ export class BillingStandIn implements Billing {
     try {
       await this.reach();
     } catch {
-      return { status: 'failed', message: '' };
+      return STORE_UNAVAILABLE;
     }
     if (this.script.outcome.status === 'success') this.record(productId);
     return this.script.outcome;

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-import { IconTile } from './ui/icon';
+import { IconCards } from './ui/icon-cards';
 import { Text } from './ui/text';
 
 interface NoticeProps {
@@ -17,10 +18,11 @@ interface NoticeProps {
 
 /** An empty, locked or error state, centred in the room it is given. */
 export function Notice({ icon, title, body, children }: NoticeProps): ReactNode {
+  const { isCompact } = useWindowClass();
   return (
     <View style={styles.notice}>
-      <View style={styles.emblem}>
-        <IconTile icon={icon} size={72} />
+      <View style={styles.illustration}>
+        <IconCards icon={icon} size={isCompact ? 72 : 112} />
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -37,5 +39,5 @@ export function Notice({ icon, title, body, children }: NoticeProps): ReactNode 
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingVertical: space.xl },
-  emblem: { alignSelf: 'center' },
+  illustration: { paddingBottom: space.sm },
 });

@@ -1,54 +1,70 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { SchemeContext } from '@/theme/scheme';
+import { space, TOUCH_SIZE } from '@/theme/tokens';
 
-import { Icon } from './ui/icon';
 import { layout } from './layout';
+import { Card } from './ui/card';
+import { IconTile } from './ui/icon';
 import { Text } from './ui/text';
+import { useIsNarrow } from './use-is-narrow';
 
-const ICONS = { success: CircleCheck, info: Info, error: TriangleAlert };
+const VISIBLE_MS = 5000;
+// Clears the row of Back, Close and Pause.
+const TOP_MARGIN = TOUCH_SIZE + space.xl;
+
+const ICONS = {
+  success: { icon: CircleCheck, color: 'good' },
+  info: { icon: Info, color: 'brand' },
+  error: { icon: TriangleAlert, color: 'bad' },
+} as const;
 
 type ToastKind = keyof typeof ICONS;
 
-export function toast(kind: ToastKind, message: string): void {
-  Toast.show({ text1: message, props: { kind }, visibilityTime: 5000 });
-  AccessibilityInfo.announceForAccessibility(message);
+interface ToastCardProps {
+  kind: ToastKind;
+  message: string;
+  detail?: string;
 }
 
-function Message({ kind, text }: { kind: ToastKind; text?: string }): ReactNode {
-  const palette = usePalette();
+export function showToast(kind: ToastKind, message: string, detail?: string): void {
+  Toast.show({ props: { kind, message, detail }, visibilityTime: VISIBLE_MS });
+  AccessibilityInfo.announceForAccessibility(detail ? `${message} ${detail}` : message);
+}
+
+function ToastCard({ kind, message, detail }: ToastCardProps): ReactNode {
+  // Not the library's `topOffset`, which is fixed when a toast is shown: at launch the insets arrive later.
+  const marginTop = useSafeAreaInsets().top + TOP_MARGIN;
+  const inverseScheme = use(SchemeContext) === 'dark' ? 'light' : 'dark';
+  const isNarrow = useIsNarrow();
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => Toast.hide()} style={layout.column}>
-      <View
-        testID="toast"
-        role="alert"
-        style={[layout.row, styles.message, { backgroundColor: palette.ink }]}
-      >
-        <Icon icon={ICONS[kind]} color="page" />
-        <Text color="page" style={layout.fill}>
-          {text}
-        </Text>
+    <SchemeContext value={inverseScheme}>
+      <View testID="toast" style={[layout.column, { marginTop }]}>
+        <Card role="alert" tabIndex={-1} onPress={() => Toast.hide()} style={[layout.row, styles.card]}>
+          {!isNarrow && <IconTile {...ICONS[kind]} size={36} />}
+          <View style={layout.fill}>
+            <Text variant="label">{message}</Text>
+            {detail !== undefined && <Text variant="caption">{detail}</Text>}
+          </View>
+        </Card>
       </View>
-    </Pressable>
+    </SchemeContext>
   );
 }
 
-const config: ToastConfig = {
-  message: ({ isVisible, text1, props }) => isVisible && <Message kind={props.kind} text={text1} />,
-};
+const config: ToastConfig = { card: ({ isVisible, props }) => isVisible && <ToastCard {...props} /> };
 
-/** Where toasts appear. A native modal hides the root's, so it mounts its own. */
+/** Renders the toasts. A native modal covers the root's outlet, so it mounts its own. */
 export function ToastOutlet(): ReactNode {
-  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + space.md} />;
+  return <Toast type="card" config={config} topOffset={0} />;
 }
 
 const styles = StyleSheet.create({
-  message: { padding: space.lg, borderRadius: radius.lg },
+  card: { padding: space.md },
 });

@@ -1,7 +1,7 @@
 export interface LanguageInfo {
   /** The language's name for itself. */
   name: string;
-  /** Chooses number and date formats, and glyph forms. */
+  /** The BCP 47 tag of the translation. */
   locale: string;
   typeface: 'nunito' | 'japanese' | 'system';
   rightToLeft?: true;
@@ -18,8 +18,7 @@ const TABLE = {
   pl: { name: 'Polski', locale: 'pl', typeface: 'nunito' },
   ru: { name: 'Русский', locale: 'ru', typeface: 'nunito' },
   tr: { name: 'Türkçe', locale: 'tr', typeface: 'nunito' },
-  // Platforms disagree on Arabic's digits; one set keeps sums and scores alike everywhere.
-  ar: { name: 'العربية', locale: 'ar-u-nu-latn', typeface: 'system', rightToLeft: true },
+  ar: { name: 'العربية', locale: 'ar', typeface: 'system', rightToLeft: true },
   hi: { name: 'हिन्दी', locale: 'hi', typeface: 'system' },
   ja: { name: '日本語', locale: 'ja', typeface: 'japanese' },
   ko: { name: '한국어', locale: 'ko', typeface: 'system' },
@@ -32,11 +31,24 @@ export const LANGUAGES: Record<LanguageCode, LanguageInfo> = TABLE;
 
 export const LANGUAGE_CODES = Object.keys(TABLE) as LanguageCode[];
 
-function isSpoken(code: string | null): code is LanguageCode {
-  return LANGUAGE_CODES.some((known) => known === code);
+function isSupported(code: string | null): code is LanguageCode {
+  return LANGUAGE_CODES.some((supportedCode) => supportedCode === code);
 }
 
-/** The chosen language or, for "system", the first of the device's that the app speaks. */
-export function languageFor(setting: string, deviceCodes: readonly (string | null)[]): LanguageCode {
-  return [setting, ...deviceCodes].find(isSpoken) ?? 'en';
+/** Returns `setting` or, if it is "system", the first supported language in `deviceCodes`. */
+export function resolveLanguage(setting: string, deviceCodes: readonly (string | null)[]): LanguageCode {
+  return [setting, ...deviceCodes].find(isSupported) ?? 'en';
+}
+
+interface DeviceLocale {
+  languageCode: string | null;
+  regionCode: string | null;
+}
+
+/** Returns the tag for numbers and dates: `language` in the device's region, Gregorian, with Western digits. */
+export function getFormatLocale(language: LanguageCode, deviceLocales: readonly DeviceLocale[]): string {
+  const deviceLocale =
+    deviceLocales.find(({ languageCode }) => languageCode === language) ?? deviceLocales.at(0);
+  const baseTag = deviceLocale?.regionCode ? `${language}-${deviceLocale.regionCode}` : language;
+  return `${baseTag}-u-ca-gregory-nu-latn`;
 }

@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
-import { formatNumber, formatShare } from './format';
+import { formatNumber, formatPercentage } from './format';
 import type { LanguageCode } from './languages';
 import { STRING_FILES } from './string-files';
 import type { english } from './strings/english';
@@ -13,8 +13,8 @@ declare module 'i18next' {
   }
 }
 
-/** An i18next instance that holds this one language. */
-export function translatorFor(language: LanguageCode): i18n {
+/** Returns an i18next instance with the strings of `language` only. */
+export function createTranslator(language: LanguageCode, formatLocale: string = language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -23,7 +23,7 @@ export function translatorFor(language: LanguageCode): i18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  instance.services.formatter?.add('number', (value: number) => formatNumber(language, value));
-  instance.services.formatter?.add('percent', (value: number) => formatShare(language, value));
+  instance.services.formatter?.add('number', (value: number) => formatNumber(formatLocale, value));
+  instance.services.formatter?.add('percent', (value: number) => formatPercentage(formatLocale, value));
   return instance;
 }

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { use, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { layout } from '@/components/layout';
+import { SystemBars } from '@/components/system-bars';
 import { getGradientStyle } from '@/components/ui/gradient';
 import type { CategoryId } from '@/rules/categories';
 import { mixColors } from '@/theme/colors';
@@ -40,7 +40,7 @@ export function GameSurface({ categoryId, tintEdge = 'bottom', children }: GameS
   const scheme = blackout ? 'dark' : appScheme;
   return (
     <SchemeContext value={scheme}>
-      {blackout && isFocused && <StatusBar style="light" />}
+      {blackout && isFocused && <SystemBars scheme="dark" />}
       <View
         style={[
           layout.fill,

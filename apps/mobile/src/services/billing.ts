@@ -5,12 +5,23 @@ export interface StoreProduct {
   localizedPrice: string;
 }
 
-/** A failure's message is the store's own, and empty when the store could not be reached. */
-export type BuyOutcome =
-  { status: 'success' | 'cancelled' | 'pending' } | { status: 'failed'; message: string };
+export type FailureReason =
+  'declined' | 'account' | 'restricted' | 'network' | 'product' | 'owned' | 'unverified' | 'unavailable';
+
+export interface BuyFailure {
+  status: 'failed';
+  /** The store's own text, which may be English or empty. */
+  message: string;
+  /** Absent if the store's error code names no cause. */
+  reason?: FailureReason;
+}
+
+export type BuyOutcome = { status: 'success' | 'cancelled' | 'pending' } | BuyFailure;
+
+export const STORE_UNAVAILABLE: BuyFailure = { status: 'failed', message: '', reason: 'unavailable' };
 
 /** Stores answer from a cache that may be cold, so finding no purchase is only `unknown`. */
-export type Ownership = 'owned' | 'refunded' | 'unknown';
+export type Ownership = 'owned' | 'pending' | 'refunded' | 'unknown';
 
 /** The app stores' own billing. When the store can't answer, `buy` fails and the other requests reject. */
 export interface Billing {
@@ -20,6 +31,6 @@ export interface Billing {
   restore(): Promise<string[]>;
   /** Shows the player nothing. */
   checkOwnership(productId: string): Promise<Ownership>;
-  /** Tells of a purchase that completes later, such as an approved one. Returns a way to stop listening. */
+  /** Reports a purchase that completes later, such as an approved one. Returns the unsubscribe function. */
   onPurchase(listener: (productId: string) => void): () => void;
 }

@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { endlessBestsSlice } from './endless';
 import { entitlementSlice } from './entitlement';
 import { lastResultSlice } from './last-result';
+import { purchaseStatusSlice } from './purchase-status';
 import { recentWordsSlice } from './recent-words';
 import { recordsReducer } from './records';
 import { reviewSlice } from './review';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   endlessBestsSlice,
   entitlementSlice,
   lastResultSlice,
+  purchaseStatusSlice,
   recentWordsSlice,
   reviewSlice,
   settingsSlice,

@@ -1,4 +1,4 @@
-import { PREMIUM_PRODUCT_ID as PREMIUM } from '@/services/billing';
+import { PREMIUM_PRODUCT_ID as PREMIUM, STORE_UNAVAILABLE } from '@/services/billing';
 
 import { storeBilling as billing } from '..';
 import appConfig from '../../app.json';
@@ -11,7 +11,7 @@ const CANCEL = { code: 'user-cancelled', message: 'Cancelled' };
 const ALREADY_OWNED = { code: 'already-owned', message: 'You already own this item' };
 const REFUNDED = { revocationDateIOS: Date.parse('2026-06-01') };
 
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const advanceTime = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 let iap;
 
@@ -49,7 +49,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   test('where payments are restricted, nothing is offered or requested', async () => {
     iap.restricted = true;
     await expect(billing.getProduct(PREMIUM)).rejects.toThrow();
-    expect(await billing.buy(PREMIUM)).toEqual({ status: 'failed', message: '' });
+    expect(await billing.buy(PREMIUM)).toEqual(STORE_UNAVAILABLE);
     expect(iap.calls).toEqual(['initConnection', 'initConnection']);
   });
 
@@ -61,15 +61,15 @@ describe.each(['ios', 'android'])('on %s', (system) => {
         [CANCEL, { status: 'cancelled' }],
         [{ code: 'deferred-payment', message: 'Deferred' }, PENDING],
         [{ purchaseState: 'pending' }, PENDING],
-        [{ purchaseState: 'unknown' }, { status: 'failed', message: '' }],
+        [{ purchaseState: 'unknown' }, STORE_UNAVAILABLE],
         [
-          { code: 'service-error', message: 'Declined' },
+          { code: 'purchase-error', message: 'Declined' },
           { status: 'failed', message: 'Declined' },
         ],
       ])('%j is %j, and leaves nothing running', async (sheet, outcome) => {
         Object.assign(iap, { sheet, answersBy: ways });
         expect(await billing.buy(PREMIUM)).toEqual(outcome);
-        await pass();
+        await advanceTime();
         expect(iap.calls.filter((call) => call === finishCall)).toHaveLength(outcome === SUCCESS ? 1 : 0);
         expect(iap.listeners.size).toBe(0);
         expect(jest.getTimerCount()).toBe(0);
@@ -80,7 +80,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   test('after an empty promise, the event for this product decides', async () => {
     iap.answersBy = [];
     const outcome = billing.buy(PREMIUM);
-    await pass(30_000);
+    await advanceTime(30_000);
     iap.emit('purchase-updated', iap.addPurchase({ productId: 'other' }));
     iap.emit('purchase-updated', iap.addPurchase({ purchaseState: 'pending' }));
     expect(await outcome).toEqual(PENDING);
@@ -89,14 +89,14 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   test('after an empty promise and no event, it asks what is owned', async () => {
     iap.answersBy = [];
     const outcome = billing.buy(PREMIUM);
-    await pass(60_000);
+    await advanceTime(60_000);
     expect(await outcome).toEqual(SUCCESS);
   });
 
   test('a price fetch that fails during a purchase does not fail the purchase', async () => {
     Object.assign(iap, { answersBy: [], failing: ['fetchProducts'] });
     const outcome = billing.buy(PREMIUM);
-    await pass();
+    await advanceTime();
     await expect(billing.getProduct(PREMIUM)).rejects.toThrow('No network');
     iap.emit('purchase-updated', iap.purchases[0]);
     expect(await outcome).toEqual(SUCCESS);
@@ -105,11 +105,28 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   test.each([
     [['purchased'], SUCCESS],
     [['pending'], PENDING],
-    [[], { status: 'failed', message: ALREADY_OWNED.message }],
+    [[], { status: 'failed', message: ALREADY_OWNED.message, reason: 'owned' }],
   ])('"already owned" with the purchases %j is %j', async (states, outcome) => {
     states.forEach((purchaseState) => iap.addPurchase({ purchaseState }));
     iap.sheet = ALREADY_OWNED;
     expect(await billing.buy(PREMIUM)).toEqual(outcome);
+  });
+
+  test.each([
+    [{ code: 'billing-unavailable' }, 'account'],
+    [
+      { code: 'billing-unavailable', subResponseCodeAndroid: 'payment-declined-due-to-insufficient-funds' },
+      'declined',
+    ],
+    [{ code: 'iap-not-available' }, 'restricted'],
+    [{ code: 'network-error' }, 'network'],
+    [{ code: 'item-unavailable' }, 'product'],
+    [{ code: 'transaction-validation-failed' }, 'unverified'],
+    [{ code: 'service-disconnected' }, 'unavailable'],
+    [{ code: 'unknown' }, undefined],
+  ])('the error %j has the reason %s', async (error, expectedReason) => {
+    iap.sheet = { ...error, message: 'Billing API version is not supported' };
+    expect((await billing.buy(PREMIUM)).reason).toBe(expectedReason);
   });
 
   test('a purchase is finished as a non-consumable', async () => {
@@ -187,6 +204,12 @@ describe('only on iOS', () => {
     await billing.buy(PREMIUM);
     expect(await billing.checkOwnership(PREMIUM)).toBe('owned');
   });
+});
+
+test('on Android, the silent check reports a pending purchase', async () => {
+  iap = installFakeIap('android');
+  iap.addPurchase({ purchaseState: 'pending' });
+  expect(await billing.checkOwnership(PREMIUM)).toBe('pending');
 });
 
 test('on Android, an acknowledged purchase is not acknowledged again', async () => {

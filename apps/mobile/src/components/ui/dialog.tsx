@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,34 +7,63 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
   type Text as NativeText,
 } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Modal as PaperModal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import { Flow, useFlowDirection } from '../flow';
 import { layout } from '../layout';
+import { useIsNarrow } from '../use-is-narrow';
 import { Button } from './button';
+import { Card } from './card';
+import { IconTile } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
-const MAX_WIDTH = 416;
-const MAX_WINDOW_FRACTION = 0.9;
-
-/** Returns sizes in points: on iOS, Dialog resolves a percentage maxHeight against its own content. */
-function useDialogSize(): { width: number; maxHeight: number } {
-  const { width, height } = useWindowDimensions();
+/** Centres `children` over a backdrop. Without `onDismiss`, it blocks the screen until it unmounts. */
+export function DialogOverlay({
+  onDismiss,
+  children,
+}: {
+  onDismiss?(): void;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  return {
-    width: Math.min(MAX_WINDOW_FRACTION * width, MAX_WIDTH),
-    maxHeight: MAX_WINDOW_FRACTION * (height - insets.top - insets.bottom),
-  };
+  const padding = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
+  return (
+    <PaperModal
+      visible
+      dismissable={onDismiss !== undefined}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('common.close')}
+      style={styles.wrapper}
+      contentContainerStyle={styles.container}
+    >
+      <View style={[layout.fill, layout.centered, padding]}>
+        {/* Covers Paper's backdrop, which has no double-tap guard and plays Android's touch click. */}
+        {onDismiss && (
+          <Touchable
+            testID="backdrop"
+            accessible={false}
+            role={undefined}
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.frame}>{children}</View>
+      </View>
+    </PaperModal>
+  );
 }
 
 interface DialogProps {
+  icon: LucideIcon;
   title: string;
   children: ReactNode;
   action: string;
@@ -44,6 +74,7 @@ interface DialogProps {
 
 /** A question in a dialog, open for as long as it is mounted. */
 export function Dialog({
+  icon,
   title,
   children,
   action,
@@ -53,7 +84,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const direction = useFlowDirection();
-  const size = useDialogSize();
+  const isNarrow = useIsNarrow();
   const titleRef = useRef<NativeText>(null);
 
   function focusTitle(): void {
@@ -62,13 +93,18 @@ export function Dialog({
   }
 
   const dialog = (
-    <PaperDialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        <Text ref={titleRef} role="heading" variant="heading" onLayout={focusTitle}>
-          {title}
-        </Text>
-        {children}
-        <View style={layout.wrap}>
+    <DialogOverlay onDismiss={onCancel}>
+      <Card role="alertdialog" aria-label={title} style={styles.card}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View style={layout.row}>
+            {!isNarrow && <IconTile icon={icon} color={destructive ? 'bad' : 'brand'} />}
+            <Text ref={titleRef} role="heading" variant="heading" onLayout={focusTitle} style={layout.fill}>
+              {title}
+            </Text>
+          </View>
+          {children}
+        </ScrollView>
+        <View style={[layout.wrap, styles.buttons]}>
           <Button
             testID="cancel"
             tone="soft"
@@ -77,19 +113,27 @@ export function Dialog({
             style={layout.grow}
           />
           <Button
+            testID="confirm"
             tone={destructive ? 'danger' : 'primary'}
             label={action}
             onPress={onConfirm}
             style={layout.grow}
           />
         </View>
-      </ScrollView>
-    </PaperDialog>
+      </Card>
+    </DialogOverlay>
   );
   // A native Modal moves and traps the focus, but iOS cannot present the share sheet while one is closing.
   if (Platform.OS === 'ios') return <Portal>{dialog}</Portal>;
+  // Translucent bars give the Modal's touches the app's coordinates, which the double-tap guard compares.
   return (
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <Flow direction={direction} style={layout.fill}>
         {dialog}
       </Flow>
@@ -98,11 +142,11 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    marginHorizontal: 0,
-    marginVertical: 0,
-    borderRadius: radius.lg,
-  },
-  content: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },
+  wrapper: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper's Surface stretches its inner view for a height, but not for `flex`.
+  container: { height: '100%' },
+  frame: { width: '90%', maxWidth: 440, flexShrink: 1 },
+  card: { flexShrink: 1, gap: space.lg, padding: 20, borderRadius: 28 },
+  content: { gap: space.md },
+  buttons: { gap: space.sm },
 });

@@ -1,6 +1,6 @@
-import { LANGUAGE_CODES, languageFor } from '../languages';
+import { LANGUAGE_CODES, resolveLanguage } from '../languages';
 import { STRING_FILES } from '../string-files';
-import { translatorFor } from '../translator';
+import { createTranslator } from '../translator';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const SAMPLE_COUNTS = [...Array(202).keys()];
@@ -67,7 +67,7 @@ test.each([
   ['hi', 'common.points', { count: 123_456 }, /^1,23,456\s/],
   ['tr', 'category.best', { accuracy: 70 }, /%70/],
 ])('%s writes %s with %j in its own way', (language, key, values, expected) => {
-  expect(translatorFor(language).t(key, values)).toMatch(expected);
+  expect(createTranslator(language).t(key, values)).toMatch(expected);
 });
 
 test.each([
@@ -76,5 +76,5 @@ test.each([
   ['system', ['sv', null], 'en'],
   ['ja', ['de'], 'ja'],
 ])('the setting %s on a device that speaks %j gives %s', (setting, device, language) => {
-  expect(languageFor(setting, device)).toBe(language);
+  expect(resolveLanguage(setting, device)).toBe(language);
 });

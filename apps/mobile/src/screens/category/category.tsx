@@ -6,18 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { CoverPage } from '@/components/cover-page';
 import { Button } from '@/components/ui/button';
 import { LEVEL_NUMBERS } from '@/rules/categories';
-import { accessTo, highestPlayable, progressAt } from '@/rules/levels';
+import { accessTo, highestPlayable, playedIn, progressAt } from '@/rules/levels';
 import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 import { selectLevels } from '@/state/records';
 
 import { categoryRoute, type InCategory } from '../category-route';
+import { RestoreButton } from '../paywall/restore-button';
 import { CategoryHeader } from './category-header';
 import { LevelRow } from './level-row';
 import { ModeLinks } from './mode-links';
 
 function LockedGameActions({ categoryId }: InCategory): ReactNode {
   const { t } = useTranslation();
+  // Sessions of a locked game were imported, most likely by an owner on a new device.
+  const hasSessions = playedIn(useAppSelector(selectLevels), categoryId).length > 0;
   return (
     <>
       <Button
@@ -27,6 +30,7 @@ function LockedGameActions({ categoryId }: InCategory): ReactNode {
         onPress={() => router.navigate(`/how-to-play/${categoryId}`)}
       />
       <Button compact tone="soft" label={t('howTo.unlock')} onPress={() => router.navigate('/paywall')} />
+      {hasSessions && <RestoreButton />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useFonts } from 'expo-font';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
@@ -9,10 +10,10 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { isolateDirection } from '@/i18n/format';
 import { LanguageContext } from '@/i18n/use-locale';
-import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { TYPEFACES } from '@/theme/fonts';
+import { space } from '@/theme/tokens';
 
 export interface Licence {
   name: string;
@@ -24,6 +25,9 @@ export interface Licence {
 const MAX_LISTED_LIBRARIES = 2;
 
 function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
+  // The text is English, and only the active language's font loads at launch.
+  const [isFontLoaded, fontError] = useFonts(TYPEFACES.nunito.files);
+  if (!isFontLoaded && !fontError) return null;
   return (
     <LanguageContext value="en">
       <Flow direction="ltr" style={styles.text}>
@@ -49,38 +53,33 @@ function LicenceText({ credits, terms }: Omit<Licence, 'name'>): ReactNode {
   );
 }
 
-/** A licence's name, which opens to show its copyright holders and terms. */
+/** A licence's name, which expands to show its copyright holders and terms. */
 export function LicenceCard({ name, credits, terms }: Licence): ReactNode {
   const { t } = useTranslation();
-  const { tint } = usePalette();
-  const [isOpen, setOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const libraries = [...new Set(credits.flatMap((credit) => credit.libraries))];
   return (
-    <Card style={styles.card}>
-      <Touchable
-        aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
-        style={(isPressed) => [styles.header, isPressed && { backgroundColor: tint }]}
-      >
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <Text variant="label">{name}</Text>
-            <Text variant="caption" color="muted">
-              {libraries.length > MAX_LISTED_LIBRARIES
-                ? t('about.projects', { count: libraries.length })
-                : libraries.join(', ')}
-            </Text>
-          </View>
-          <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" size={18} />
+    <>
+      <Card aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="muted">
+            {libraries.length > MAX_LISTED_LIBRARIES
+              ? t('about.projects', { count: libraries.length })
+              : isolateDirection(libraries.join(', '))}
+          </Text>
         </View>
-      </Touchable>
-      {isOpen && <LicenceText credits={credits} terms={terms} />}
-    </Card>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" size={18} />
+      </Card>
+      {isExpanded && (
+        <Card>
+          <LicenceText credits={credits} terms={terms} />
+        </Card>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  header: { padding: space.lg, borderRadius: radius.lg },
-  text: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  text: { gap: space.md },
 });

@@ -17,8 +17,8 @@ export function Licences(): ReactNode {
         {t('about.licences')}
       </Text>
       <Text color="muted">{t('about.licencesIntro')}</Text>
-      {licences.map((licence, place) => (
-        <LicenceCard key={place} {...licence} />
+      {licences.map((licence, index) => (
+        <LicenceCard key={index} {...licence} />
       ))}
     </Page>
   );

@@ -1,29 +1,35 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Layers from 'lucide-react-native/icons/layers';
-import Shapes from 'lucide-react-native/icons/shapes';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconRow, RowGroup } from '@/components/icon-row';
+import { layout } from '@/components/layout';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-const BENEFITS = [
-  { id: 'games', icon: Shapes },
-  { id: 'levels', icon: Layers },
-  { id: 'payment', icon: HandCoins },
-] as const;
+const BENEFIT_IDS = ['levels', 'payment', 'noAds'] as const;
 
 export function Benefits(): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useWindowClass();
   return (
-    <RowGroup>
-      {BENEFITS.map(({ id, icon }) => (
-        <IconRow
-          key={id}
-          icon={icon}
-          title={t(`paywall.benefits.${id}.title`)}
-          detail={t(`paywall.benefits.${id}.detail`)}
-        />
+    <View style={isCompact ? styles.compactList : styles.list}>
+      {BENEFIT_IDS.map((id) => (
+        <View key={id} style={[layout.row, styles.benefit]}>
+          <Icon icon={CircleCheck} color="good" size={isCompact ? 18 : 22} />
+          <Text variant={isCompact ? 'caption' : 'body'} style={layout.fill}>
+            {t(`paywall.perks.${id}`)}
+          </Text>
+        </View>
       ))}
-    </RowGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: space.xs, paddingHorizontal: space.xs },
+  compactList: { gap: 2 },
+  benefit: { gap: space.sm },
+});

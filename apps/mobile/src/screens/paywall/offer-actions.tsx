@@ -6,13 +6,20 @@ import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Button } from '@/components/ui/button';
+import { isolateDirection } from '@/i18n/format';
+import { useLocale } from '@/i18n/use-locale';
 
+import { RestoreButton } from './restore-button';
 import { StoreNote } from './store-note';
 import type { Offer } from './use-offer';
-import type { Restorer } from './use-restore';
 
-export function OfferActions({ state, buy, tryAgain, restoring, restore }: Offer & Restorer): ReactNode {
+export function OfferActions({ state, startPurchase, reloadPrice }: Offer): ReactNode {
   const { t } = useTranslation();
+  const { rightToLeft } = useLocale();
+  const buyLabel =
+    'price' in state
+      ? t('paywall.buyFor', { price: rightToLeft ? isolateDirection(state.price) : state.price })
+      : t('paywall.buy');
   return (
     <>
       {state.step === 'waiting' ? (
@@ -22,25 +29,17 @@ export function OfferActions({ state, buy, tryAgain, restoring, restore }: Offer
       ) : (
         <Button
           testID="buy"
-          label={'price' in state ? t('paywall.buyFor', { price: state.price }) : t('paywall.buy')}
+          label={buyLabel}
           busy={state.step !== 'ready'}
-          disabled={restoring || state.step === 'loading'}
-          onPress={buy}
+          disabled={state.step === 'loading'}
+          onPress={startPurchase}
         />
       )}
       <View style={layout.wrap}>
         {state.step === 'unavailable' && (
-          <Button compact label={t('common.tryAgain')} onPress={tryAgain} style={layout.grow} />
+          <Button compact label={t('common.tryAgain')} onPress={reloadPrice} style={layout.grow} />
         )}
-        <Button
-          compact
-          tone="soft"
-          label={t('paywall.restore')}
-          busy={restoring}
-          disabled={state.step === 'buying'}
-          onPress={restore}
-          style={layout.grow}
-        />
+        <RestoreButton disabled={state.step === 'buying'} style={layout.grow} />
       </View>
     </>
   );

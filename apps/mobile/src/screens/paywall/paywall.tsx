@@ -4,50 +4,53 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Page } from '@/components/page';
-import { Button } from '@/components/ui/button';
 import { ToastOutlet } from '@/components/toasts';
 import { leaveScreen } from '@/components/top-bar';
+import { Button } from '@/components/ui/button';
+import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 
 import { Benefits } from './benefits';
+import { GamePreviews } from './game-previews';
 import { Headline } from './headline';
 import { OfferActions } from './offer-actions';
 import { useOffer } from './use-offer';
-import { useRestore } from './use-restore';
 
-function ForSale({ sold }: { sold: boolean }): ReactNode {
+function OfferPage({ isPremium }: { isPremium: boolean }): ReactNode {
+  const { t } = useTranslation();
   const offer = useOffer();
-  const restorer = useRestore();
-  const focused = useIsFocused();
-  // However premium arrives: bought, restored or approved later.
+  const isFocused = useIsFocused();
+  // Covers a purchase, a restore and a later approval.
   useEffect(() => {
-    if (sold && focused) leaveScreen();
-  }, [sold, focused]);
+    if (isPremium && isFocused) leaveScreen();
+  }, [isPremium, isFocused]);
   return (
-    <Page footer={<OfferActions {...offer} {...restorer} />}>
-      <Headline owned={false} />
+    <Page footer={<OfferActions {...offer} />}>
+      <Headline title={t('paywall.title')} subtitle={t('paywall.tryHint')} />
+      <GamePreviews />
       <Benefits />
     </Page>
   );
 }
 
-function AlreadyOwned(): ReactNode {
+function OwnedPage(): ReactNode {
   const { t } = useTranslation();
   return (
     <Page footer={<Button label={t('common.done')} onPress={leaveScreen} />}>
-      <Headline owned />
+      <Headline title={t('paywall.owned')} subtitle={t('paywall.ownedBody')} />
+      <GamePreviews />
       <Benefits />
     </Page>
   );
 }
 
 export function Paywall(): ReactNode {
-  const premium = useAppSelector((state) => state.entitlement.premium);
-  const [ownedOnOpening] = useState(premium);
-  // A native modal has insets of its own, and hides the root's toasts.
+  const isPremium = useAppSelector(selectIsPremium);
+  const [wasPremiumOnMount] = useState(isPremium);
+  // A native modal has its own insets, and covers the root's toasts.
   return (
     <SafeAreaProvider>
-      {ownedOnOpening && premium ? <AlreadyOwned /> : <ForSale sold={premium} />}
+      {wasPremiumOnMount && isPremium ? <OwnedPage /> : <OfferPage isPremium={isPremium} />}
       <ToastOutlet />
     </SafeAreaProvider>
   );

@@ -24,7 +24,7 @@ export function StoreNote({ icon, title, body }: StoreNoteProps): ReactNode {
     <Announced
       role="alert"
       message={title}
-      style={[layout.row, styles.note, { backgroundColor: palette.card, borderColor: palette.warn }]}
+      style={[layout.row, styles.note, { backgroundColor: palette.warnTint }]}
     >
       {!isNarrow && <Icon icon={icon} color="warn" />}
       <View style={layout.fill}>
@@ -38,5 +38,5 @@ export function StoreNote({ icon, title, body }: StoreNoteProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.lg, borderWidth: 1.5 },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.lg },
 });

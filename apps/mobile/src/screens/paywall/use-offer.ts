@@ -1,7 +1,10 @@
+import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
+import { isolateDirection } from '@/i18n/format';
+import type { BuyFailure } from '@/services/billing';
 import { useAppDispatch } from '@/state/hooks';
 import { buyPremium, fetchPremiumProduct } from '@/state/purchase-actions';
 
@@ -10,11 +13,17 @@ type OfferState =
 
 export interface Offer {
   state: OfferState;
-  buy(): Promise<void>;
-  tryAgain(): void;
+  startPurchase(): Promise<void>;
+  reloadPrice(): void;
 }
 
-/** The way from fetching the price to the store's answer. */
+function showFailure(t: TFunction, { reason, message }: BuyFailure): void {
+  if (reason === 'unavailable') showToast('error', t('paywall.unavailable'));
+  else if (reason) showToast('error', t(`paywall.failure.${reason}`));
+  else showToast('error', t('paywall.failure.other'), message ? isolateDirection(message) : undefined);
+}
+
+/** Tracks a purchase from the price request to the store's outcome. */
 export function useOffer(): Offer {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -30,13 +39,13 @@ export function useOffer(): Offer {
       );
   }, [dispatch, state.step]);
 
-  const buy = async (): Promise<void> => {
+  async function startPurchase(): Promise<void> {
     if (state.step !== 'ready') return;
     setState({ ...state, step: 'buying' });
     const outcome = await dispatch(buyPremium()).unwrap();
     setState(outcome.status === 'pending' ? { step: 'waiting' } : state);
-    if (outcome.status === 'failed') toast('error', outcome.message || t('paywall.unavailable'));
-  };
+    if (outcome.status === 'failed') showFailure(t, outcome);
+  }
 
-  return { state, buy, tryAgain: () => setState({ step: 'loading' }) };
+  return { state, startPurchase, reloadPrice: () => setState({ step: 'loading' }) };
 }

@@ -1,28 +1,29 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
-import { IconRow, RowGroup } from '@/components/icon-row';
+import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { space } from '@/theme/tokens';
+
+import { SettingsRow } from './settings-row';
+import { SupportRow } from './support-row';
 
 const STATEMENTS = ['privacy', 'notMedical'] as const;
 
 export function About(): ReactNode {
   const { t } = useTranslation();
   return (
-    <RowGroup>
-      <View testID="about" style={styles.text}>
+    <>
+      <Card testID="about">
         <View style={layout.row}>
-          <Image aria-hidden source={require('../../../assets/images/about.png')} style={styles.mark} />
+          <Image aria-hidden source={require('../../../assets/images/about.png')} style={styles.logo} />
           <View style={layout.fill}>
-            <Text role="heading" variant="heading">
-              {t('settings.about')}
-            </Text>
+            <Text variant="heading">Eightwits</Text>
             <Text variant="caption" color="muted">
               {t('about.version', { version: Constants.expoConfig?.version })}
             </Text>
@@ -37,18 +38,26 @@ export function About(): ReactNode {
             </Text>
           </View>
         ))}
-      </View>
-      <IconRow
+      </Card>
+      <SettingsRow
+        testID="privacy"
+        icon={ShieldCheck}
+        color="good"
+        title={t('privacy.title')}
+        onPress={() => router.navigate('/privacy')}
+      />
+      <SettingsRow
         testID="licences"
         icon={ScrollText}
+        color="patterns"
         title={t('about.licences')}
         onPress={() => router.navigate('/licences')}
       />
-    </RowGroup>
+      <SupportRow />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  mark: { width: 56, height: 56 },
+  logo: { width: 56, height: 56 },
 });

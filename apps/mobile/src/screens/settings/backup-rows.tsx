@@ -2,13 +2,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconRow } from '@/components/icon-row';
 import { useAppSelector } from '@/state/hooks';
 import { selectDamage, selectStorageError } from '@/state/storage-status';
 
 import { getDamageMessage } from './error-message';
 import { ExportRow } from './export-row';
 import { ImportRow } from './import-row';
+import { RestoreOffer } from './restore-offer';
+import { SettingsRow } from './settings-row';
 
 export function BackupRows(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function BackupRows(): ReactNode {
   return (
     <>
       {error && (
-        <IconRow
+        <SettingsRow
           icon={TriangleAlert}
           color="warn"
           title={t('storage.faultTitle')}
@@ -25,13 +26,14 @@ export function BackupRows(): ReactNode {
         />
       )}
       {damage && (
-        <IconRow
+        <SettingsRow
           icon={TriangleAlert}
           color="warn"
           title={t('storage.damageTitle')}
           detail={getDamageMessage(t, damage.lostSessionCount)}
         />
       )}
+      <RestoreOffer />
       <ExportRow />
       <ImportRow />
     </>

@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportProgress } from '@/backup/backup-actions';
-import { IconRow } from '@/components/icon-row';
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
@@ -15,6 +14,7 @@ import { useAppDispatch } from '@/state/hooks';
 
 import { PlayerFacts } from './player-facts';
 import { ProgressDialog } from './progress-dialog';
+import { SettingsRow } from './settings-row';
 import { useAsyncTask } from './use-async-task';
 
 export function ExportRow(): ReactNode {
@@ -24,12 +24,12 @@ export function ExportRow(): ReactNode {
   const [preparedFile, setPreparedFile] = useState<TextFile | null>(null);
 
   const saveFile = async (file: TextFile): Promise<void> => {
-    if (await saveJsonFile(file)) toast('success', t('storage.export.saved'));
+    if (await saveJsonFile(file)) showToast('success', t('storage.export.saved'));
   };
   const prepareFile = (): void =>
     runTask(t('storage.export.working'), async (onProgress) => {
       const file = await dispatch(exportProgress(onProgress));
-      if (!file) toast('info', t('storage.export.empty'));
+      if (!file) showToast('info', t('storage.export.empty'));
       else if (shareJsonFile) setPreparedFile(file);
       else await saveFile(file);
     });
@@ -40,9 +40,10 @@ export function ExportRow(): ReactNode {
 
   return (
     <>
-      <IconRow
+      <SettingsRow
         testID="export"
         icon={Upload}
+        color="speed"
         title={t('storage.export.title')}
         detail={t('storage.export.detail')}
         onPress={prepareFile}
@@ -50,6 +51,7 @@ export function ExportRow(): ReactNode {
       {progress && <ProgressDialog {...progress} />}
       {preparedFile && (
         <Dialog
+          icon={Upload}
           title={t('storage.export.ready')}
           action={t('storage.export.save')}
           onConfirm={() => closeAndRun(() => saveFile(preparedFile))}

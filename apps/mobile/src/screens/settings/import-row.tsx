@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { importProgress, planImport, type ImportPlan } from '@/backup/backup-actions';
 import { isProgressEmpty } from '@/backup/progress-file';
-import { IconRow } from '@/components/icon-row';
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
@@ -14,6 +13,7 @@ import { useAppDispatch } from '@/state/hooks';
 
 import { Fact, FactList } from './fact-list';
 import { ProgressDialog } from './progress-dialog';
+import { SettingsRow } from './settings-row';
 import { useAsyncTask } from './use-async-task';
 
 function FileFacts({ progress: { sessions }, newSessionCount, newBestCount }: ImportPlan): ReactNode {
@@ -48,7 +48,7 @@ export function ImportRow(): ReactNode {
       const plan = await dispatch(planImport(file, onProgress));
       if (plan.hasChanges) setPendingPlan(plan);
       else
-        toast(
+        showToast(
           'info',
           t(isProgressEmpty(plan.progress) ? 'storage.import.empty' : 'storage.import.nothingNew'),
         );
@@ -57,18 +57,18 @@ export function ImportRow(): ReactNode {
     setPendingPlan(null);
     runTask(t('storage.import.working'), async (onProgress) => {
       const count = await dispatch(importProgress(plan.progress, onProgress));
-      toast(
-        'success',
-        count > 0 ? t('storage.import.done', { count }) : t('storage.import.doneWithoutSessions'),
-      );
+      const summary =
+        count > 0 ? t('storage.import.done', { count }) : t('storage.import.doneWithoutSessions');
+      showToast('success', summary);
     });
   };
 
   return (
     <>
-      <IconRow
+      <SettingsRow
         testID="import"
         icon={Download}
+        color="speed"
         title={t('storage.import.title')}
         detail={t('storage.import.detail')}
         onPress={chooseFile}
@@ -76,6 +76,7 @@ export function ImportRow(): ReactNode {
       {progress && <ProgressDialog {...progress} />}
       {pendingPlan && (
         <Dialog
+          icon={Download}
           title={t('storage.import.question')}
           action={t('storage.import.action')}
           onConfirm={() => confirmImport(pendingPlan)}

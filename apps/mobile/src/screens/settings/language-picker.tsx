@@ -1,49 +1,67 @@
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/page';
-import { Card } from '@/components/ui/card';
 import { leaveScreen, TopBar } from '@/components/top-bar';
+import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
-import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
-import { useAppSelector, useAppDispatch } from '@/state/hooks';
+import { useColumnCount } from '@/components/use-column-count';
+import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/i18n/languages';
+import { LanguageContext } from '@/i18n/use-locale';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space } from '@/theme/tokens';
 
 import { RadioOption } from './radio-option';
 
-function LanguageOption({ language, label }: { language: string; label: string }): ReactNode {
-  const dispatch = useAppDispatch();
-  const checked = useAppSelector((state) => state.settings.language === language);
-  const choose = (): void => {
-    dispatch(changeSettings({ language }));
-    leaveScreen();
-  };
-  return <RadioOption label={label} checked={checked} onPress={choose} style={styles.option} />;
+/** Puts the language in `setting` first, so that it is in view in any window. */
+function sortLanguages(setting: string): LanguageCode[] {
+  return [
+    ...LANGUAGE_CODES.filter((code) => code === setting),
+    ...LANGUAGE_CODES.filter((code) => code !== setting),
+  ];
 }
 
 export function LanguagePicker(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const activeLanguage = use(LanguageContext);
+  const setting = useAppSelector((state) => state.settings.language);
+  const [languageCodes] = useState(() => sortLanguages(setting));
+  const columnCount = useColumnCount([2]);
+
+  function renderOption(language: LanguageCode | 'system'): ReactNode {
+    const isSystem = language === 'system';
+    // The bundled fonts lack the scripts of the languages that use the system font.
+    const fontLanguage = !isSystem && LANGUAGES[language].typeface === 'system' ? language : activeLanguage;
+    return (
+      <LanguageContext key={language} value={fontLanguage}>
+        <RadioOption
+          label={isSystem ? t('settings.system') : LANGUAGES[language].name}
+          isChecked={language === setting}
+          onPress={() => {
+            dispatch(changeSettings({ language }));
+            leaveScreen();
+          }}
+        />
+      </LanguageContext>
+    );
+  }
+
   return (
     <Page>
       <TopBar />
       <Text role="heading" variant="title">
         {t('settings.language')}
       </Text>
-      <Card style={styles.list}>
-        <View role="radiogroup" aria-label={t('settings.language')}>
-          <LanguageOption language="system" label={t('settings.system')} />
-          {LANGUAGE_CODES.map((code) => (
-            <LanguageOption key={code} language={code} label={LANGUAGES[code].name} />
-          ))}
-        </View>
-      </Card>
+      <View role="radiogroup" aria-label={t('settings.language')} style={styles.list}>
+        <Grid columnCount={columnCount}>{[renderOption('system'), ...languageCodes.map(renderOption)]}</Grid>
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.sm },
-  option: { minHeight: 48, justifyContent: 'space-between' },
+  list: { gap: space.sm },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Card } from '@/components/ui/card';
+import { DialogOverlay } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -15,7 +16,7 @@ export function ProgressDialog({ title, fraction }: TaskProgress): ReactNode {
   const percentage = Math.round(100 * fraction);
   return (
     <Portal>
-      <Modal visible dismissable={false} contentContainerStyle={[layout.column, { boxShadow: 'none' }]}>
+      <DialogOverlay>
         <Card>
           <Announced
             message={title}
@@ -34,7 +35,7 @@ export function ProgressDialog({ title, fraction }: TaskProgress): ReactNode {
           </Announced>
           <ProgressBar fraction={fraction} />
         </Card>
-      </Modal>
+      </DialogOverlay>
     </Portal>
   );
 }

@@ -1,48 +1,41 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/theme/scheme';
-import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 interface RadioOptionProps {
   label: string;
-  checked: boolean;
+  isChecked: boolean;
   onPress(): void;
-  style: StyleProp<ViewStyle>;
 }
 
-export function RadioOption({ label, checked, onPress, style }: RadioOptionProps): ReactNode {
+export function RadioOption({ label, isChecked, onPress }: RadioOptionProps): ReactNode {
   const palette = usePalette();
   return (
-    <Touchable
+    <Card
       role="radio"
-      aria-checked={checked}
+      aria-checked={isChecked}
+      fill={isChecked ? 'brand' : 'card'}
+      lipColor={isChecked ? palette.brandLip : undefined}
       onPress={onPress}
-      style={(isPressed) => [
-        layout.tightRow,
-        styles.option,
-        style,
-        (checked || isPressed) && { backgroundColor: palette.tint },
-      ]}
+      style={[layout.centered, styles.option]}
     >
-      <Text bold={checked} color={checked ? 'brand' : 'ink'} style={layout.shrink}>
-        {label}
-      </Text>
-      {checked && <Icon icon={Check} color="brand" size={18} />}
-    </Touchable>
+      <View style={layout.tightRow}>
+        {isChecked && <Icon icon={Check} color="onBrand" size={18} />}
+        <Text variant="label" color={isChecked ? 'onBrand' : 'ink'} align="center" style={layout.shrink}>
+          {label}
+        </Text>
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  option: {
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.sm,
-  },
+  option: { flexGrow: 1, minHeight: 52, padding: space.sm },
 });

@@ -2,8 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconRow } from '@/components/icon-row';
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
 import { Callout } from '@/components/ui/callout';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
@@ -12,6 +11,7 @@ import { resetProgress } from '@/state/progress-actions';
 
 import { getErrorMessage } from './error-message';
 import { PlayerFacts } from './player-facts';
+import { SettingsRow } from './settings-row';
 
 export function ResetRow(): ReactNode {
   const { t } = useTranslation();
@@ -21,13 +21,13 @@ export function ResetRow(): ReactNode {
   const confirmReset = (): void => {
     setIsConfirming(false);
     dispatch(resetProgress()).then(
-      () => toast('success', t('settings.resetDone')),
-      (error: unknown) => toast('error', getErrorMessage(t, error)),
+      () => showToast('success', t('settings.resetDone')),
+      (error: unknown) => showToast('error', getErrorMessage(t, error)),
     );
   };
   return (
     <>
-      <IconRow
+      <SettingsRow
         testID="reset"
         icon={Trash}
         color="bad"
@@ -37,6 +37,7 @@ export function ResetRow(): ReactNode {
       {isConfirming && (
         <Dialog
           destructive
+          icon={Trash}
           title={t('settings.resetTitle')}
           action={t('settings.resetAction')}
           onConfirm={confirmReset}

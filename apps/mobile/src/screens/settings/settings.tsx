@@ -5,19 +5,33 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconRow, RowGroup } from '@/components/icon-row';
 import { Page } from '@/components/page';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { useAppSelector } from '@/state/hooks';
+import { space } from '@/theme/tokens';
 
+import { RestoreButton } from '../paywall/restore-button';
 import { About } from './about';
 import { AppearanceChoice } from './appearance-choice';
 import { BackupRows } from './backup-rows';
-import { PurchaseRows } from './purchase-rows';
+import { PremiumCard } from './premium-card';
 import { ResetRow } from './reset-row';
+import { SettingsRow } from './settings-row';
 import { SwitchRow } from './switch-row';
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="label" color="muted">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 export function SettingsTab(): ReactNode {
   const { t } = useTranslation();
@@ -28,29 +42,36 @@ export function SettingsTab(): ReactNode {
       <Text role="heading" variant="title">
         {t('tabs.settings')}
       </Text>
-      <RowGroup>
-        <IconRow
-          testID="language"
-          icon={Globe}
-          title={t('settings.language')}
-          detail={isChosen ? name : t('settings.system')}
-          onPress={() => router.navigate('/language')}
-        />
+      <View style={styles.section}>
+        <PremiumCard />
+        <RestoreButton testID="restore" />
+      </View>
+      <SettingsRow
+        testID="language"
+        icon={Globe}
+        title={t('settings.language')}
+        detail={isChosen ? name : t('settings.system')}
+        onPress={() => router.navigate('/language')}
+      />
+      <Section title={t('settings.appearance')}>
         <AppearanceChoice />
-      </RowGroup>
-      <RowGroup>
-        <SwitchRow setting="sound" icon={Volume} />
-        <SwitchRow setting="haptics" icon={Vibrate} />
-        <SwitchRow setting="relaxed" icon={Snail} detail={t('settings.relaxedDetail')} />
-      </RowGroup>
-      <RowGroup>
-        <PurchaseRows />
-      </RowGroup>
-      <RowGroup>
+      </Section>
+      <Section title={t('settings.sections.play')}>
+        <SwitchRow setting="sound" icon={Volume} color="attention" />
+        <SwitchRow setting="haptics" icon={Vibrate} color="flexibility" />
+        <SwitchRow setting="relaxed" icon={Snail} color="logic" detail={t('settings.relaxedDetail')} />
+      </Section>
+      <Section title={t('settings.sections.progress')}>
         <BackupRows />
         <ResetRow />
-      </RowGroup>
-      <About />
+      </Section>
+      <Section title={t('settings.about')}>
+        <About />
+      </Section>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+});

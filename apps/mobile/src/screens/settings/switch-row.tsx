@@ -1,40 +1,60 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
-import { IconRow } from '@/components/icon-row';
-import { Touchable } from '@/components/ui/touchable';
+import { layout } from '@/components/layout';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
+import { space, type ColorName } from '@/theme/tokens';
 
 interface SwitchRowProps {
   setting: 'sound' | 'haptics' | 'relaxed';
   icon: LucideIcon;
+  color: ColorName;
   detail?: string;
 }
 
-export function SwitchRow({ setting, icon, detail }: SwitchRowProps): ReactNode {
+export function SwitchRow({ setting, icon, color, detail }: SwitchRowProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrow();
   const isOn = useAppSelector((state) => state.settings[setting]);
   const title = t(`settings.${setting}`);
   const toggleSetting = (): void => void dispatch(changeSettings({ [setting]: !isOn }));
   return (
-    <Touchable repeatable accessible={false} role={undefined} tabIndex={-1} onPress={toggleSetting}>
-      <IconRow icon={icon} title={title} detail={detail}>
-        <Flow direction="ltr" style={styles.switch}>
-          {/* The native Switch ignores aria-label. */}
-          <Switch accessibilityLabel={title} value={isOn} onValueChange={toggleSetting} />
-        </Flow>
-      </IconRow>
-    </Touchable>
+    <Card
+      style={[layout.row, styles.row]}
+      accessible={false}
+      role={undefined}
+      tabIndex={-1}
+      onPress={toggleSetting}
+    >
+      {!isNarrow && <IconTile icon={icon} color={color} />}
+      <View style={layout.fill}>
+        <Text variant="label">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Flow direction="ltr" style={styles.switch}>
+        {/* The native Switch ignores aria-label. */}
+        <Switch accessibilityLabel={title} value={isOn} onValueChange={toggleSetting} />
+      </Flow>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingHorizontal: space.md, paddingVertical: space.sm },
   // Touches go to the row, which has the double-tap guard. Screen readers and keyboards operate the switch.
   switch: { pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
 import type { ProgressCallback } from '@/storage/progress-callback';
 
 import { getErrorMessage } from './error-message';
@@ -36,7 +36,7 @@ export function useAsyncTask(): [TaskProgress | null, RunTask] {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     void task(throttleProgress((fraction) => setProgress({ title, fraction })))
-      .catch((error: unknown) => toast('error', getErrorMessage(t, error)))
+      .catch((error: unknown) => showToast('error', getErrorMessage(t, error)))
       .finally(() => {
         isRunningRef.current = false;
         setProgress(null);

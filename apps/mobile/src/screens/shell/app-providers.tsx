@@ -1,6 +1,6 @@
+import { useLocales } from 'expo-localization';
 import { usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -8,21 +8,29 @@ import { PaperProvider } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
+import { SystemBars } from '@/components/system-bars';
 import { ToastOutlet } from '@/components/toasts';
 import { TouchSurface } from '@/components/ui/touch-surface';
-import { LANGUAGES, type LanguageCode } from '@/i18n/languages';
-import { translatorFor } from '@/i18n/translator';
-import { LanguageContext } from '@/i18n/use-locale';
+import { getFormatLocale, LANGUAGES, type LanguageCode } from '@/i18n/languages';
+import { createTranslator } from '@/i18n/translator';
+import { FormatLocaleContext, LanguageContext } from '@/i18n/use-locale';
 import { useAppSelector } from '@/state/hooks';
 import { createPaperTheme } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
+import { PurchaseNotice } from './purchase-notice';
 import { useActiveLanguage } from './use-active-language';
 import { applyWindowAppearance } from './window-appearance';
 
-/** Steps aside for the Paywall's outlet, since toasts go to whichever outlet was last active. */
+/** Unmounts while the Paywall has its own outlet, since a toast goes to the outlet that mounted last. */
 function RootToasts(): ReactNode {
-  return usePathname() !== '/paywall' && <ToastOutlet />;
+  if (usePathname() === '/paywall') return null;
+  return (
+    <>
+      <ToastOutlet />
+      <PurchaseNotice />
+    </>
+  );
 }
 
 function LocalizedProviders({
@@ -35,7 +43,8 @@ function LocalizedProviders({
   const appearance = useAppSelector((state) => state.settings.appearance);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? deviceScheme : appearance;
-  const translator = useMemo(() => translatorFor(language), [language]);
+  const formatLocale = getFormatLocale(language, useLocales());
+  const translator = useMemo(() => createTranslator(language, formatLocale), [language, formatLocale]);
 
   useEffect(
     () => applyWindowAppearance({ scheme, followsDevice: appearance === 'system', language }),
@@ -46,17 +55,19 @@ function LocalizedProviders({
   return (
     <SchemeContext value={scheme}>
       <LanguageContext value={language}>
-        <I18nextProvider i18n={translator}>
-          <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
-            <TouchSurface>
-              <PaperProvider theme={createPaperTheme(scheme)}>
-                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-                {children}
-                <RootToasts />
-              </PaperProvider>
-            </TouchSurface>
-          </Flow>
-        </I18nextProvider>
+        <FormatLocaleContext value={formatLocale}>
+          <I18nextProvider i18n={translator}>
+            <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
+              <TouchSurface>
+                <PaperProvider theme={createPaperTheme(scheme)}>
+                  <SystemBars scheme={scheme} />
+                  {children}
+                  <RootToasts />
+                </PaperProvider>
+              </TouchSurface>
+            </Flow>
+          </I18nextProvider>
+        </FormatLocaleContext>
       </LanguageContext>
     </SchemeContext>
   );

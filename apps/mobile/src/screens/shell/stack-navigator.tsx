@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useFlowDirection } from '@/components/flow';
 import { usePalette } from '@/theme/scheme';
 
-import { useStoreNews } from './use-store-news';
+import { useEntitlementSync } from './use-entitlement-sync';
 
 // An edge swipe must not discard a run.
 const RUN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
@@ -16,7 +16,7 @@ function getLessonOptions(params?: { from?: string }): { presentation: 'fullScre
 
 export function StackNavigator(): ReactNode {
   const { page } = usePalette();
-  useStoreNews();
+  useEntitlementSync();
   return (
     <LocaleProvider direction={useFlowDirection()}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { toast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectDamage, selectIsLoaded, selectStorageError } from '@/state/storage-status';
 import { flushStorage } from '@/state/store';
@@ -23,8 +23,12 @@ export function StorageNotices(): null {
   const dispatch = useAppDispatch();
   const error = useAppSelector(selectStorageError);
   const damage = useAppSelector(selectDamage);
-  const showDamage = useEffectEvent((lostCount: number) => toast('error', getDamageMessage(t, lostCount)));
-  const showError = useEffectEvent((kind: StorageErrorKind) => toast('error', t(`storage.fault.${kind}`)));
+  const showDamage = useEffectEvent((lostCount: number) =>
+    showToast('error', getDamageMessage(t, lostCount)),
+  );
+  const showError = useEffectEvent((kind: StorageErrorKind) =>
+    showToast('error', t(`storage.fault.${kind}`)),
+  );
 
   useEffect(() => {
     if (damage) showDamage(damage.lostSessionCount);

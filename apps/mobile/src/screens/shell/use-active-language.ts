@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
-import { languageFor, LANGUAGES, type LanguageCode } from '@/i18n/languages';
+import { resolveLanguage, LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { useAppSelector } from '@/state/hooks';
 import { TYPEFACES } from '@/theme/fonts';
 
@@ -10,7 +10,7 @@ import { TYPEFACES } from '@/theme/fonts';
 export function useActiveLanguage(): LanguageCode | null {
   const setting = useAppSelector((state) => state.settings.language);
   const deviceCodes = useLocales().map(({ languageCode }) => languageCode);
-  const selectedLanguage = languageFor(setting, deviceCodes);
+  const selectedLanguage = resolveLanguage(setting, deviceCodes);
   const [activeLanguage, setActiveLanguage] = useState<LanguageCode | null>(null);
 
   useEffect(() => {

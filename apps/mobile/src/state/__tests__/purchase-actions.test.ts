@@ -35,7 +35,7 @@ describe('the price', () => {
     billing.script.delayMs = 8001;
     const product = dispatch(fetchPremiumProduct()).unwrap();
     jest.advanceTimersByTime(8000);
-    await expect(product).rejects.toMatchObject({ message: 'getProduct timed out after 8000 ms' });
+    await expect(product).rejects.toMatchObject({ message: 'Store request timed out after 8000 ms' });
   });
 });
 

@@ -1,9 +1,9 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 
 import { attentionRules } from '../rules';
 import { attentionWording } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const trial = { side: 4, shape: 'arrow', angle: 10, oddCell: 7, turn: 45 };
 
 test('explains where the odd shape was, and how far it was turned', () => {
@@ -17,7 +17,7 @@ test('explains where the odd shape was, and how far it was turned', () => {
 test('explains an anticlockwise turn after a timeout', () => {
   expect(attentionWording.explain({ ...trial, turn: -45 }, null, t)).toMatchObject({
     given: null,
-    why: ['This shape is turned 45° anticlockwise from the others.'],
+    why: ['This shape is turned 45° counterclockwise from the others.'],
   });
 });
 

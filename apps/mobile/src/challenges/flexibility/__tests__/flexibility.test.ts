@@ -1,4 +1,4 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
@@ -12,7 +12,7 @@ import {
   summarizeFlexibilityLevel,
 } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 
 // This card belongs on pile 3 by shape, on pile 2 by count and on pile 0 by fill.
 const card = { shape: 'star', count: 3, fill: 'striped' };

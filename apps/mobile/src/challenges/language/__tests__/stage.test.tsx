@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 
 import { LanguageStage } from '../stage';
 
@@ -13,7 +13,7 @@ const trial = {
 
 function renderStage(moment, hintCount) {
   render(
-    <I18nextProvider i18n={translatorFor('en')}>
+    <I18nextProvider i18n={createTranslator('en')}>
       <LanguageStage trial={trial} moment={moment} hintCount={hintCount} onAnswer={jest.fn()} />
     </I18nextProvider>,
   );

@@ -1,11 +1,11 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
 import { languageRules } from '../rules';
 import { describeLevelChange, explainTrial, getLanguageTip, summarizeLevel } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const { levels, generateTrials } = languageRules;
 
 function createMiss(tier, reactionMs) {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { TouchSurface } from '@/components/ui/touch-surface';
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { LEVEL_NUMBERS } from '@/rules/categories';
 
 import { logic } from '..';
@@ -13,7 +13,7 @@ import { listHostAncestors } from '../../../../test/driver/host-tree';
 import { TouchScreen } from '../../../../test/driver/touch-screen';
 import { FIVE_ITEM_PUZZLE } from '../../../../test/logic-puzzles';
 
-const translator = translatorFor('en');
+const translator = createTranslator('en');
 const { t } = translator;
 const WRONG_ORDER = ['heart', 'moon', 'fish', 'leaf', 'sun'];
 const touchScreen = new TouchScreen();

@@ -1,4 +1,4 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 
 import { generateLevelTrials } from '../../../../test/level-trials';
 import { FIVE_ITEM_PUZZLE } from '../../../../test/logic-puzzles';
@@ -7,7 +7,7 @@ import { listDeductions, listSteps } from '../solver';
 import { getLogicTip } from '../tip';
 import { formatClue, formatHint } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const listHints = ({ clues, tray }) =>
   listSteps(listDeductions(clues, tray)).map((step) => formatHint(t, step));
 const trials = [1, 6, 11].flatMap((level) => generateLevelTrials(logicRules, level, 3));
@@ -76,7 +76,7 @@ describe('the tip', () => {
   test('reports timeouts if they are the most common miss', () => {
     expect(getLogicTip([createMiss(null), createMiss(null)], t)).toEqual({
       finding: '2 of your 2 misses ran out of time.',
-      advice: expect.stringContaining('tick off each clue'),
+      advice: expect.stringContaining('mark off each clue'),
     });
   });
 });

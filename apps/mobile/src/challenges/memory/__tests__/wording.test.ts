@@ -1,9 +1,9 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 
 import { memoryRules } from '../rules';
 import { memoryWording } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const trial = {
   side: 3,
   lightMs: 400,

@@ -1,11 +1,11 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
 
 import { parseEquation } from '../../../../test/equations';
 import { numericRules } from '../rules';
 import { describeSumHint, explainSum, getNumericTip } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 
 function listHints(equation, answer, language = 'en') {
   const trial = parseEquation(equation, answer);

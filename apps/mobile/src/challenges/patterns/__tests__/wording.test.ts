@@ -1,11 +1,11 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
 
 import { generateLevelTrials } from '../../../../test/level-trials';
 import { patternsRules } from '../rules';
 import { describeSeries, getPatternsTip } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const trials = range(13).flatMap((index) => generateLevelTrials(patternsRules, index + 1, 3));
 
 // Each function applies a sentence to the terms, latest first, and to the numbers that the sentence states.

@@ -1,4 +1,4 @@
-import { translatorFor } from '@/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
@@ -6,7 +6,7 @@ import { speedChecker } from '../../../../test/checkers/speed';
 import { speedRules } from '../rules';
 import { describeSpeedLevelChange, explainSpeedTrial, getSpeedTip, summarizeSpeedLevel } from '../wording';
 
-const { t } = translatorFor('en');
+const { t } = createTranslator('en');
 const cyan = { signal: 'cyan', waitMs: 400, offset: { x: 0, y: 0 }, scale: 1 };
 const violet = { ...cyan, signal: 'violet' };
 const timeout = { trial: cyan, answer: null, correct: false, reactionMs: null };

@@ -9,15 +9,15 @@ import { storeBilling } from '../../../../store-billing';
 import { installFakeIap, NATIVE_CALLS } from '../../../../test/fake-iap-module';
 import { openTestStore } from '../../../../test/open-test-store';
 import { StandInStorage } from '../../../../test/stand-in-storage';
-import { useStoreNews } from '../use-store-news';
+import { useEntitlementSync } from '../use-entitlement-sync';
 
-async function launch(storage = new StandInStorage()) {
+async function launchSync(storage = new StandInStorage()) {
   const store = await openTestStore({ billing: storeBilling, storage });
-  const { unmount } = renderHook(useStoreNews, {
+  const { unmount } = renderHook(useEntitlementSync, {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
   });
   await new Promise((resolve) => setTimeout(resolve));
-  return { dispatch: store.dispatch, premium: () => store.getState().entitlement.premium, kill: unmount };
+  return { dispatch: store.dispatch, isPremium: () => store.getState().entitlement.premium, unmount };
 }
 
 function returnToApp() {
@@ -31,33 +31,33 @@ describe.each(['ios', 'android'])('with store billing on %s', (system) => {
     iap = installFakeIap(system);
   });
 
-  test('case 18: a pending purchase approved while the app is killed is granted and acknowledged at relaunch', async () => {
+  test('a pending purchase approved while the app is killed is granted and acknowledged at relaunch', async () => {
     const storage = new StandInStorage();
-    const first = await launch(storage);
+    const first = await launchSync(storage);
     iap.needApproval();
     expect(await first.dispatch(buyPremium()).unwrap()).toEqual({ status: 'pending' });
-    first.kill();
+    first.unmount();
     iap.approve();
-    expect(first.premium()).toBe(false);
+    expect(first.isPremium()).toBe(false);
     expect(iap.acknowledged()).toEqual([]);
 
-    const second = await launch(storage);
-    expect(second.premium()).toBe(true);
+    const second = await launchSync(storage);
+    expect(second.isPremium()).toBe(true);
     expect(iap.acknowledged()).toEqual([PREMIUM]);
     expect(iap.calls).not.toContain('syncIOS');
-    second.kill();
+    second.unmount();
 
     iap.failing = NATIVE_CALLS;
-    expect((await launch(storage)).premium()).toBe(true);
+    expect((await launchSync(storage)).isPremium()).toBe(true);
   });
 
-  test('the app listens before it connects, so it hears a purchase that was held back', async () => {
+  test('subscribes before it connects, so it receives a queued purchase', async () => {
     Object.assign(iap, { coldCache: true, heldBack: [iap.addPurchase()] });
-    expect((await launch()).premium()).toBe(true);
+    expect((await launchSync()).isPremium()).toBe(true);
   });
 
   test('returning to the app repeats a refused acknowledgement', async () => {
-    const app = await launch();
+    const app = await launchSync();
     iap.refusesAcknowledgement = true;
     await app.dispatch(buyPremium());
     expect(iap.acknowledged()).toEqual([]);

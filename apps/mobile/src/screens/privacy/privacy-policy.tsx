@@ -1,0 +1,55 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Crown from 'lucide-react-native/icons/crown';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { layout } from '@/components/layout';
+import { Page } from '@/components/page';
+import { TopBar } from '@/components/top-bar';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
+
+import { SupportRow } from '../settings/support-row';
+
+const SECTIONS = [
+  { id: 'collection', icon: ShieldCheck, color: 'good' },
+  { id: 'storage', icon: Smartphone, color: 'brand' },
+  { id: 'purchases', icon: Crown, color: 'patterns' },
+  { id: 'diagnostics', icon: ChartColumn, color: 'flexibility' },
+  { id: 'copies', icon: Upload, color: 'speed' },
+  { id: 'retention', icon: Hourglass, color: 'attention' },
+  { id: 'deletion', icon: Trash, color: 'bad' },
+] as const;
+
+export function PrivacyPolicy(): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  return (
+    <Page>
+      <TopBar />
+      <Text role="heading" variant="title">
+        {t('privacy.title')}
+      </Text>
+      {SECTIONS.map(({ id, icon, color }) => (
+        <Card key={id}>
+          <View style={layout.row}>
+            {!isNarrow && <IconTile icon={icon} color={color} />}
+            <Text role="heading" variant="label" style={layout.fill}>
+              {t(`privacy.${id}.title`)}
+            </Text>
+          </View>
+          <Text color="muted">{t(`privacy.${id}.body`)}</Text>
+        </Card>
+      ))}
+      <SupportRow />
+    </Page>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/toasts';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { noticeShown } from '@/state/purchase-status';
+
+/** Shows the queued toast for a purchase that was completed or restored. */
+export function PurchaseNotice(): null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.purchaseStatus.notice);
+  useEffect(() => {
+    if (!notice) return;
+    showToast('success', t(`paywall.${notice}`));
+    dispatch(noticeShown());
+  }, [notice, dispatch, t]);
+  return null;
+}
