@@ -29,7 +29,7 @@ export function Benefits(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.xs, paddingHorizontal: space.xs },
+  list: { gap: space.sm, paddingHorizontal: space.xs },
   compactList: { gap: 2 },
   benefit: { gap: space.sm },
 });

@@ -61,7 +61,7 @@ export function GamePreviews(): ReactNode {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 0, gap: 0 },
   cover: {
-    height: 80,
+    height: 88,
     alignItems: 'flex-end',
     padding: 6,
     borderTopLeftRadius: radius.lg,

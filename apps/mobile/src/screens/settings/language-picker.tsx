@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/i18n/languages';
-import { LanguageContext } from '@/i18n/use-locale';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space } from '@/theme/tokens';
@@ -26,26 +25,23 @@ function sortLanguages(setting: string): LanguageCode[] {
 export function LanguagePicker(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const activeLanguage = use(LanguageContext);
   const setting = useAppSelector((state) => state.settings.language);
   const [languageCodes] = useState(() => sortLanguages(setting));
   const columnCount = useColumnCount([2]);
 
   function renderOption(language: LanguageCode | 'system'): ReactNode {
     const isSystem = language === 'system';
-    // The bundled fonts lack the scripts of the languages that use the system font.
-    const fontLanguage = !isSystem && LANGUAGES[language].typeface === 'system' ? language : activeLanguage;
     return (
-      <LanguageContext key={language} value={fontLanguage}>
-        <RadioOption
-          label={isSystem ? t('settings.system') : LANGUAGES[language].name}
-          isChecked={language === setting}
-          onPress={() => {
-            dispatch(changeSettings({ language }));
-            leaveScreen();
-          }}
-        />
-      </LanguageContext>
+      <RadioOption
+        key={language}
+        label={isSystem ? t('settings.system') : LANGUAGES[language].name}
+        labelStyle={!isSystem && LANGUAGES[language].typeface !== 'nunito' && styles.systemFont}
+        isChecked={language === setting}
+        onPress={() => {
+          dispatch(changeSettings({ language }));
+          leaveScreen();
+        }}
+      />
     );
   }
 
@@ -64,4 +60,6 @@ export function LanguagePicker(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
+  // For the scripts that the active language's font may lack.
+  systemFont: { fontFamily: 'System', fontWeight: '700' },
 });

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
@@ -11,11 +11,12 @@ import { space } from '@/theme/tokens';
 
 interface RadioOptionProps {
   label: string;
+  labelStyle?: StyleProp<TextStyle>;
   isChecked: boolean;
   onPress(): void;
 }
 
-export function RadioOption({ label, isChecked, onPress }: RadioOptionProps): ReactNode {
+export function RadioOption({ label, labelStyle, isChecked, onPress }: RadioOptionProps): ReactNode {
   const palette = usePalette();
   return (
     <Card
@@ -28,7 +29,12 @@ export function RadioOption({ label, isChecked, onPress }: RadioOptionProps): Re
     >
       <View style={layout.tightRow}>
         {isChecked && <Icon icon={Check} color="onBrand" size={18} />}
-        <Text variant="label" color={isChecked ? 'onBrand' : 'ink'} align="center" style={layout.shrink}>
+        <Text
+          variant="label"
+          color={isChecked ? 'onBrand' : 'ink'}
+          align="center"
+          style={[layout.shrink, labelStyle]}
+        >
           {label}
         </Text>
       </View>
