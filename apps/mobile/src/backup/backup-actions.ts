@@ -2,6 +2,7 @@ import { dayOf } from '@/rules/dates';
 import { listImprovedBests } from '@/rules/endless-bests';
 import { listNewSessions } from '@/rules/history';
 import type { PickedFile, TextFile } from '@/services/file-types';
+import { circuitUpdated, selectCircuit } from '@/state/circuit';
 import { endlessBestsImported } from '@/state/endless';
 import { loadHistory, mergeSessions } from '@/state/history';
 import { ENDLESS_BESTS_RECORD } from '@/state/slice-records';
@@ -63,8 +64,13 @@ export function importProgress(
   progress: ProgressData,
   onProgress?: ProgressCallback,
 ): Thunk<Promise<number>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const previousState = getState();
     const addedCount = await dispatch(mergeSessions(progress.sessions, progress.carryover, onProgress));
+    // Today's circuit keeps its plan, unless there was no history to plan it from.
+    if (addedCount > 0 && previousState.records.lastPlayed) {
+      dispatch(circuitUpdated(selectCircuit(previousState, dayOf(new Date()))));
+    }
     dispatch(endlessBestsImported(progress.endlessBests));
     dispatch(damageCleared());
     await dispatch(flushStorage());

@@ -1,80 +1,85 @@
-import { CATEGORY_IDS, freeMaxLevel, type LevelRef } from './categories';
+import type { LevelRef } from './categories';
+import { chooseLevel, CIRCUIT_ROLES, planLevels, type CircuitRole, type PlanningContext } from './circuit-planner';
 import { dayOf, type DayKey } from './dates';
-import { highestPassed, highestPlayable, playedIn, progressAt, type PlayedLevels } from './levels';
-import type { PlayerRecords } from './records';
-
-const CIRCUIT_LENGTH = 3;
-
-type Reason = 'weakest' | 'longestUnplayed' | 'ready' | 'untried' | 'variety';
+import { highestUnlocked, levelKey, progressAt, type PlayedLevels } from './levels';
+import type { Session } from './session';
 
 export interface CircuitStep extends LevelRef {
-  reason: Reason;
-  done: boolean;
+  role: CircuitRole;
+  /** The best accuracy on the level when the step was planned, or null if it was never played. */
+  previousBest: number | null;
+  /** The best accuracy in this circuit, or null until the step is played. */
+  accuracy: number | null;
 }
 
-/** A category at the highest level that the player may play. */
-interface Candidate extends LevelRef {
-  /** 0 if never. */
-  lastPlayed: number;
-  strength: number;
-  isFreshLevel: boolean;
+/** One day's plan and its results. */
+export interface Circuit {
+  date: DayKey;
+  /** Whether it was planned with premium. */
+  isPremium: boolean;
+  isSwapUsed: boolean;
+  steps: CircuitStep[];
 }
 
-/** Longest unplayed first. */
-function candidatesFor(levels: PlayedLevels, premium: boolean): Candidate[] {
-  return CATEGORY_IDS.map((categoryId) => {
-    const level = highestPlayable(levels, premium, categoryId);
-    const played = playedIn(levels, categoryId);
-    return {
-      categoryId,
-      level,
-      lastPlayed: Math.max(0, ...played.map(({ lastPlayedAt }) => Date.parse(lastPlayedAt))),
-      // Levels passed, with ties broken by the best score on the hardest level tried.
-      strength: highestPassed(levels, categoryId) + (played.at(-1)?.bestAccuracy ?? 0) / 101,
-      isFreshLevel: level > 1 && !progressAt(levels, { categoryId, level }),
-    };
-  })
-    .filter(({ level }) => level > 0)
-    .sort((a, b) => a.lastPlayed - b.lastPlayed);
+export function isStepPlayed({ accuracy }: CircuitStep): boolean {
+  return accuracy !== null;
 }
 
-function plan(levels: PlayedLevels, premium: boolean): Omit<CircuitStep, 'done'>[] {
-  const candidates = candidatesFor(levels, premium);
-  const byStrength = candidates
-    .filter(({ lastPlayed }) => lastPlayed > 0)
-    .sort((a, b) => a.strength - b.strength);
-  const chosen = new Map<Candidate, Reason>();
-  const choose = (candidate: Candidate | undefined, reason: Reason): void => {
-    if (!candidate || chosen.has(candidate) || chosen.size === CIRCUIT_LENGTH) return;
-    chosen.set(candidate, candidate.lastPlayed > 0 ? reason : 'untried');
-  };
-
-  // Taking the longest unplayed every day is what brings all eight categories round within a week.
-  choose(candidates[0], 'longestUnplayed');
-  if (byStrength.length > 1) choose(byStrength[0], 'weakest');
-  choose(
-    candidates.find((candidate) => candidate.isFreshLevel && !chosen.has(candidate)),
-    'ready',
-  );
-  for (const candidate of candidates) choose(candidate, candidate.isFreshLevel ? 'ready' : 'variety');
-
-  return [...chosen].map(([{ categoryId, level }, reason]) => ({ categoryId, level, reason }));
+export function findNextStep({ steps }: Circuit): CircuitStep | undefined {
+  return steps.find((step) => !isStepPlayed(step));
 }
 
-/** Today's levels, planned from the records as they stood before today's play. */
-export function circuitOn(
-  { levels, daybreak }: PlayerRecords,
-  { premium, purchasedAt }: { premium: boolean; purchasedAt: string | null },
-  today: DayKey,
-): CircuitStep[] {
-  const atDaybreak = daybreak?.date === today ? daybreak.levels : levels;
-  // A first purchase widens the circuit from tomorrow. Premium restored on a new phone counts at once.
-  const isNewlyBought =
-    purchasedAt !== null &&
-    dayOf(purchasedAt) === today &&
-    Object.values(atDaybreak).every(({ categoryId, level }) => level <= freeMaxLevel(categoryId));
-  return plan(atDaybreak, premium && !isNewlyBought).map((step) => ({
-    ...step,
-    done: progressAt(levels, step)?.plays !== progressAt(atDaybreak, step)?.plays,
-  }));
+/** A session that crosses midnight belongs to the circuit of the day on which it began. */
+export function getCircuitDate({ startedAt }: Session): DayKey {
+  return dayOf(startedAt);
+}
+
+function createStep({ levels }: PlanningContext, role: CircuitRole, ref: LevelRef): CircuitStep {
+  return { ...ref, role, previousBest: progressAt(levels, ref)?.bestAccuracy ?? null, accuracy: null };
+}
+
+function replanUnplayedSteps(steps: CircuitStep[], context: PlanningContext): CircuitStep[] {
+  // Avoiding the free plan's games is what brings in premium ones.
+  const avoided: LevelRef[] = context.isPremium ? [...steps] : steps.filter(isStepPlayed);
+  return steps.map((step) => {
+    if (isStepPlayed(step)) return step;
+    const ref = chooseLevel(context, step.role, avoided);
+    avoided.push(ref);
+    return createStep(context, step.role, ref);
+  });
+}
+
+/** Returns the circuit of `context.date`. Only a change of entitlement alters a stored one. */
+export function getCircuit(stored: Circuit | null, context: PlanningContext): Circuit {
+  const { date, isPremium } = context;
+  if (stored?.date !== date) {
+    const steps = planLevels(context).map((ref, index) => createStep(context, CIRCUIT_ROLES[index], ref));
+    return { date, isPremium, isSwapUsed: false, steps };
+  }
+  if (stored.isPremium === isPremium) return stored;
+  return { ...stored, isPremium, steps: replanUnplayedSteps(stored.steps, context) };
+}
+
+/** Counts `session` for the step on its level, if there is one. `levels` includes the session. */
+export function recordCircuitSession(circuit: Circuit, session: Session, levels: PlayedLevels): Circuit {
+  const matches = circuit.steps.filter((step) => levelKey(step) === levelKey(session));
+  const playedStep = matches.find((step) => !isStepPlayed(step)) ?? matches.at(-1);
+  const maxLevel = highestUnlocked(levels, session.categoryId);
+  const steps = circuit.steps.map((step) => {
+    if (step === playedStep) return { ...step, accuracy: Math.max(step.accuracy ?? 0, session.accuracy) };
+    // A step that the session failed to unlock becomes a retry.
+    const isLocked = step.categoryId === session.categoryId && step.level > maxLevel;
+    return isLocked ? { ...step, level: maxLevel } : step;
+  });
+  return { ...circuit, steps };
+}
+
+/** Returns the circuit with another level at `stepIndex`, or null if that step can't be swapped. */
+export function swapCircuitStep(circuit: Circuit, stepIndex: number, context: PlanningContext): Circuit | null {
+  const swapped = circuit.steps[stepIndex];
+  if (circuit.isSwapUsed || isStepPlayed(swapped)) return null;
+  const ref = chooseLevel(context, swapped.role, circuit.steps);
+  if (circuit.steps.some((step) => levelKey(step) === levelKey(ref))) return null;
+  const steps = circuit.steps.map((step) => (step === swapped ? createStep(context, step.role, ref) : step));
+  return { ...circuit, isSwapUsed: true, steps };
 }

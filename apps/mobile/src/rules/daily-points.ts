@@ -17,3 +17,17 @@ export function getStreakLength(dailyPoints: DailyPoints, today: DayKey): number
   }
   return length;
 }
+
+export function getLongestStreak(dailyPoints: DailyPoints): number {
+  const days = Object.keys(dailyPoints)
+    .filter((day) => dailyPoints[day] > 0)
+    .sort();
+  let longest = 0;
+  let remainingCount = days.length;
+  while (remainingCount > longest) {
+    const length = getStreakLength(dailyPoints, days[remainingCount - 1]);
+    longest = Math.max(longest, length);
+    remainingCount -= length;
+  }
+  return longest;
+}

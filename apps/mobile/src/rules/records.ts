@@ -1,8 +1,8 @@
 import { listNewlyEarned, type EarnedAchievements } from './achievements';
 import type { LevelRef } from './categories';
 import type { DailyPoints } from './daily-points';
-import type { DayKey } from './dates';
 import { levelKey, progressAt, updateLevelProgress, type PlayedLevels } from './levels';
+import { updateRatings, type Ratings } from './rating';
 import type { Session } from './session';
 
 /** All that follows from a player's session history. */
@@ -10,8 +10,7 @@ export interface PlayerRecords {
   levels: PlayedLevels;
   dailyPoints: DailyPoints;
   achievements: EarnedAchievements;
-  /** The levels as they stood before the latest day of play, so that the day's circuit holds still. */
-  daybreak: { date: DayKey; levels: PlayedLevels } | null;
+  ratings: Ratings;
   lastPlayed: LevelRef | null;
 }
 
@@ -19,7 +18,7 @@ export const NO_RECORDS: PlayerRecords = {
   levels: {},
   dailyPoints: {},
   achievements: {},
-  daybreak: null,
+  ratings: {},
   lastPlayed: null,
 };
 
@@ -32,10 +31,8 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
   const levels = { ...records.levels };
   const dailyPoints = { ...records.dailyPoints };
   const achievements = { ...records.achievements };
-  let { daybreak } = records;
 
   for (const session of sessions) {
-    if (daybreak?.date !== session.date) daybreak = { date: session.date, levels: { ...levels } };
     levels[levelKey(session)] = updateLevelProgress(progressAt(levels, session), session);
     dailyPoints[session.date] = (dailyPoints[session.date] ?? 0) + session.points;
     for (const id of listNewlyEarned(achievements, { levels, dailyPoints, today: session.date })) {
@@ -43,5 +40,5 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
     }
   }
   const lastPlayed = { categoryId: last.categoryId, level: last.level };
-  return { levels, dailyPoints, achievements, daybreak, lastPlayed };
+  return { levels, dailyPoints, achievements, ratings: updateRatings(records.ratings, sessions), lastPlayed };
 }

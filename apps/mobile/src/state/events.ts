@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Attempt } from '@/challenges/challenge';
+import type { Circuit } from '@/rules/circuit';
 import type { Gains } from '@/rules/gains';
 import type { PlayerRecords } from '@/rules/records';
 import type { Session } from '@/rules/session';
@@ -11,6 +12,8 @@ export const sessionFinished = createAction<{
   attempts: readonly Attempt[];
   /** The records with the session counted. */
   records: PlayerRecords;
+  /** The circuit of the day on which the session began, with the session counted. */
+  circuit: Circuit;
 }>('progress/sessionFinished');
 
 export const recordsLoaded = createAction<{ records: PlayerRecords }>('progress/recordsLoaded');

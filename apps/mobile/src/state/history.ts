@@ -23,12 +23,12 @@ export function loadHistory(onProgress?: ProgressCallback): Thunk<Promise<Histor
 }
 
 /** A category's latest sessions, in order of play. Rejects with a `StorageError` if they can't be read. */
-export function loadLatestSessions(categoryId: CategoryId, limit: number): Thunk<Promise<Session[]>> {
+export function loadLatestSessions(categoryId: CategoryId, limit: number, isMatch: (session: Session) => boolean = () => true): Thunk<Promise<Session[]>> {
   return (_, getState, { persistence }) =>
     persistence.runTask(async (log) => {
-      const stored = await log.readLatestSessions(categoryId, limit);
+      const stored = await log.readLatestSessions(categoryId, limit, isMatch);
       const unsaved = selectUnsavedSessions(getState()).filter(
-        (session) => session.categoryId === categoryId,
+        (session) => session.categoryId === categoryId && isMatch(session),
       );
       return stored.concat(unsaved).slice(-limit);
     });

@@ -19,6 +19,6 @@ export const lastResultSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(sessionFinished, (_, { payload: { records, ...result } }) => result)
+      .addCase(sessionFinished, (_, { payload: { records, circuit, ...result } }) => result)
       .addCase(progressReset, () => null),
 });

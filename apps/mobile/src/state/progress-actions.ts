@@ -1,11 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { Attempt } from '@/challenges/challenge';
+import { getCircuitDate, recordCircuitSession } from '@/rules/circuit';
 import { dayOf } from '@/rules/dates';
 import { getGains } from '@/rules/gains';
 import { applySessions } from '@/rules/records';
 import { withScore, type SessionFacts } from '@/rules/session';
 
+import { selectCircuit } from './circuit';
 import { progressReset, sessionFinished } from './events';
 import { SLICE_RECORDS } from './slice-records';
 import type { Thunk } from './store';
@@ -20,7 +22,10 @@ export function finishSession(played: PlayedSession, attempts: readonly Attempt[
     const session = withScore({ ...played, id: nanoid(10), startedAt, endedAt, date: dayOf(endedAt) });
     const previous = getState().records;
     const records = applySessions(previous, [session]);
-    dispatch(sessionFinished({ session, records, attempts, gains: getGains(session, previous, records) }));
+    const previousCircuit = selectCircuit(getState(), getCircuitDate(session));
+    const circuit = recordCircuitSession(previousCircuit, session, records.levels);
+    const gains = getGains(session, previous, records);
+    dispatch(sessionFinished({ session, records, circuit, attempts, gains }));
     usage.count(session.categoryId);
   };
 }

@@ -1,10 +1,12 @@
 import { createSelector, type Reducer } from '@reduxjs/toolkit';
 
 import type { EarnedAchievements } from '@/rules/achievements';
-import { getStreakLength, totalOf, type DailyPoints } from '@/rules/daily-points';
+import type { CategoryId } from '@/rules/categories';
+import { getLongestStreak, getStreakLength, totalOf, type DailyPoints } from '@/rules/daily-points';
 import type { DayKey } from '@/rules/dates';
 import type { PlayedLevels } from '@/rules/levels';
 import { getRank } from '@/rules/ranks';
+import { getCurrentRating, type Ratings } from '@/rules/rating';
 import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
 import { progressReset, recordsLoaded, sessionFinished } from './events';
@@ -22,6 +24,12 @@ interface WithRecords {
 export const selectLevels = ({ records }: WithRecords): PlayedLevels => records.levels;
 export const selectDailyPoints = ({ records }: WithRecords): DailyPoints => records.dailyPoints;
 export const selectAchievements = ({ records }: WithRecords): EarnedAchievements => records.achievements;
+export const selectRatings = ({ records }: WithRecords): Ratings => records.ratings;
 export const selectTotalPoints = createSelector([selectDailyPoints], totalOf);
 export const selectRank = createSelector([selectTotalPoints], getRank);
 export const selectStreak = createSelector([selectDailyPoints, (_, today: DayKey) => today], getStreakLength);
+export const selectLongestStreak = createSelector([selectDailyPoints], getLongestStreak);
+
+export function selectRating({ records }: WithRecords, categoryId: CategoryId, today: DayKey): number | null {
+  return getCurrentRating(records.ratings[categoryId], today);
+}

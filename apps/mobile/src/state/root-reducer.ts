@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { circuitSlice } from './circuit';
 import { endlessBestsSlice } from './endless';
 import { entitlementSlice } from './entitlement';
 import { lastResultSlice } from './last-result';
@@ -11,6 +12,7 @@ import { settingsSlice } from './settings';
 import { storageStatusSlice } from './storage-status';
 
 export const rootReducer = combineSlices(
+  circuitSlice,
   endlessBestsSlice,
   entitlementSlice,
   lastResultSlice,

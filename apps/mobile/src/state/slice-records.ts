@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import {
+  circuitSchema,
   endlessBestsSchema,
   entitlementSchema,
   preferencesSchema,
@@ -8,6 +9,7 @@ import {
 } from '@/storage/schemas';
 import type { RecordType } from '@/storage/versioned-storage';
 
+import { circuitSlice } from './circuit';
 import { endlessBestsSlice } from './endless';
 import { entitlementSlice } from './entitlement';
 import { recentWordsSlice } from './recent-words';
@@ -45,4 +47,5 @@ export const SLICE_RECORDS: SliceRecord[] = [
   defineRecord(settingsSlice, preferencesSchema, { select: selectPreferences, survivesReset: true }),
   ENDLESS_BESTS_RECORD,
   defineRecord(recentWordsSlice, recentWordsSchema),
+  defineRecord(circuitSlice, circuitSchema),
 ];

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { ACHIEVEMENT_IDS } from '@/rules/achievements';
 import { CATEGORY_IDS, LEVEL_NUMBERS } from '@/rules/categories';
+import { CIRCUIT_ROLES } from '@/rules/circuit-planner';
 import { ENDLESS_KEYS } from '@/rules/endless-bests';
 import { levelKey } from '@/rules/levels';
 
@@ -16,9 +17,11 @@ export const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(startsWithVali
 
 export const levelRefFields = { categoryId: v.picklist(CATEGORY_IDS), level: v.picklist(LEVEL_NUMBERS) };
 
+const accuracySchema = v.pipe(countSchema, v.maxValue(100));
+
 const levelProgressSchema = v.object({
   ...levelRefFields,
-  bestAccuracy: v.pipe(countSchema, v.maxValue(100)),
+  bestAccuracy: accuracySchema,
   bestPoints: countSchema,
   plays: countSchema,
   lastPlayedAt: v.pipe(v.string(), v.isoTimestamp()),
@@ -44,6 +47,22 @@ export const carryoverSchema = v.object({
 });
 
 export const endlessBestsSchema = v.record(v.picklist(ENDLESS_KEYS), countSchema);
+
+const circuitStepSchema = v.object({
+  ...levelRefFields,
+  role: v.picklist(CIRCUIT_ROLES),
+  previousBest: v.nullable(accuracySchema),
+  accuracy: v.nullable(accuracySchema),
+});
+
+export const circuitSchema = v.nullable(
+  v.object({
+    date: dateSchema,
+    isPremium: v.boolean(),
+    isSwapUsed: v.boolean(),
+    steps: v.pipe(v.array(circuitStepSchema), v.length(CIRCUIT_ROLES.length)),
+  }),
+);
 
 export const recentWordsSchema = v.array(v.string());
 

@@ -74,17 +74,19 @@ export class SessionLog {
     return { sessions, carryover };
   }
 
-  /** Returns at least a category's latest `limit` sessions, in order of play. */
-  async readLatestSessions(categoryId: CategoryId, limit: number): Promise<Session[]> {
+  /** Returns at least a category's latest `limit` sessions that satisfy `isMatch`, in order of play. */
+  async readLatestSessions(categoryId: CategoryId, limit: number, isMatch: (session: Session) => boolean): Promise<Session[]> {
     const { pages, recent } = await this.getHead();
-    const sessions = decodeRows(recent, categoryId);
+    const sessions = decodeRows(recent, categoryId).filter(isMatch);
     // An import can put old sessions on a late page.
     for (const { name, latestOrderMs } of [...pages].sort((a, b) => b.latestOrderMs - a.latestOrderMs)) {
       if (sessions.filter((session) => getOrderMs(session) >= latestOrderMs).length >= limit) break;
       const rows = await this.storage.read(getPageRecord(name));
-      if (!rows)
-        return (await this.readHistory()).sessions.filter((session) => session.categoryId === categoryId);
-      sessions.unshift(...decodeRows(rows, categoryId));
+      if (!rows) {
+        const history = await this.readHistory();
+        return history.sessions.filter((session) => session.categoryId === categoryId && isMatch(session));
+      }
+      sessions.unshift(...decodeRows(rows, categoryId).filter(isMatch));
     }
     return sortSessions(sessions);
   }

@@ -1,15 +1,29 @@
 import * as v from 'valibot';
 
+import { CATEGORY_IDS } from '@/rules/categories';
 import type { DailyPoints } from '@/rules/daily-points';
+import type { RatingPoint } from '@/rules/rating';
 import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
 import { EMPTY_HEAD } from './history-records';
-import { achievementsSchema, levelRefFields, levelsSchema } from './schemas';
+import { achievementsSchema, countSchema, levelRefFields, levelsSchema } from './schemas';
 import type { RecordType, VersionedStorage } from './versioned-storage';
 
 // One pass and no copy: `v.record` over ten years of days would slow every launch.
 const dailyPointsSchema = v.custom<DailyPoints>(
   (days) => typeof days === 'object' && days !== null && Object.values(days).every(Number.isSafeInteger),
+);
+
+// Likewise for about a thousand rating points.
+const ratingPointsSchema = v.custom<RatingPoint[]>(
+  (points) =>
+    Array.isArray(points) &&
+    points.every((point) => Array.isArray(point) && point.length === 3 && point.every(Number.isFinite)),
+);
+
+const ratingsSchema = v.record(
+  v.picklist(CATEGORY_IDS),
+  v.object({ points: ratingPointsSchema, evidence: v.number(), placementIndex: v.nullable(countSchema) }),
 );
 
 type FieldSchemas = { [Field in keyof PlayerRecords]?: v.GenericSchema<unknown, PlayerRecords[Field]> };
@@ -18,7 +32,7 @@ type FieldSchemas = { [Field in keyof PlayerRecords]?: v.GenericSchema<unknown, 
 const SUMMARY_FIELDS: Record<string, FieldSchemas> = {
   progress: {
     levels: levelsSchema,
-    daybreak: v.nullable(v.object({ date: v.string(), levels: levelsSchema })),
+    ratings: ratingsSchema,
     lastPlayed: v.nullable(v.object(levelRefFields)),
   },
   dailyPoints: { dailyPoints: dailyPointsSchema },

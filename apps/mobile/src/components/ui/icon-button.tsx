@@ -10,6 +10,12 @@ import { Icon } from './icon';
 import { getLipStyle } from './lip';
 import { Touchable } from './touchable';
 
+const TONES = {
+  onPage: { fill: 'card', lip: 'cardLip', color: 'ink' },
+  onCard: { fill: 'tint', lip: 'tintLip', color: 'brand' },
+  onCover: { fill: 'coverControl', lip: 'coverLip', color: 'onCover' },
+} as const;
+
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
@@ -17,13 +23,16 @@ interface IconButtonProps {
   directional?: boolean;
   /** Whether it stands on a game's gradient. */
   isOnCover?: boolean;
+  /** Whether it stands on a card, where the default fill would not show. */
+  isOnCard?: boolean;
+  repeatable?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, label, directional, isOnCover, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, directional, isOnCover, isOnCard, ...props }: IconButtonProps): ReactNode {
   const palette = usePalette();
-  const color = isOnCover ? 'onCover' : 'ink';
+  const { fill, lip, color } = TONES[isOnCover ? 'onCover' : isOnCard ? 'onCard' : 'onPage'];
   return (
     <Touchable
       {...props}
@@ -31,11 +40,11 @@ export function IconButton({ icon, label, directional, isOnCover, ...props }: Ic
       style={(isPressed) => [
         layout.centered,
         styles.button,
-        { backgroundColor: isOnCover ? palette.coverControl : palette.card },
-        getLipStyle(isOnCover ? palette.coverLip : palette.cardLip, isPressed, 3),
+        { backgroundColor: palette[fill] },
+        getLipStyle(palette[lip], isPressed || props.disabled === true, 3),
       ]}
     >
-      <Icon icon={icon} directional={directional} color={props.disabled ? 'line' : color} />
+      <Icon icon={icon} directional={directional} color={props.disabled ? lip : color} />
     </Touchable>
   );
 }

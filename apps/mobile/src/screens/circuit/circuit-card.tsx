@@ -1,30 +1,95 @@
 import { router } from 'expo-router';
-import Trophy from 'lucide-react-native/icons/trophy';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconRow, RowGroup } from '@/components/icon-row';
+import { layout } from '@/components/layout';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { getLipStyle } from '@/components/ui/lip';
+import { RowCard } from '@/components/ui/row-card';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrow } from '@/components/use-is-narrow';
+import { isStepPlayed, type CircuitStep } from '@/rules/circuit';
+import type { DayKey } from '@/rules/dates';
+import { selectAccess } from '@/state/access';
+import { useAppSelector } from '@/state/hooks';
+import { GAME_COLORS, radius, space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
-import { StepRow } from './step-row';
+import { levelTitle, playHref } from '../level-links';
+import { getRoleName } from './role-name';
+import { StepCover } from './step-cover';
 import { useCircuit } from './use-circuit';
 
-export function CircuitCard(): ReactNode {
+function openCircuit(): void {
+  router.navigate('/circuit');
+}
+
+function StepButton({ step }: { step: CircuitStep }): ReactNode {
   const { t } = useTranslation();
-  const steps = useCircuit();
-  const done = steps.filter((step) => step.done).length;
+  const isNarrow = useIsNarrow();
+  const { isWide } = useWindowClass();
+  const isOpen = useAppSelector((state) => selectAccess(state, step) === 'open');
+  const isPlayed = isStepPlayed(step);
+  const roleName = getRoleName(t, step);
+  const labelParts = [roleName, levelTitle(t, step), ...(isPlayed ? [t('circuit.played')] : [])];
   return (
-    <RowGroup title={t('circuit.title')} note={t('circuit.doneOf', { done, total: steps.length })}>
-      {steps.map((step) => (
-        <StepRow key={step.categoryId} step={step} />
-      ))}
-      {done === steps.length && (
-        <IconRow
-          icon={Trophy}
-          color="warn"
-          title={t('circuit.complete')}
-          onPress={() => router.navigate('/circuit')}
-        />
-      )}
-    </RowGroup>
+    <View style={!isNarrow && layout.fill}>
+      <Touchable
+        testID="circuit-step"
+        aria-label={labelParts.join(t('common.listSeparator'))}
+        style={(isPressed) => [styles.step, getLipStyle(GAME_COLORS[step.categoryId].lip, isPressed, 3)]}
+        onPress={isOpen && !isPlayed ? () => router.navigate(playHref(step, 'circuit')) : openCircuit}
+      >
+        <StepCover step={step} size={{ height: isWide ? 88 : 52 }} />
+      </Touchable>
+      <Text aria-hidden variant="micro" bold color="muted" align="center" style={styles.role}>
+        {roleName}
+      </Text>
+    </View>
   );
 }
+
+export function CircuitCard({ today }: { today: DayKey }): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { steps } = useCircuit(today);
+  const playedCount = steps.filter(isStepPlayed).length;
+  if (playedCount === steps.length) {
+    return <RowCard testID="circuit" picture={<Icon icon={CircleCheck} color="good" />} title={t('circuit.complete')} onPress={openCircuit} />;
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={layout.row}>
+        <View style={[layout.fill, layout.spread, styles.heading]}>
+          <Text role="heading" variant="label">
+            {t('circuit.title')}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t('circuit.doneOf', { done: playedCount, total: steps.length })}
+          </Text>
+        </View>
+        <IconButton testID="circuit" isOnCard directional icon={ChevronRight} label={t('circuit.details')} onPress={openCircuit} />
+      </View>
+      <View style={[styles.steps, !isNarrow && styles.columns]}>
+        {steps.map((step) => (
+          <StepButton key={step.role} step={step} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: 6 },
+  heading: { rowGap: 0, paddingStart: space.xs },
+  steps: { gap: space.sm },
+  columns: { flexDirection: 'row' },
+  step: { borderRadius: radius.sm },
+  role: { marginTop: space.xs },
+});

@@ -1,11 +1,8 @@
-import { circuitOn, type CircuitStep } from '@/rules/circuit';
+import type { Circuit } from '@/rules/circuit';
+import type { DayKey } from '@/rules/dates';
+import { selectCircuit } from '@/state/circuit';
 import { useAppSelector } from '@/state/hooks';
 
-import { useToday } from '../use-today';
-
-export function useCircuit(): CircuitStep[] {
-  const today = useToday();
-  const records = useAppSelector((state) => state.records);
-  const entitlement = useAppSelector((state) => state.entitlement);
-  return circuitOn(records, entitlement, today);
+export function useCircuit(date: DayKey): Circuit {
+  return useAppSelector((state) => selectCircuit(state, date));
 }

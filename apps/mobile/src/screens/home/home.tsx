@@ -33,7 +33,7 @@ export function Home(): ReactNode {
       </View>
       <TodayCard today={today} />
       <ContinueCard />
-      <CircuitCard />
+      <CircuitCard today={today} />
       <Grid columnCount={columnCount}>
         {CATEGORY_IDS.map((categoryId) => (
           <CategoryTile key={categoryId} categoryId={categoryId} levels={levels} isPremium={isPremium} />

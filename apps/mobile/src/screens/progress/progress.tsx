@@ -5,39 +5,44 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Deferred } from '@/components/deferred';
-import { Figure } from '@/components/figure';
 import { layout } from '@/components/layout';
+import { Metric, MetricRow } from '@/components/metric';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Button } from '@/components/ui/button';
+import { StarCount } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { sum } from '@/rules/arithmetic';
+import { CATEGORY_IDS } from '@/rules/categories';
 import { countPlays } from '@/rules/levels';
+import { countCategoryStars, STARS_PER_CATEGORY } from '@/rules/stars';
 import { useAppSelector } from '@/state/hooks';
-import { selectTotalPoints } from '@/state/records';
+import { selectLevels, selectLongestStreak, selectStreak, selectTotalPoints } from '@/state/records';
 
 import { useToday } from '../use-today';
-import { Bests } from './bests';
 import { DailyChart } from './daily-chart';
+import { GameList } from './game-list';
 import { RankLadder } from './rank-ladder';
 import { SkillWheel } from './skill-wheel';
-import { StreakFigure } from './streak-figure';
 
 function Overview(): ReactNode {
   const { t } = useTranslation();
   const { number } = useLocale();
   const today = useToday();
   const totalPoints = useAppSelector(selectTotalPoints);
+  const streakLength = useAppSelector((state) => selectStreak(state, today));
+  const longestStreak = useAppSelector(selectLongestStreak);
   return (
     <>
-      <View style={layout.wrap}>
-        <Figure testID="points-total" label={t('progress.totalPoints')} value={number(totalPoints)} />
-        <StreakFigure today={today} />
-      </View>
+      <MetricRow>
+        <Metric testID="points-total" label={t('progress.totalPoints')} value={number(totalPoints)} />
+        <Metric testID="streak" label={t('common.streak')} value={t('common.days', { count: streakLength })} note={t('progress.longestStreak', { count: longestStreak })} />
+      </MetricRow>
       <DailyChart today={today} />
-      <SkillWheel />
       <Deferred>
-        <Bests />
+        <SkillWheel today={today} />
+        <GameList today={today} />
         <RankLadder />
       </Deferred>
     </>
@@ -46,12 +51,17 @@ function Overview(): ReactNode {
 
 export function Progress(): ReactNode {
   const { t } = useTranslation();
-  const hasPlayed = useAppSelector((state) => countPlays(state.records.levels) > 0);
+  const levels = useAppSelector(selectLevels);
+  const hasPlayed = countPlays(levels) > 0;
+  const starCount = sum(CATEGORY_IDS.map((categoryId) => countCategoryStars(levels, categoryId)));
   return (
     <Page inTabs>
-      <Text role="heading" variant="title">
-        {t('tabs.progress')}
-      </Text>
+      <View style={layout.spread}>
+        <Text role="heading" variant="title">
+          {t('tabs.progress')}
+        </Text>
+        {hasPlayed && <StarCount earned={starCount} total={STARS_PER_CATEGORY * CATEGORY_IDS.length} showsTotal color="ink" />}
+      </View>
       {hasPlayed ? (
         <Overview />
       ) : (

@@ -1,115 +1,114 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polygon } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
-import { CATEGORY_ICONS } from '@/components/category-icons';
 import { Flow } from '@/components/flow';
-import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_IDS, TOP_LEVEL } from '@/rules/categories';
-import { highestPassed } from '@/rules/levels';
+import type { DayKey } from '@/rules/dates';
+import { getCurrentRating } from '@/rules/rating';
 import { useAppSelector } from '@/state/hooks';
-import { usePalette } from '@/theme/scheme';
+import { selectRatings } from '@/state/records';
 import { withOpacity } from '@/theme/colors';
+import { usePalette } from '@/theme/scheme';
+import { space } from '@/theme/tokens';
 
-const RINGS = [0, 5, TOP_LEVEL];
-const LABEL_LEVEL = 13.4;
-const LABEL_SIZE = 40;
+import type { InCategory } from '../category-route';
+import { useRatingFormat } from '../use-rating-format';
 
-/** A place on a spoke, in hundredths of the picture. Level 0 is a small hub, so a beginner's shape still shows. */
-function spot(spoke: number, level: number): { x: number; y: number } {
-  const reach = 4 + 2.9 * level;
-  const angle = (2 * Math.PI * spoke) / CATEGORY_IDS.length;
-  return { x: 50 + reach * Math.sin(angle), y: 50 - reach * Math.cos(angle) };
+// In a 100 × 100 view box. Level 0 is a small hub, so that a beginner's shape still shows.
+const HUB_RADIUS = 5;
+const RIM_RADIUS = 51;
+const RING_LEVELS = [0, TOP_LEVEL / 2, TOP_LEVEL];
+
+/** The spokes are offset by half a step, so that two of them point at each side of the square. */
+function getSpokePoint(spokeIndex: number, level: number): [x: number, y: number] {
+  const distance = HUB_RADIUS + ((RIM_RADIUS - HUB_RADIUS) * level) / TOP_LEVEL;
+  const angle = (2 * Math.PI * (spokeIndex + 0.5)) / CATEGORY_IDS.length;
+  return [50 + distance * Math.sin(angle), 50 - distance * Math.cos(angle)];
 }
 
-function outline(levels: number[]): string {
-  return levels
-    .map((level, spoke) => spot(spoke, level))
-    .map(({ x, y }) => `${x},${y}`)
-    .join(' ');
+function createPolygonPath(levels: number[]): string {
+  return `M${levels.map((level, spokeIndex) => getSpokePoint(spokeIndex, level)).join('L')}Z`;
 }
 
-export function SkillWheel(): ReactNode {
-  const { t } = useTranslation();
+const GRID_PATH = [
+  ...RING_LEVELS.map((level) => createPolygonPath(CATEGORY_IDS.map(() => level))),
+  ...CATEGORY_IDS.map((_, index) => `M${getSpokePoint(index, 0)}L${getSpokePoint(index, TOP_LEVEL)}`),
+].join('');
+
+function WheelDrawing({ levels }: { levels: number[] }): ReactNode {
   const palette = usePalette();
-  const levels = useAppSelector((state) => state.records.levels);
-  const passed = CATEGORY_IDS.map((categoryId) => highestPassed(levels, categoryId));
-  const inWords = CATEGORY_IDS.map(
-    (categoryId, spoke) => `${t(`categories.${categoryId}.name`)}: ${passed[spoke]}`,
+  return (
+    <View aria-hidden style={styles.square}>
+      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+        <Path d={GRID_PATH} fill="none" stroke={palette.line} strokeWidth={0.7} />
+        <Path d={createPolygonPath(levels)} fill={withOpacity(palette.brand, 0.2)} stroke={palette.brand} strokeWidth={1.2} strokeLinejoin="round" />
+        {CATEGORY_IDS.map((categoryId, index) => {
+          const [x, y] = getSpokePoint(index, levels[index]);
+          return levels[index] > 0 && <Circle key={categoryId} cx={x} cy={y} r={2.4} fill={palette[categoryId]} />;
+        })}
+      </Svg>
+    </View>
   );
+}
+
+function SpokeLabel({ categoryId, rating }: InCategory & { rating: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const formatRating = useRatingFormat();
+  return (
+    <View testID={`rating-${categoryId}`} accessible style={layout.shrink}>
+      <Text variant="micro" color="muted" align="center" maxScale={1}>
+        {t(`categories.${categoryId}.name`)}
+      </Text>
+      <Text variant="label" color={categoryId} align="center" maxScale={1.2}>
+        {rating === null ? '–' : formatRating(rating)}
+      </Text>
+    </View>
+  );
+}
+
+export function SkillWheel({ today }: { today: DayKey }): ReactNode {
+  const { t } = useTranslation();
+  const histories = useAppSelector(selectRatings);
+  const ratings = CATEGORY_IDS.map((categoryId) => getCurrentRating(histories[categoryId], today));
+  // Clockwise from the top right.
+  const labels = CATEGORY_IDS.map((categoryId, index) => <SpokeLabel key={categoryId} categoryId={categoryId} rating={ratings[index]} />);
   return (
     <Card>
       <Text role="heading" variant="label">
-        {t('trends.skills')}
+        {t('progress.skills')}
       </Text>
-      <Flow
-        direction="ltr"
-        accessible
-        role="img"
-        aria-label={inWords.join(t('common.listSeparator'))}
-        style={styles.wheel}
-      >
-        <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-          {RINGS.map((ring) => (
-            <Polygon
-              key={ring}
-              points={outline(passed.map(() => ring))}
-              fill="none"
-              stroke={palette.line}
-              strokeWidth={0.4}
-            />
-          ))}
-          {CATEGORY_IDS.map((categoryId, spoke) => {
-            const [hub, rim] = [spot(spoke, 0), spot(spoke, TOP_LEVEL)];
-            return (
-              <Line
-                key={categoryId}
-                x1={hub.x}
-                y1={hub.y}
-                x2={rim.x}
-                y2={rim.y}
-                stroke={palette.line}
-                strokeWidth={0.4}
-              />
-            );
-          })}
-          <Polygon
-            points={outline(passed)}
-            fill={withOpacity(palette.brand, 0.2)}
-            stroke={palette.brand}
-            strokeWidth={0.7}
-            strokeLinejoin="round"
-          />
-          {CATEGORY_IDS.map((categoryId, spoke) => {
-            const { x, y } = spot(spoke, passed[spoke]);
-            return (
-              passed[spoke] > 0 && (
-                <Circle key={categoryId} cx={x} cy={y} r={1.5} fill={palette[categoryId]} />
-              )
-            );
-          })}
-        </Svg>
-        {CATEGORY_IDS.map((categoryId, spoke) => {
-          const { x, y } = spot(spoke, LABEL_LEVEL);
-          return (
-            <View key={categoryId} style={[layout.centered, styles.label, { left: `${x}%`, top: `${y}%` }]}>
-              <Icon icon={CATEGORY_ICONS[categoryId]} color={categoryId} size={20} />
-              <Text variant="micro" bold color={categoryId} maxScale={1.2}>
-                {passed[spoke]}
-              </Text>
-            </View>
-          );
-        })}
+      <Flow direction="ltr" style={styles.wheel}>
+        <View style={styles.labelRow}>
+          <View style={layout.fill}>{labels[7]}</View>
+          <View style={layout.fill}>{labels[0]}</View>
+        </View>
+        <View style={styles.middleRow}>
+          <View style={styles.labelColumn}>{[labels[6], labels[5]]}</View>
+          <View style={styles.drawing}>
+            <WheelDrawing levels={ratings.map((rating) => rating ?? 0)} />
+          </View>
+          <View style={styles.labelColumn}>{[labels[1], labels[2]]}</View>
+        </View>
+        <View style={styles.labelRow}>
+          <View style={layout.fill}>{labels[4]}</View>
+          <View style={layout.fill}>{labels[3]}</View>
+        </View>
       </Flow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  wheel: { width: '100%', maxWidth: 300, aspectRatio: 1, alignSelf: 'center' },
-  label: { position: 'absolute', width: LABEL_SIZE, height: LABEL_SIZE, margin: -LABEL_SIZE / 2 },
+  wheel: { marginHorizontal: -space.sm },
+  labelRow: { flexDirection: 'row', alignSelf: 'center', width: 240, gap: space.xs },
+  middleRow: { flexDirection: 'row', justifyContent: 'center', gap: space.xs },
+  labelColumn: { justifyContent: 'space-evenly', maxWidth: '36%' },
+  // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
+  drawing: { flex: 1, maxWidth: 280, alignSelf: 'center' },
+  square: { width: '100%', aspectRatio: 1 },
 });

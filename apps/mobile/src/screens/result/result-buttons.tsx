@@ -16,7 +16,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectLevels } from '@/state/records';
 import { space } from '@/theme/tokens';
 
-import { Onward } from '../circuit/onward';
+import { NextStepButton } from '../circuit/next-step-button';
 import { playHref } from '../level-links';
 
 function dependsOnPace({ categoryId, level }: LevelRef): boolean {
@@ -64,7 +64,7 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
   const fitsOneRow = !isNarrow && secondaryActions.length <= 2;
   return (
     <>
-      {from ? <Onward /> : <Button {...actions[0]} />}
+      {from ? <NextStepButton session={session} /> : <Button {...actions[0]} />}
       <View style={styles.row}>
         {secondaryActions.map((action) => (
           <Button

@@ -1,59 +1,84 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { CategoryHeading } from '@/components/category-heading';
+import { CoverPage } from '@/components/cover-page';
 import { Notice } from '@/components/notice';
-import { Page } from '@/components/page';
-import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
+import { Button } from '@/components/ui/button';
+import { CoverIllustration } from '@/components/ui/cover';
+import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
+import { listTrendPoints } from '@/rules/rating-trend';
+import { PASS_MARK } from '@/rules/session';
+import { useAppSelector } from '@/state/hooks';
+import { selectRatings } from '@/state/records';
+import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import { categoryRoute, type InCategory } from '../category-route';
-import { useLatestSessions } from '../use-latest-sessions';
-import { Comparison } from './comparison';
-import { OverTime } from './over-time';
-import { RecentList } from './recent-list';
+import { useRatingFormat } from '../use-rating-format';
+import { useToday } from '../use-today';
+import { RecentPlay } from './recent-play';
+import { SpanCard } from './span-card';
 
-function Findings({ categoryId }: InCategory): ReactNode {
+function TrendHeader({ categoryId, rating }: InCategory & { rating?: number }): ReactNode {
   const { t } = useTranslation();
-  const { sessions, failed, retry } = useLatestSessions(categoryId);
-  if (failed) {
-    return (
-      <Notice icon={TriangleAlert} title={t('trends.failed')}>
-        <Button label={t('common.tryAgain')} onPress={retry} />
-      </Notice>
-    );
-  }
-  if (!sessions) return null;
-  if (sessions.length === 0)
-    return <Notice icon={ChartLine} title={t('progress.notPlayed')} body={t('trends.emptyBody')} />;
+  const formatRating = useRatingFormat();
+  const isNarrow = useIsNarrow();
+  const { isCompact } = useWindowClass();
   return (
-    <>
-      <Comparison sessions={sessions} />
-      <OverTime sessions={sessions} />
-      <RecentList sessions={sessions} />
-    </>
-  );
-}
-
-function CategoryTrend({ categoryId }: InCategory): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Page>
-      <TopBar>
-        <Button
-          compact
-          tone="soft"
-          label={t('trends.levels')}
-          onPress={() => router.navigate(`/category/${categoryId}`)}
-        />
+    <View style={styles.header}>
+      <TopBar isOnCover>
+        <Button compact tone="onCover" label={t('trends.levels')} onPress={() => router.dismissTo(`/category/${categoryId}`)} />
       </TopBar>
-      <CategoryHeading categoryId={categoryId} />
-      <Findings categoryId={categoryId} />
-    </Page>
+      <View style={styles.columns}>
+        <View style={styles.text}>
+          <Text role="heading" variant={rating === undefined ? 'title' : 'label'} color="onCover">
+            {t(`categories.${categoryId}.name`)}
+          </Text>
+          {rating !== undefined && (
+            <>
+              <Text testID="rating" variant="title" color="onCover">
+                {t('trends.rating', { rating: formatRating(rating) })}
+              </Text>
+              <Text variant="caption" color="onCover">
+                {t('trends.ratingMeaning', { mark: PASS_MARK })}
+              </Text>
+            </>
+          )}
+        </View>
+        {!isNarrow && !isCompact && <CoverIllustration categoryId={categoryId} style={styles.illustration} />}
+      </View>
+    </View>
   );
 }
 
-export const Trend = categoryRoute(CategoryTrend);
+function TrendScreen({ categoryId }: InCategory): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const points = listTrendPoints(useAppSelector(selectRatings)[categoryId], today);
+  return (
+    <CoverPage categoryId={categoryId} header={<TrendHeader categoryId={categoryId} rating={points.at(-1)?.rating} />}>
+      {points.length === 0 ? (
+        <Notice icon={ChartLine} title={t('progress.notPlayed')} body={t('trends.emptyBody')} />
+      ) : (
+        <>
+          <SpanCard categoryId={categoryId} points={points} today={today} />
+          <RecentPlay categoryId={categoryId} points={points} today={today} />
+        </>
+      )}
+    </CoverPage>
+  );
+}
+
+export const Trend = categoryRoute(TrendScreen);
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.md, gap: space.sm },
+  columns: { flexDirection: 'row' },
+  text: { flex: 1, paddingBottom: space.lg },
+  illustration: { width: 136, height: 85, alignSelf: 'flex-end' },
+});
