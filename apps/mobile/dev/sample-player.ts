@@ -14,31 +14,38 @@ import { flushStorage, openStore } from '@/state/store';
 
 const SESSIONS_A_DAY = 10;
 const MS_BETWEEN_SESSIONS = 300_000;
-const CLIMB_SESSIONS = CATEGORY_IDS.length * TOP_LEVEL;
+const LEVEL_COUNT = CATEGORY_IDS.length * TOP_LEVEL;
 
-/** Each game's trials, the level that this player keeps returning to, and their time for an answer there. */
-const HABITS: Record<CategoryId, { trials: number; usualLevel: number; answerMs: number }> = {
-  memory: { trials: 10, usualLevel: 5, answerMs: 3600 },
-  logic: { trials: 7, usualLevel: 6, answerMs: 24_000 },
-  attention: { trials: 15, usualLevel: 7, answerMs: 2600 },
-  speed: { trials: 36, usualLevel: 7, answerMs: 370 },
-  numeric: { trials: 15, usualLevel: 6, answerMs: 4300 },
-  language: { trials: 10, usualLevel: 8, answerMs: 3500 },
-  patterns: { trials: 10, usualLevel: 5, answerMs: 9000 },
-  flexibility: { trials: 24, usualLevel: 6, answerMs: 1150 },
+/** Each game's trials, how far below their highest level this player usually plays, and their answer time. */
+const HABITS: Record<CategoryId, { trials: number; levelLag: number; answerMs: number }> = {
+  memory: { trials: 10, levelLag: 3, answerMs: 3600 },
+  logic: { trials: 7, levelLag: 2, answerMs: 24_000 },
+  attention: { trials: 15, levelLag: 1, answerMs: 2600 },
+  speed: { trials: 36, levelLag: 1, answerMs: 370 },
+  numeric: { trials: 15, levelLag: 2, answerMs: 4300 },
+  language: { trials: 10, levelLag: 0, answerMs: 3500 },
+  patterns: { trials: 10, levelLag: 3, answerMs: 9000 },
+  flexibility: { trials: 24, levelLag: 2, answerMs: 1150 },
 };
 
-/** The player first passes all 80 levels in turn, and then mostly repeats their usual ones. */
-function levelFor(index: number, random: Random): LevelRef {
+/** The first passes of the 80 levels are spread evenly over the history, with replays between them. */
+function chooseSampleLevel(
+  index: number,
+  count: number,
+  random: Random,
+): LevelRef & { isFirstPass: boolean } {
   const categoryId = CATEGORY_IDS[index % CATEGORY_IDS.length];
-  const level =
-    index < CLIMB_SESSIONS
-      ? Math.floor(index / CATEGORY_IDS.length) + 1
-      : HABITS[categoryId].usualLevel + random.pick([0, 0, 0, 0, 0, 0, 1, -1]);
-  return { categoryId, level };
+  const roundIndex = Math.floor(index / CATEGORY_IDS.length);
+  const roundsPerLevel = Math.max(1, Math.floor(count / LEVEL_COUNT));
+  const highestLevel = Math.min(TOP_LEVEL, Math.floor(roundIndex / roundsPerLevel) + 1);
+  const isFirstPass = roundIndex === (highestLevel - 1) * roundsPerLevel;
+  const lag = isFirstPass
+    ? 0
+    : Math.round((HABITS[categoryId].levelLag * index) / count) + random.pick([0, 0, 0, 1]);
+  return { categoryId, level: Math.max(1, highestLevel - lag), isFirstPass };
 }
 
-function measureFor({ categoryId, level }: LevelRef, misses: number, random: Random): number | null {
+function generateMeasure({ categoryId, level }: LevelRef, misses: number, random: Random): number | null {
   if (categoryId === 'memory') return level + 2;
   if (categoryId === 'speed') return random.int(0, Math.min(misses, 8));
   return categoryId === 'flexibility' ? random.int(-40, 320) : null;
@@ -49,12 +56,11 @@ export function sampleSessions(count: number, now: number, seed = 1): Session[] 
   const random = seededRandom(seed);
   const fiveCharacters = (): string => random.int(36 ** 4, 36 ** 5 - 1).toString(36);
   return range(count).map((index) => {
-    const ref = levelFor(index, random);
+    const { isFirstPass, ...ref } = chooseSampleLevel(index, count, random);
     const { trials, answerMs } = HABITS[ref.categoryId];
     const total = ref.categoryId === 'logic' && ref.level <= 2 ? 10 : trials;
     const skill = index / count;
-    const share =
-      index < CLIMB_SESSIONS ? random.int(PASS_MARK, 100 - 2 * ref.level) : random.int(50, 80) + 18 * skill;
+    const share = isFirstPass ? random.int(PASS_MARK, 100 - 2 * ref.level) : random.int(55, 82);
     const correct = Math.ceil((total * share) / 100);
     const avgReactionMs = Math.round((answerMs * (random.int(98, 118) - 16 * skill)) / 100);
 
@@ -72,7 +78,7 @@ export function sampleSessions(count: number, now: number, seed = 1): Session[] 
       correct,
       total,
       avgReactionMs,
-      measure: measureFor(ref, total - correct, random),
+      measure: generateMeasure(ref, total - correct, random),
       relaxed: false,
     });
   });
