@@ -26,16 +26,16 @@ export function daysUpTo(lastDay: DayKey, count: number): DayKey[] {
 
 /** Returns the number of days from 1970-01-01 to `day`. */
 export function getDayNumber(day: DayKey): number {
-  return Date.parse(day) / DAY_MS;
+  return Date.parse(day) / DAY_DURATION_MS;
 }
 
 export function convertToDayKey(dayNumber: number): DayKey {
-  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+  return new Date(dayNumber * DAY_DURATION_MS).toISOString().slice(0, 10);
 }
 
 /** Days from the UTC date of `timestamp` to `localDate`: −1, 0 or 1 in any time zone. */
 export function getUtcDayOffset(localDate: DayKey, timestamp: string): number {
-  return Date.parse(localDate) / DAY_DURATION_MS - Math.floor(Date.parse(timestamp) / DAY_DURATION_MS);
+  return getDayNumber(localDate) - Math.floor(Date.parse(timestamp) / DAY_DURATION_MS);
 }
 
 export function msUntilMidnight(now: Date): number {
