@@ -7,7 +7,7 @@ const { extname } = require('node:path');
 
 const FLOW_PACKAGE_PATTERN = /node_modules[\\/]@?react-native[\\/]/;
 const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js' };
-const TRANSFORMER_VERSION = readFileSync(__filename, 'utf8') + esbuild.version;
+const TRANSFORMER_VERSION = readFileSync(module.filename, 'utf8') + esbuild.version;
 
 /** Babel strips Flow types, and hoists `jest.mock` calls above imports. */
 function needsBabel(source, path) {

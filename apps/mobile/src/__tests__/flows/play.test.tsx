@@ -122,6 +122,13 @@ describe('Speed', () => {
     expect(await playTrial(app, PLAYERS.speed)).toBe('Correct');
   }
 
+  test('a hit shows its reaction time', async () => {
+    await app.waitForElements('signal-cyan', 10);
+    await app.advanceTime(310);
+    await app.tap('touch-area');
+    expect(screen.getByTestId('reaction-time')).toHaveTextContent(/^31\d ms$/);
+  });
+
   test('a finger held from before the signal is no tap, even as it lifts', async () => {
     const finger = await app.putFingerDown('touch-area');
     await app.waitForElements('signal-cyan');
@@ -193,7 +200,11 @@ describe('dates', () => {
   test('a streak counts local dates across the start of daylight saving time', async () => {
     let app: AppDriver | undefined;
     // In UTC, these fall on the 27th, the 29th and the 29th.
-    for (const now of ['2026-03-28T00:10:00+01:00', '2026-03-29T23:30:00+02:00', '2026-03-30T00:10:00+02:00']) {
+    for (const now of [
+      '2026-03-28T00:10:00+01:00',
+      '2026-03-29T23:30:00+02:00',
+      '2026-03-30T00:10:00+02:00',
+    ]) {
       app = await startFirstLevel('language', { now, storage: app?.storage });
       await playSession(app, PLAYERS.language);
     }
