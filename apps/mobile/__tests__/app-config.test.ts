@@ -19,9 +19,9 @@ const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const [application] = manifest.application;
 
-const optionsOf = (plugin) => config.plugins.find(([name]) => name === plugin)[1];
+const getPluginOptions = (plugin) => config.plugins.find(([name]) => name === plugin)[1];
 
-function permissionsOfLibraries() {
+function listLibraryPermissions() {
   return Object.keys(dependencies)
     .map((name) => join(WORKSPACE_ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
     .filter((file) => existsSync(file))
@@ -31,10 +31,10 @@ function permissionsOfLibraries() {
 
 test("Android asks only for what the app uses, the libraries' manifests included", () => {
   const entries = manifest['uses-permission'].map(({ $ }) => $);
-  const asked = new Set([...entries.map((entry) => entry['android:name']), ...permissionsOfLibraries()]);
+  const asked = new Set([...entries.map((entry) => entry['android:name']), ...listLibraryPermissions()]);
   for (const entry of entries) if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
 
-  expect(permissionsOfLibraries()).toContain('android.permission.VIBRATE');
+  expect(listLibraryPermissions()).toContain('android.permission.VIBRATE');
   expect([...asked].sort()).toEqual([
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
@@ -75,19 +75,39 @@ test("Android's storage limit is raised to 128 MB", () => {
   });
 });
 
+test('Android 15 wraps text as React Native measures it', () => {
+  const { styles } = config._internal.modResults.android;
+  const theme = AndroidConfig.Styles.getStylesGroupAsObject(styles, AndroidConfig.Styles.getAppThemeGroup());
+  expect(theme['android:useBoundsForWidth']).toBe('false');
+});
+
+test('the app is a game, so Android 16 keeps its portrait lock', () => {
+  expect(application.$['android:appCategory']).toBe('game');
+});
+
+test('an iPad runs the app in every orientation and in split view', () => {
+  expect(config.ios.supportsTablet).toBe(true);
+  expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+  expect(infoPlist.UIRequiresFullScreen).toBe(false);
+});
+
+test('the router has no sitemap', () => {
+  expect(config.extra.router.sitemap).toBe(false);
+});
+
 test('no hosted service is configured', () => {
   expect(config.plugins).toContain('expo-iap');
-  expect(config.extra).toEqual({ router: {} });
+  expect(config.extra).not.toHaveProperty('eas');
   expect(JSON.stringify([infoPlist, manifest])).not.toMatch(/iapkit|onside/i);
   expect(config._internal.modResults.ios.expoPlist.EXUpdatesEnabled).toBe(false);
 });
 
 test('both systems are told of exactly the languages that the app speaks', () => {
   // iOS calls Simplified Chinese zh-Hans, and Android's libraries file it under zh-CN.
-  const inFull = (tag) => new Intl.Locale(tag).maximize().baseName;
-  const spoken = Object.values(LANGUAGES).map(({ locale }) => inFull(locale));
-  expect(infoPlist.CFBundleLocalizations.map(inFull)).toEqual(spoken);
-  expect(optionsOf('expo-localization').supportedLocales.android.map(inFull)).toEqual(spoken);
+  const maximizeTag = (tag) => new Intl.Locale(tag).maximize().baseName;
+  const spoken = Object.values(LANGUAGES).map(({ locale }) => maximizeTag(locale));
+  expect(infoPlist.CFBundleLocalizations.map(maximizeTag)).toEqual(spoken);
+  expect(getPluginOptions('expo-localization').supportedLocales.android.map(maximizeTag)).toEqual(spoken);
   expect(application.$['android:localeConfig']).toBe('@xml/locales_config');
 });
 
@@ -109,7 +129,7 @@ test('both systems get the same identity, version, scheme and orientation', () =
 
 test("the icons and splash exist, on the theme's colours", () => {
   const { backgroundColor, ...layers } = config.android.adaptiveIcon;
-  const splash = optionsOf('expo-splash-screen');
+  const splash = getPluginOptions('expo-splash-screen');
   const images = [config.icon, config.web.favicon, splash.image, splash.dark.image, ...Object.values(layers)];
   expect(images.filter((image) => !existsSync(join(APP_ROOT, image)))).toEqual([]);
   expect(backgroundColor).toBe(PALETTES.light.brand);

@@ -50,6 +50,7 @@ async function visitNewPlayerScreens(walker: ScreenWalker) {
   // A page load unmounts the other tabs, which would render again for each language.
   await driver.loadUrl('/settings?store=pending');
   await walker.inspectLinkedScreen('language');
+  await walker.inspectLinkedScreen('privacy');
   await walker.inspectLinkedScreen('licences');
 
   await walker.pressAndInspect('reset', 'reset dialog');

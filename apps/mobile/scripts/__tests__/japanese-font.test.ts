@@ -10,3 +10,7 @@ test('the Japanese font subset covers the current strings and words (npm run mak
   );
   expect(subsetCharacters).toBe(getJapaneseCharacters());
 });
+
+test.each(['¥800', '￥1,200'])('the Japanese font subset covers the price %s', (price) => {
+  expect([...getJapaneseCharacters()]).toEqual(expect.arrayContaining([...price]));
+});

@@ -1,6 +1,7 @@
-import { listNewlyEarned, type EarnedAchievements } from './achievements';
+import { listNewlyEarned, type AchievementId, type EarnedAchievements } from './achievements';
 import type { LevelRef } from './categories';
 import type { DailyPoints } from './daily-points';
+import { dayOf, type DayKey } from './dates';
 import { levelKey, progressAt, updateLevelProgress, type PlayedLevels } from './levels';
 import { updateRatings, type Ratings } from './rating';
 import type { Session } from './session';
@@ -10,6 +11,8 @@ export interface PlayerRecords {
   levels: PlayedLevels;
   dailyPoints: DailyPoints;
   achievements: EarnedAchievements;
+  /** The local date of the session that earned each achievement. Absent for one from a carryover. */
+  achievementDates: Partial<Record<AchievementId, DayKey>>;
   ratings: Ratings;
   lastPlayed: LevelRef | null;
 }
@@ -18,6 +21,7 @@ export const NO_RECORDS: PlayerRecords = {
   levels: {},
   dailyPoints: {},
   achievements: {},
+  achievementDates: {},
   ratings: {},
   lastPlayed: null,
 };
@@ -31,14 +35,28 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
   const levels = { ...records.levels };
   const dailyPoints = { ...records.dailyPoints };
   const achievements = { ...records.achievements };
+  const achievementDates = { ...records.achievementDates };
 
   for (const session of sessions) {
     levels[levelKey(session)] = updateLevelProgress(progressAt(levels, session), session);
     dailyPoints[session.date] = (dailyPoints[session.date] ?? 0) + session.points;
     for (const id of listNewlyEarned(achievements, { levels, dailyPoints, today: session.date })) {
       achievements[id] = session.endedAt;
+      achievementDates[id] = session.date;
     }
   }
   const lastPlayed = { categoryId: last.categoryId, level: last.level };
-  return { levels, dailyPoints, achievements, ratings: updateRatings(records.ratings, sessions), lastPlayed };
+  return {
+    levels,
+    dailyPoints,
+    achievements,
+    achievementDates,
+    ratings: updateRatings(records.ratings, sessions),
+    lastPlayed,
+  };
+}
+
+export function getAchievementDate(records: PlayerRecords, id: AchievementId): DayKey | undefined {
+  const earnedAt = records.achievements[id];
+  return earnedAt && (records.achievementDates[id] ?? dayOf(earnedAt));
 }

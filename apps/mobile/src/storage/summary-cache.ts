@@ -36,7 +36,10 @@ const SUMMARY_FIELDS: Record<string, FieldSchemas> = {
     lastPlayed: v.nullable(v.object(levelRefFields)),
   },
   dailyPoints: { dailyPoints: dailyPointsSchema },
-  achievements: { achievements: achievementsSchema },
+  achievements: {
+    achievements: achievementsSchema,
+    achievementDates: v.record(v.string(), v.pipe(v.string(), v.isoDate())),
+  },
 };
 
 export const SUMMARY_NAMES = Object.keys(SUMMARY_FIELDS);

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import Constants from 'expo-constants';
+import { Linking, Platform } from 'react-native';
 
 import { PALETTES } from '@/theme/tokens';
 
 import { expo } from '../../../app.json';
 import { launchApp, type AppDriver } from '../../../test/driver/app-driver';
+import { played } from '../../../test/played';
 import { PLAYERS } from '../../../test/players';
 import { playSession, startRun } from '../../../test/players/session';
 
@@ -71,6 +73,24 @@ describe('the Reset dialog', () => {
     await expectProgressKept(app);
   });
 
+  test('stays open if the second tap lands on the backdrop', async () => {
+    const app = await launchWithProgress();
+    await app.doubleTap('reset', 'backdrop');
+    expect(await app.isVisible({ role: 'alertdialog' })).toBe(true);
+  });
+
+  test('closes on a later tap on the backdrop', async () => {
+    const app = await launchWithProgress();
+    await app.doubleTap('reset', 'backdrop', 400);
+    expect(await app.isVisible({ role: 'alertdialog' })).toBe(false);
+  });
+
+  test("labels its backdrop in the player's language", async () => {
+    const app = await launchApp({ route: '/settings', settings: { language: 'de' } });
+    await app.tap('reset');
+    expect(await app.readElements('modal-backdrop')).toMatchObject([{ label: 'Schließen' }]);
+  });
+
   test('accepts a later tap at the same position', async () => {
     const app = await launchWithProgress();
     await app.doubleTap('reset', { text: 'Reset' }, 400);
@@ -100,12 +120,36 @@ describe('language', () => {
     expect(getTitle(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('the list puts the selected language first, after "System"', async () => {
+    const app = await launchApp({ route: '/language', settings: { language: 'ja' } });
+    const labels = (await app.readElements({ role: 'radio' })).map(({ label }) => label);
+    expect(labels).toHaveLength(16);
+    expect(labels.slice(1, 3)).toEqual(['日本語', 'English']);
+  });
+
   test('a double tap on a language does not toggle the switch that replaces it', async () => {
     const app = await launchApp({ route: '/settings' });
     const soundSwitch = getSwitch('Sound');
     await app.tap('language');
     await app.doubleTap({ text: 'Deutsch' }, soundSwitch);
     expect(app.store.getState().settings).toMatchObject({ language: 'de', sound: true });
+  });
+});
+
+describe('formats', () => {
+  test("numbers follow the device's region while the app is open", async () => {
+    const sessions = Array.from({ length: 12 }, () => played({ level: 10, correct: 10 }));
+    const app = await launchApp({ sessions, device: { locale: 'es-MX' } });
+    expect(screen.getByTestId('points-today')).toHaveTextContent('12,600');
+    await app.updateDevice({ locale: 'es-ES' });
+    expect(screen.getByTestId('points-today')).toHaveTextContent('12.600');
+  });
+
+  test('an achievement earned before midnight in London keeps its date in Berlin', async () => {
+    const sessions = [played({ endedAt: '2026-06-08T22:30:00.000Z', date: '2026-06-08' })];
+    const app = await launchApp({ sessions, device: { locale: 'en-GB' } });
+    await app.relaunch({ route: '/achievements' });
+    expect(screen.getByText('Earned 8 Jun 2026')).toBeOnTheScreen();
   });
 });
 
@@ -132,6 +176,36 @@ describe('About', () => {
     for (const expectedText of [`Version ${expo.version}`, 'Nothing is collected', 'not a medical product']) {
       expect(screen.getByTestId('about')).toHaveTextContent(expectedText, { exact: false });
     }
+  });
+
+  test('leads to a privacy policy that covers retention and deletion', async () => {
+    const app = await launchApp({ route: '/settings' });
+    await app.tap('privacy');
+    expect(getTitle('How long it is kept')).toBeOnTheScreen();
+    expect(getTitle('Deleting your data')).toBeOnTheScreen();
+  });
+
+  test('has no support row without an address in the app config', async () => {
+    Constants.expoConfig.extra = {};
+    const app = await launchApp({ route: '/settings' });
+    expect(await app.isVisible('support')).toBe(false);
+  });
+
+  test("opens an email to the app config's support address", async () => {
+    Constants.expoConfig.extra = { supportEmail: 'help@example.com' };
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const app = await launchApp({ route: '/settings' });
+    await app.tap('support');
+    expect(openUrl).toHaveBeenCalledWith('mailto:help@example.com');
+  });
+
+  test('shows a licence left to right in Nunito, also in Arabic', async () => {
+    const app = await launchApp({ route: '/licences', settings: { language: 'ar' } });
+    await app.tap({ text: /^SIL Open Font License/ });
+    expect(screen.getByText(/The Nunito Project Authors/)).toHaveStyle({
+      fontFamily: 'Nunito-Regular',
+      writingDirection: 'ltr',
+    });
   });
 
   test('leads to the text of each licence', async () => {

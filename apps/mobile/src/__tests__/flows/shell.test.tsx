@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { showToast } from '@/components/toasts';
 import { CATEGORY_IDS } from '@/rules/categories';
 
 import { launchApp } from '../../../test/driver/app-driver';
@@ -15,6 +18,7 @@ describe('links', () => {
     ['/settings', 'Relaxed pace'],
     ['/language', 'Deutsch'],
     ['/licences', 'MIT'],
+    ['/privacy', 'We collect nothing'],
     ['/category/memory', /^3 lights/],
     ['/trend/speed', 'Recent sessions'],
     ['/circuit', /^(Daily circuit|Circuit complete)$/],
@@ -57,7 +61,38 @@ if (Platform.OS === 'android') {
     await app.pressBack();
     expect(screen).toHavePathname(route);
   });
+
+  describe("the navigation bar's icons", () => {
+    async function getIconStyle(app) {
+      await app.advanceTime(1);
+      return requireNativeModule('ExpoNavigationBar').setStyle.mock.lastCall[0];
+    }
+
+    test('follow the theme', async () => {
+      const app = await launchApp({ route: '/settings' });
+      expect(await getIconStyle(app)).toBe('dark');
+      await app.tap({ text: 'Dark' });
+      expect(await getIconStyle(app)).toBe('light');
+    });
+
+    test('are light in Speed, and dark again after it', async () => {
+      const app = await launchApp({ route: '/category/speed' });
+      await app.pressControl('try-free');
+      expect(await getIconStyle(app)).toBe('light');
+      await app.pressControl('back');
+      expect(await getIconStyle(app)).toBe('dark');
+    });
+  });
 }
+
+test('a toast shown before the insets arrive clears the notch and the Close button', async () => {
+  const app = await launchApp({ route: '/paywall' });
+  await act(async () => showToast('info', 'Early'));
+  const inset = jest.replaceProperty(initialWindowMetrics.insets, 'top', 59);
+  await app.resize(393, 852);
+  inset.restore();
+  expect(screen.getByTestId('toast')).toHaveStyle({ marginTop: 59 + 68 });
+});
 
 test('a rendering error shows an error screen that leads to Home', async () => {
   const app = await launchApp({ sessions: 20 });

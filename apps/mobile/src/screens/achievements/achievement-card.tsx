@@ -8,23 +8,24 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { GOALS, type AchievementId } from '@/rules/achievements';
+import type { DayKey } from '@/rules/dates';
 import { space } from '@/theme/tokens';
 
 interface AchievementCardProps {
   id: AchievementId;
-  earnedAt: string | undefined;
+  earnedOn: DayKey | undefined;
   /** The current value of the achievement's metric. */
   current: number;
 }
 
-export function AchievementCard({ id, earnedAt, current }: AchievementCardProps): ReactNode {
+export function AchievementCard({ id, earnedOn, current }: AchievementCardProps): ReactNode {
   const { t } = useTranslation();
   const { date } = useLocale();
   const { metric, target } = GOALS[id];
   return (
     <Card testID={`achievement-${id}`} accessible style={styles.card}>
       <View style={styles.emblem}>
-        <AchievementEmblem achievementId={id} isEarned={earnedAt !== undefined} size={76} />
+        <AchievementEmblem achievementId={id} isEarned={earnedOn !== undefined} size={76} />
       </View>
       <Text variant="label" align="center">
         {t(`achievements.${id}.name`)}
@@ -32,9 +33,9 @@ export function AchievementCard({ id, earnedAt, current }: AchievementCardProps)
       <Text variant="caption" color="muted" align="center" style={styles.condition}>
         {t(`achievements.${id}.condition`)}
       </Text>
-      {earnedAt ? (
+      {earnedOn ? (
         <Text variant="caption" bold color="good" align="center">
-          {t('achievements.earnedOn', { date: date(earnedAt, 'full') })}
+          {t('achievements.earnedOn', { date: date(earnedOn, 'full') })}
         </Text>
       ) : (
         <>

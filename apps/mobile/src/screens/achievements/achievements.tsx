@@ -8,6 +8,7 @@ import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { ACHIEVEMENT_IDS, getGoalProgress } from '@/rules/achievements';
+import { getAchievementDate } from '@/rules/records';
 import { useAppSelector } from '@/state/hooks';
 
 import { useToday } from '../use-today';
@@ -36,7 +37,7 @@ export function Achievements(): ReactNode {
           <AchievementCard
             key={id}
             id={id}
-            earnedAt={records.achievements[id]}
+            earnedOn={getAchievementDate(records, id)}
             current={getGoalProgress(id, { ...records, today })}
           />
         ))}
