@@ -30,11 +30,26 @@ function simulateSession(random: Random, { categoryId, level }: LevelRef, date: 
   for (let trial = 0; trial < total; trial += 1) if (simulateAnswer(random, probability)) correct += 1;
   const endedAt = `${date}T12:00:00.000Z`;
   const measures = { avgReactionMs: null, measure: null, relaxed: false };
-  return withScore({ id: date, categoryId, level, startedAt: endedAt, endedAt, date, correct, total, ...measures });
+  return withScore({
+    id: date,
+    categoryId,
+    level,
+    startedAt: endedAt,
+    endedAt,
+    date,
+    correct,
+    total,
+    ...measures,
+  });
 }
 
 /** One session a day, at that day's skill. The player starts at level 1, and moves up on a pass and down on a fail. */
-export function simulateDailyPlay(categoryId: CategoryId, curve: SkillCurve, dailySkills: number[], seed: number) {
+export function simulateDailyPlay(
+  categoryId: CategoryId,
+  curve: SkillCurve,
+  dailySkills: number[],
+  seed: number,
+) {
   const random = seededRandom(seed);
   let level = 1;
   return dailySkills.map((skill, dayIndex) => {
@@ -45,7 +60,7 @@ export function simulateDailyPlay(categoryId: CategoryId, curve: SkillCurve, dai
   });
 }
 
-interface CircuitPlayer {
+export interface CircuitPlayer {
   curve: SkillCurve;
   skill: number;
   isPremium: boolean;
@@ -53,7 +68,10 @@ interface CircuitPlayer {
 }
 
 /** Returns the finished circuit of each day, for a player of constant skill who starts with no history. */
-export function simulateCircuits({ curve, skill, isPremium, seed }: CircuitPlayer, dayCount: number): Circuit[] {
+export function simulateCircuits(
+  { curve, skill, isPremium, seed }: CircuitPlayer,
+  dayCount: number,
+): Circuit[] {
   const random = seededRandom(seed);
   const levels: PlayedLevels = {};
   let ratings: Ratings = {};

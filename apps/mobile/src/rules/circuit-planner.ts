@@ -19,7 +19,14 @@ const COOLDOWN_DAYS = 3;
 const ROTATION_STRIDE = 3;
 
 /** What a candidate costs on top of its distance, in levels, from the role's ideal level. */
-const PENALTIES = { noStarInReach: 0.6, repeatedGame: 1, unscheduledGame: 3, tooHard: 10, repeatedLevel: 20, cooldown: 40 };
+const PENALTIES = {
+  noStarInReach: 0.6,
+  repeatedGame: 1,
+  unscheduledGame: 3,
+  tooHard: 10,
+  repeatedLevel: 20,
+  cooldown: 40,
+};
 
 // A new free player has only two open levels. Passing the warm-up unlocks the third.
 const FIRST_FREE_PLAN: LevelRef[] = [
@@ -45,8 +52,11 @@ function isInCooldown(progress: LevelProgress | undefined, date: DayKey): boolea
 }
 
 function isStarInReach(progress: LevelProgress | undefined, expectedAccuracy: number): boolean {
+  if (progress && progress.consecutiveFailures > 0) return false;
   const bestAccuracy = progress?.bestAccuracy ?? 0;
-  return STAR_THRESHOLDS.some((threshold) => threshold > bestAccuracy && threshold <= expectedAccuracy + STAR_MARGIN);
+  return STAR_THRESHOLDS.some(
+    (threshold) => threshold > bestAccuracy && threshold <= expectedAccuracy + STAR_MARGIN,
+  );
 }
 
 /** Returns the cost of each playable level of a game for `role`, from level 1 up. */

@@ -24,9 +24,8 @@ export interface TrendPoint {
 export interface RatingTrend {
   /** In order of play; at least one. */
   points: TrendPoint[];
-  /** The one of `points` that `change` is measured from. */
+  /** The one of `points` that the change is measured from. */
   baseline: TrendPoint;
-  change: number;
   verdict: TrendVerdict;
 }
 
@@ -47,9 +46,9 @@ export function listTrendPoints(history: RatingHistory | undefined, today: DayKe
 function createTrend(points: TrendPoint[], baseline: TrendPoint, minChange: number): RatingTrend {
   const latest = points[points.length - 1];
   const change = latest.rating - baseline.rating;
-  if (baseline === latest) return { points, baseline, change, verdict: 'placement' };
-  if (Math.abs(change) < minChange) return { points, baseline, change, verdict: 'steady' };
-  return { points, baseline, change, verdict: change > 0 ? 'improving' : 'declining' };
+  if (baseline === latest) return { points, baseline, verdict: 'placement' };
+  if (Math.abs(change) < minChange) return { points, baseline, verdict: 'steady' };
+  return { points, baseline, verdict: change > 0 ? 'improving' : 'declining' };
 }
 
 /** The change over `span`, not counting placement. `allPoints` must not be empty. */

@@ -2,7 +2,7 @@ import { listNewlyEarned, type AchievementId, type EarnedAchievements } from './
 import type { LevelRef } from './categories';
 import type { DailyPoints } from './daily-points';
 import { dayOf, type DayKey } from './dates';
-import { levelKey, progressAt, updateLevelProgress, type PlayedLevels } from './levels';
+import { levelKey, progressAt, updateLevelProgress, type LevelProgress, type PlayedLevels } from './levels';
 import { updateRatings, type Ratings } from './rating';
 import type { Session } from './session';
 
@@ -59,4 +59,14 @@ export function applySessions(records: PlayerRecords, sessions: readonly Session
 export function getAchievementDate(records: PlayerRecords, id: AchievementId): DayKey | undefined {
   const earnedAt = records.achievements[id];
   return earnedAt && (records.achievementDates[id] ?? dayOf(earnedAt));
+}
+
+/** Returns the level last played, ignoring any whose latest session is dated after `today`. */
+export function findLastPlayed({ levels, lastPlayed }: PlayerRecords, today: DayKey): LevelRef | undefined {
+  const isPast = ({ lastPlayedAt }: LevelProgress): boolean => dayOf(lastPlayedAt) <= today;
+  const latest = lastPlayed && progressAt(levels, lastPlayed);
+  if (latest && isPast(latest)) return latest;
+  return Object.values(levels)
+    .sort((a, b) => Date.parse(b.lastPlayedAt) - Date.parse(a.lastPlayedAt))
+    .find(isPast);
 }

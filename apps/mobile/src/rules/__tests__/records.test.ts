@@ -7,7 +7,7 @@ import { daysUpTo } from '../dates';
 import { getGains } from '../gains';
 import { accessTo, bestIn, progressAt } from '../levels';
 import { getRank } from '../ranks';
-import { applySessions, NO_RECORDS } from '../records';
+import { applySessions, findLastPlayed, NO_RECORDS } from '../records';
 
 const after = (...sessions) => applySessions(NO_RECORDS, sessions);
 const memory = (level) => ({ categoryId: 'memory', level });
@@ -131,4 +131,9 @@ test('sessions applied one at a time give the same records as all at once', () =
   const stepwise = sessions.reduce((records, session) => applySessions(records, [session]), NO_RECORDS);
   expect(stepwise).toEqual(after(...sessions));
   expect(NO_RECORDS.levels).toEqual({});
+});
+
+test('the level last played is not that of a session dated in the future', () => {
+  const records = applySessions(NO_RECORDS, [played({ level: 2 }), played({ level: 3, date: '2031-01-01' })]);
+  expect(findLastPlayed(records, '2026-06-10')).toMatchObject({ level: 2 });
 });

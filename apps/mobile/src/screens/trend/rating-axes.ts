@@ -20,5 +20,5 @@ export function listTimePositions(points: TrendPoint[]): number[] {
     const sessionCount = dayNumbers.lastIndexOf(dayNumber) - firstIndex + 1;
     return dayNumber - dayNumbers[0] + (index - firstIndex) / sessionCount;
   });
-  return times.map((time) => time / times[times.length - 1]);
+  return times.map((time) => time / (times.at(-1) || 1));
 }

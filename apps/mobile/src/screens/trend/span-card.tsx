@@ -20,7 +20,16 @@ import { getRatingDomain, listTimePositions } from './rating-axes';
 import type { TrendProps } from './trend-props';
 import { VerdictLine } from './verdict-line';
 
-function SpanPicker({ selected, onSelect }: { selected: TrendSpan; onSelect(span: TrendSpan): void }): ReactNode {
+// A shorter part of the line is too small to be seen as dashed.
+const MIN_VISIBLE_FRACTION = 0.04;
+
+function SpanPicker({
+  selected,
+  onSelect,
+}: {
+  selected: TrendSpan;
+  onSelect(span: TrendSpan): void;
+}): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -62,6 +71,7 @@ export function SpanCard({ categoryId, points: allPoints, today }: TrendProps): 
   const { points, baseline, verdict } = getSpanTrend(allPoints, span, today);
   const ratings = points.map(({ rating }) => rating);
   const baselineIndex = points.indexOf(baseline);
+  const positions = listTimePositions(points);
   const change = t(`trends.change.${verdict}`, {
     rating: formatRating(baseline.rating),
     date: date(convertToDayKey(baseline.dayNumber), 'full'),
@@ -73,7 +83,7 @@ export function SpanCard({ categoryId, points: allPoints, today }: TrendProps): 
       {points.length > 1 && (
         <LinePlot
           values={ratings}
-          positions={listTimePositions(points)}
+          positions={positions}
           domain={getRatingDomain(ratings)}
           solidFromIndex={baselineIndex}
           dates={[convertToDayKey(points[0].dayNumber), convertToDayKey(points[points.length - 1].dayNumber)]}
@@ -82,7 +92,7 @@ export function SpanCard({ categoryId, points: allPoints, today }: TrendProps): 
           formatValue={formatRating}
         />
       )}
-      {baselineIndex > 0 && (
+      {positions[baselineIndex] > MIN_VISIBLE_FRACTION && (
         <Text variant="micro" color="muted">
           {t('trends.placementNote')}
         </Text>
@@ -93,5 +103,11 @@ export function SpanCard({ categoryId, points: allPoints, today }: TrendProps): 
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  option: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_SIZE, paddingHorizontal: space.md, borderRadius: radius.sm },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+  },
 });

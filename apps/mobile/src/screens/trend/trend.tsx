@@ -32,25 +32,32 @@ function TrendHeader({ categoryId, rating }: InCategory & { rating?: number }): 
   return (
     <View style={styles.header}>
       <TopBar isOnCover>
-        <Button compact tone="onCover" label={t('trends.levels')} onPress={() => router.dismissTo(`/category/${categoryId}`)} />
+        <Button
+          compact
+          tone="onCover"
+          label={t('trends.levels')}
+          onPress={() => router.dismissTo(`/category/${categoryId}`)}
+        />
       </TopBar>
-      <View style={styles.columns}>
-        <View style={styles.text}>
-          <Text role="heading" variant={rating === undefined ? 'title' : 'label'} color="onCover">
-            {t(`categories.${categoryId}.name`)}
+      <View>
+        <Text role="heading" variant={rating === undefined ? 'title' : 'label'} color="onCover">
+          {t(`categories.${categoryId}.name`)}
+        </Text>
+        {rating !== undefined && (
+          <Text testID="rating" variant="title" color="onCover">
+            {t('trends.rating', { rating: formatRating(rating) })}
           </Text>
-          {rating !== undefined && (
-            <>
-              <Text testID="rating" variant="title" color="onCover">
-                {t('trends.rating', { rating: formatRating(rating) })}
-              </Text>
-              <Text variant="caption" color="onCover">
-                {t('trends.ratingMeaning', { mark: PASS_MARK })}
-              </Text>
-            </>
+        )}
+        <View style={styles.columns}>
+          <Text variant="caption" color="onCover" style={styles.caption}>
+            {rating === undefined
+              ? t(`categories.${categoryId}.tagline`)
+              : t('trends.ratingMeaning', { mark: PASS_MARK })}
+          </Text>
+          {!isNarrow && !isCompact && (
+            <CoverIllustration categoryId={categoryId} style={styles.illustration} />
           )}
         </View>
-        {!isNarrow && !isCompact && <CoverIllustration categoryId={categoryId} style={styles.illustration} />}
       </View>
     </View>
   );
@@ -61,7 +68,10 @@ function TrendScreen({ categoryId }: InCategory): ReactNode {
   const today = useToday();
   const points = listTrendPoints(useAppSelector(selectRatings)[categoryId], today);
   return (
-    <CoverPage categoryId={categoryId} header={<TrendHeader categoryId={categoryId} rating={points.at(-1)?.rating} />}>
+    <CoverPage
+      categoryId={categoryId}
+      header={<TrendHeader categoryId={categoryId} rating={points.at(-1)?.rating} />}
+    >
       {points.length === 0 ? (
         <Notice icon={ChartLine} title={t('progress.notPlayed')} body={t('trends.emptyBody')} />
       ) : (
@@ -79,6 +89,6 @@ export const Trend = categoryRoute(TrendScreen);
 const styles = StyleSheet.create({
   header: { paddingTop: space.md, gap: space.sm },
   columns: { flexDirection: 'row' },
-  text: { flex: 1, paddingBottom: space.lg },
-  illustration: { width: 136, height: 85, alignSelf: 'flex-end' },
+  caption: { flex: 1, paddingTop: space.xs, paddingBottom: space.lg },
+  illustration: { width: 112, height: 70, alignSelf: 'flex-end' },
 });

@@ -54,7 +54,7 @@ test('a finished session is saved without a read', async () => {
   const store = await openTestStore({ storage });
   storage.calls = [];
   await play(store);
-  expect(storage.calls.map(({ method }) => method)).toEqual(Array(5).fill('setItem'));
+  expect(storage.calls.map(({ method }) => method)).toEqual(Array(6).fill('setItem'));
 });
 
 test('launch reads each key once and writes nothing', async () => {
