@@ -36,7 +36,7 @@ function createNativeProject(platform) {
     testMatch: ['**/__tests__/**/*.test.tsx', `**/__tests__/**/*.test.{native,${platform}}.ts?(x)`],
     moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/jest/lucide-icon.ts' },
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
+    transform: { [SOURCE_PATTERN]: transformer, '\\.(mjs|jsonc)$': transformer },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/jest/native-setup.ts'],
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],

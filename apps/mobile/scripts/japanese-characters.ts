@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@/i18n/languages';
-import strings from '@/i18n/strings/ja.json';
-import words from '@/i18n/words/ja.json';
+import { getLanguagePack } from '@/i18n/language-packs';
 import { range } from '@/rules/arithmetic';
+
+import '../test/all-language-packs';
 
 const PRINTABLE_ASCII = String.fromCharCode(...range(95).map((offset) => 32 + offset));
 const DATE_CHARACTERS_AND_SYMBOLS = '年月日火水木金土·×÷−';
@@ -13,6 +14,7 @@ const LANGUAGE_NAMES = Object.values(LANGUAGES).flatMap(({ name, typeface }) =>
 
 /** Returns every character that the app can render in Japanese, sorted and without duplicates. */
 export function getJapaneseCharacters(): string {
+  const { strings, words } = getLanguagePack('ja');
   const text =
     JSON.stringify([strings, words, LANGUAGE_NAMES]) +
     PRINTABLE_ASCII +

@@ -5,6 +5,8 @@ import { languageRules } from '@/challenges/language/rules';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 import { seededRandom } from '@/rules/random';
 
+import '../test/all-language-packs';
+
 const SESSION_LEVELS = [6, 6, 7, 7, 8, 8, 9, 9, 10, 10];
 
 const { values, positionals } = parseArgs({ allowPositionals: true, options: { key: { type: 'boolean' } } });

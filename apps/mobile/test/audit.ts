@@ -3,6 +3,7 @@ import { range } from '@/rules/arithmetic';
 import { LEVEL_NUMBERS, type CategoryId } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
+import './all-language-packs';
 import { CHECKERS } from './checkers';
 import type { Checker } from './checkers/checker';
 import { GAME_RULES } from './game-rules';

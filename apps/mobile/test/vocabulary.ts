@@ -1,8 +1,10 @@
 // What a speaker knows of each word, read from the word files without the game's code.
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { getLanguagePack } from '@/i18n/language-packs';
+import type { LanguageCode } from '@/i18n/languages';
+import type { Facts } from '@/i18n/word-sets';
+import factsFile from '@/i18n/words/facts.json';
 
-import type { Facts, WordSet } from '@/i18n/word-sets';
+import './all-language-packs';
 
 interface Sense {
   text: string;
@@ -13,11 +15,7 @@ interface Sense {
   memberships: Map<string, 'is' | 'maybe'>;
 }
 
-function readWordFile(name: string) {
-  return JSON.parse(readFileSync(join(__dirname, `../src/i18n/words/${name}.json`), 'utf8'));
-}
-
-export const FACTS: Facts = readWordFile('facts');
+export const FACTS: Facts = factsFile;
 
 export const parseList = (list = '') => list.split(', ').filter(Boolean);
 
@@ -47,8 +45,8 @@ function indexParents(wordSet: WordSet) {
   return groupBy(edges, ({ key }) => key);
 }
 
-function readVocabulary(language: string) {
-  const wordSet: WordSet = readWordFile(language);
+function readVocabulary(language: LanguageCode) {
+  const wordSet = getLanguagePack(language).words;
   const parents = indexParents(wordSet);
   const traitIds = new Set(Object.keys({ ...FACTS.traits, ...wordSet.traits }));
   const entries = Object.entries(wordSet.entries).map(([id, entry]) => {
@@ -98,7 +96,7 @@ export type Vocabulary = ReturnType<typeof readVocabulary>;
 
 const cache: Record<string, Vocabulary> = {};
 
-export const getVocabulary = (language: string) => (cache[language] ??= readVocabulary(language));
+export const getVocabulary = (language: LanguageCode) => (cache[language] ??= readVocabulary(language));
 
 /** Tries every class against every word, and returns each word that a class can single out. */
 export function listArguableAnswers(senses: Sense[], { traitIds }: Vocabulary) {

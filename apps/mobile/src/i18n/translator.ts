@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import { formatNumber, formatPercentage } from './format';
+import { getLanguagePack } from './language-packs';
 import type { LanguageCode } from './languages';
-import { STRING_FILES } from './string-files';
 import type { english } from './strings/english';
 
 declare module 'i18next' {
@@ -19,7 +19,7 @@ export function createTranslator(language: LanguageCode, formatLocale: string = 
   void instance.init({
     lng: language,
     fallbackLng: false,
-    resources: { [language]: { translation: STRING_FILES[language]() } },
+    resources: { [language]: { translation: getLanguagePack(language).strings } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

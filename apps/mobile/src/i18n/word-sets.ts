@@ -1,5 +1,3 @@
-import type { LanguageCode } from './languages';
-
 /** How an item's outsider relates to the other words, from the easiest to the hardest. */
 export type Tier = 'unrelated' | 'related' | 'fine' | 'subtle' | 'meaning';
 
@@ -33,22 +31,3 @@ export interface WordSet extends Taxonomy {
   /** `words|outsider sentence|shared sentence` for each group or class. */
   entries: Record<string, string>;
 }
-
-/** Each file is loaded on first use. */
-export const WORD_SETS: Record<LanguageCode, () => WordSet> = {
-  en: () => require('./words/en.json'),
-  de: () => require('./words/de.json'),
-  fr: () => require('./words/fr.json'),
-  es: () => require('./words/es.json'),
-  it: () => require('./words/it.json'),
-  pt: () => require('./words/pt.json'),
-  nl: () => require('./words/nl.json'),
-  pl: () => require('./words/pl.json'),
-  ru: () => require('./words/ru.json'),
-  tr: () => require('./words/tr.json'),
-  ar: () => require('./words/ar.json'),
-  hi: () => require('./words/hi.json'),
-  ja: () => require('./words/ja.json'),
-  ko: () => require('./words/ko.json'),
-  zh: () => require('./words/zh.json'),
-};

@@ -5,6 +5,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// The transformer compiles a `.jsonc` asset to its content.
+jest.mock('@/services/json-asset', () => ({ readJsonAsset: jest.fn(async (content) => content) }));
+
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {}, pause() {}, release() {} })),

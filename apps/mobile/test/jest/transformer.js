@@ -6,7 +6,7 @@ const { readFileSync } = require('node:fs');
 const { extname } = require('node:path');
 
 const FLOW_PACKAGE_PATTERN = /node_modules[\\/]@?react-native[\\/]/;
-const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js' };
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js', '.jsonc': 'json' };
 const TRANSFORMER_VERSION = readFileSync(module.filename, 'utf8') + esbuild.version;
 
 /** Babel strips Flow types, and hoists `jest.mock` calls above imports. */

@@ -5,6 +5,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { showToast } from '@/components/toasts';
 import { CATEGORY_IDS } from '@/rules/categories';
+import { readJsonAsset } from '@/services/json-asset';
 
 import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
@@ -92,6 +93,12 @@ test('a toast shown before the insets arrive clears the notch and the Close butt
   await app.resize(393, 852);
   inset.restore();
   expect(screen.getByTestId('toast')).toHaveStyle({ marginTop: 59 + 68 });
+});
+
+test('the app opens in English if the language pack is unreadable', async () => {
+  jest.mocked(readJsonAsset).mockRejectedValueOnce(new Error('No space left on device'));
+  await launchApp({ settings: { language: 'de' } });
+  expect(screen.getByText("Today's points")).toBeOnTheScreen();
 });
 
 test('a rendering error shows an error screen that leads to Home', async () => {

@@ -1,5 +1,6 @@
+import { getLanguagePack } from '@/i18n/language-packs';
 import type { LanguageCode } from '@/i18n/languages';
-import { WORD_SETS, type Facts, type Taxonomy, type Tier, type WordSet } from '@/i18n/word-sets';
+import type { Facts, Taxonomy, Tier, WordSet } from '@/i18n/word-sets';
 import factsFile from '@/i18n/words/facts.json';
 
 const FACTS: Facts = factsFile;
@@ -122,5 +123,5 @@ function createTopics(wordSet: WordSet): Topic[] {
 const topicsByLanguage: Partial<Record<LanguageCode, Topic[]>> = {};
 
 export function listTopics(language: LanguageCode): Topic[] {
-  return (topicsByLanguage[language] ??= createTopics(WORD_SETS[language]()));
+  return (topicsByLanguage[language] ??= createTopics(getLanguagePack(language).words));
 }

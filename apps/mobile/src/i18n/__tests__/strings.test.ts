@@ -1,5 +1,6 @@
+import '../../../test/all-language-packs';
+import { getLanguagePack } from '../language-packs';
 import { LANGUAGE_CODES, resolveLanguage } from '../languages';
-import { STRING_FILES } from '../string-files';
 import { createTranslator } from '../translator';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -14,10 +15,10 @@ function flatten(strings, path = '') {
 }
 
 const placeholdersIn = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
-const english = flatten(STRING_FILES.en());
+const english = flatten(getLanguagePack('en').strings);
 
 describe.each(LANGUAGE_CODES)('strings %s:', (language) => {
-  const strings = flatten(STRING_FILES[language]());
+  const strings = flatten(getLanguagePack(language).strings);
   const plurals = new Intl.PluralRules(language);
 
   test('every key is there, with every plural form of the language', () => {
