@@ -14,7 +14,7 @@ import { playTrial, startRun } from '../../../test/players/session';
 describe('links', () => {
   test.each([
     ['/', "Today's points"],
-    ['/progress', 'Personal bests'],
+    ['/progress', 'Total points'],
     ['/achievements', 'First session'],
     ['/settings', 'Relaxed pace'],
     ['/language', 'Deutsch'],
