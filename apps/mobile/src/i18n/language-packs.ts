@@ -1,7 +1,7 @@
 import type { ResourceKey } from 'i18next';
 
 import type { LanguageCode } from './languages';
-import { english } from './strings/english';
+import english from './strings/en.json';
 import type { WordSet } from './word-sets';
 import englishWords from './words/en.json';
 

@@ -5,7 +5,7 @@ import { createInstance, type i18n } from 'i18next';
 import { formatNumber, formatPercentage } from './format';
 import { getLanguagePack } from './language-packs';
 import type { LanguageCode } from './languages';
-import type { english } from './strings/english';
+import type english from './strings/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

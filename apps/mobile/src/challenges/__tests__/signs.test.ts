@@ -1,4 +1,4 @@
-import { english } from '@/i18n/strings/english';
+import english from '@/i18n/strings/en.json';
 
 import { localizeSigns } from '../signs';
 
