@@ -36,7 +36,7 @@ describe('a level', () => {
   test('counts down with its name, what is new and its limit at the chosen pace', async () => {
     await launchApp({ route: '/play/attention/3?pace=relaxed', premium: true, sessions: 80 });
     expect(screen.getByText('Attention · Level 3')).toBeOnTheScreen();
-    expect(screen.getByText(/^New: ./)).toBeOnTheScreen();
+    expect(screen.getByText(/^New · ./)).toBeOnTheScreen();
     expect(screen.getByText('16 s for each answer at Relaxed pace')).toBeOnTheScreen();
   });
 
