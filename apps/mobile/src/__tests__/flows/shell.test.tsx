@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Platform } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
@@ -64,24 +64,23 @@ if (Platform.OS === 'android') {
   });
 
   describe("the navigation bar's icons", () => {
-    async function getIconStyle(app) {
-      await app.advanceTime(1);
-      return requireNativeModule('ExpoNavigationBar').setStyle.mock.lastCall[0];
+    function getIconStyle() {
+      return screen.UNSAFE_getAllByType(NavigationBar).at(-1).props.style;
     }
 
     test('follow the theme', async () => {
       const app = await launchApp({ route: '/settings' });
-      expect(await getIconStyle(app)).toBe('dark');
+      expect(getIconStyle()).toBe('dark');
       await app.tap({ text: 'Dark' });
-      expect(await getIconStyle(app)).toBe('light');
+      expect(getIconStyle()).toBe('light');
     });
 
     test('are light in Speed, and dark again after it', async () => {
       const app = await launchApp({ route: '/category/speed' });
       await app.pressControl('try-free');
-      expect(await getIconStyle(app)).toBe('light');
+      expect(getIconStyle()).toBe('light');
       await app.pressControl('back');
-      expect(await getIconStyle(app)).toBe('dark');
+      expect(getIconStyle()).toBe('dark');
     });
   });
 }
