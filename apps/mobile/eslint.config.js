@@ -16,7 +16,7 @@ const mayImport = {
   storage: ['services', 'rules'],
   services: ['rules'],
   theme: ['rules'],
-  i18n: ['rules'],
+  i18n: ['services', 'rules'],
   rules: [],
 };
 

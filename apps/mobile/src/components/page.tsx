@@ -1,9 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme/scheme';
-import { useTextScale } from '@/theme/text-scale';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
@@ -27,8 +26,8 @@ export interface PageProps {
 export function Page({ children, header, footer, inTabs, scrollRef }: PageProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useWindowClass();
-  const isPinned = useWindowDimensions().height / useTextScale() >= MIN_PINNING_HEIGHT;
+  const { isCompact, height, textScale } = useWindowClass();
+  const isPinned = height / textScale >= MIN_PINNING_HEIGHT;
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const spacing = isCompact && styles.compact;
   const actions = footer && (

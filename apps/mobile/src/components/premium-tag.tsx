@@ -1,7 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useTranslation } from '@/i18n/use-translation';
 
 import { Icon } from './ui/icon';
 import { layout } from './layout';

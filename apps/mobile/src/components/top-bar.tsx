@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useTranslation } from '@/i18n/use-translation';
 
 import { IconButton } from './ui/icon-button';
 import { layout } from './layout';

@@ -1,6 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
-import { useTextScale } from '@/theme/text-scale';
 import { COLUMN_WIDTH } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
@@ -9,7 +6,8 @@ const MIN_COLUMN_WIDTH = 160;
 
 /** Returns the first of `candidates` for which the page has room at the player's text size, or 1. */
 export function useColumnCount(candidates: readonly number[]): number {
-  const pageWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const columnWidth = MIN_COLUMN_WIDTH * useTextScale() * useWindowClass().sizeScale;
+  const { width, textScale, sizeScale } = useWindowClass();
+  const pageWidth = Math.min(width, COLUMN_WIDTH);
+  const columnWidth = MIN_COLUMN_WIDTH * textScale * sizeScale;
   return candidates.find((count) => count * columnWidth <= pageWidth) ?? 1;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '@/challenges/challenge';
 import { layout } from '@/components/layout';
 import { Button } from '@/components/ui/button';
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 
 import type { Run } from './run';

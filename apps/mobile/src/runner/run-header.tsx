@@ -2,13 +2,13 @@ import Flame from 'lucide-react-native/icons/flame';
 import Pause from 'lucide-react-native/icons/pause';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { layout } from '@/components/layout';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { CategoryId } from '@/rules/categories';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';

@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -8,6 +7,7 @@ import { Announced } from '@/components/announced';
 import { Appear } from '@/components/appear';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { space, type ColorName } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

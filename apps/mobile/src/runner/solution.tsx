@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '@/challenges/challenge';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 

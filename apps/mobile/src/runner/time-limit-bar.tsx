@@ -1,7 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -16,6 +15,7 @@ import { useFlowDirection } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, type ColorName } from '@/theme/tokens';
@@ -67,7 +67,9 @@ export function TimeLimitBar({ run, limitMs, hue }: TimeLimitBarProps): ReactNod
     <View accessible role="timer" style={[StyleSheet.absoluteFill, layout.row, styles.row]}>
       <Icon icon={isNearEnd ? AlarmClock : Timer} color={color} size={20} />
       <View style={[styles.track, { backgroundColor: trackColor }]}>
-        <Animated.View style={[layout.fill, { backgroundColor: palette[color], transformOrigin }, scaleStyle]} />
+        <Animated.View
+          style={[layout.fill, { backgroundColor: palette[color], transformOrigin }, scaleStyle]}
+        />
       </View>
       <View style={[styles.seconds, isNearEnd && { backgroundColor: palette.bad }]}>
         <Text

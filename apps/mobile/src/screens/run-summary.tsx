@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -8,6 +7,7 @@ import { CoverPage } from '@/components/cover-page';
 import { Button } from '@/components/ui/button';
 import { CoverIllustration } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

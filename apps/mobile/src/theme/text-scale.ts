@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowClass } from './window-class';
 
-/** The player's text size, where 1 is the standard. */
 export function useTextScale(): number {
-  return useWindowDimensions().fontScale;
+  return useWindowClass().textScale;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceButton } from '@/components/ui/choice-button';
+import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 
 import { getCellPosition } from '../cell-position';

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { useWindowClass } from '@/theme/window-class';
 
 import type { StageProps } from '../challenge';

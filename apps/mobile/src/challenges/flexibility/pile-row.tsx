@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { ChoiceButton, type Mark } from '@/components/ui/choice-button';
+import { useTranslation } from '@/i18n/use-translation';
 import { radius, space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';

@@ -3,12 +3,12 @@ import Hash from 'lucide-react-native/icons/hash';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { space, TYPE_SCALE, type TypeVariant } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

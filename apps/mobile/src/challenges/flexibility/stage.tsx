@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -7,6 +6,7 @@ import { layout } from '@/components/layout';
 import { ChoiceButton, type Mark } from '@/components/ui/choice-button';
 import { CoverIllustration, getCoverBackground } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { radius, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

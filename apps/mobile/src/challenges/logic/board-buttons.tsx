@@ -1,6 +1,5 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { TouchTarget } from '@/components/ui/touch-target';
+import { useTranslation } from '@/i18n/use-translation';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { GAME_COLORS, radius, space } from '@/theme/tokens';

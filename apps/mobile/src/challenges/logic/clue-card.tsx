@@ -1,12 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { ChoiceButton } from '@/components/ui/choice-button';
 import { Icon } from '@/components/ui/icon';
+import { useTranslation } from '@/i18n/use-translation';
 import type { Cue } from '@/rules/cues';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, TOUCH_SIZE } from '@/theme/tokens';

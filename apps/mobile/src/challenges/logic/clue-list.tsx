@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useTranslation } from '@/i18n/use-translation';
 import { GAME_COLORS, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 /** Less than a page, so that a partly hidden clue is fully visible after scrolling. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, type AppTextProps } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { useTextScale } from '@/theme/text-scale';
 import { TYPE_SCALE, type TypeVariant } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';

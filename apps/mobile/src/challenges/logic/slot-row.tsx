@@ -1,6 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { TouchTarget } from '@/components/ui/touch-target';
+import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 import { GAME_COLORS, PALETTES, radius, TOUCH_SIZE } from '@/theme/tokens';
 

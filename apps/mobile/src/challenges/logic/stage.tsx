@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { MARK_LOOKS, MarkBadge, type Mark } from '@/components/ui/choice-button';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 import { space } from '@/theme/tokens';
 

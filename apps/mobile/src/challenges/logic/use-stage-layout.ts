@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useTranslation } from '@/i18n/use-translation';
 import { useTextScale } from '@/theme/text-scale';
 import { COLUMN_WIDTH, space, TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';

@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 

@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Appear } from '@/components/appear';
+import { useTranslation } from '@/i18n/use-translation';
 
 import type { StageProps } from '../challenge';
 import { HintText } from '../hint-text';

@@ -1,9 +1,9 @@
 import { memo, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getLipStyle, LIP_HEIGHT } from '@/components/ui/lip';
 import { TouchTarget } from '@/components/ui/touch-target';
+import { useTranslation } from '@/i18n/use-translation';
 import { withOpacity } from '@/theme/colors';
 import { SchemeContext, usePalette } from '@/theme/scheme';
 

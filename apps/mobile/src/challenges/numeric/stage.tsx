@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 
 import type { StageProps } from '../challenge';

@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
+import { useTranslation } from '@/i18n/use-translation';
 
 import type { StageProps } from '../challenge';
 import { useStageWidth } from '../number-metrics';

@@ -1,9 +1,9 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
+import { useTranslation } from '@/i18n/use-translation';
 import { withOpacity } from '@/theme/colors';
 import { GAME_COLORS, SIGNAL_HUES } from '@/theme/tokens';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { TouchTarget } from '@/components/ui/touch-target';
+import { useTranslation } from '@/i18n/use-translation';
 import { withOpacity } from '@/theme/colors';
 import { GAME_COLORS, PALETTES, radius, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';

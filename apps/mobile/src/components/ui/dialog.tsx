@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Modal,
@@ -13,6 +12,7 @@ import {
 import { Modal as PaperModal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/i18n/use-translation';
 import { space } from '@/theme/tokens';
 
 import { Flow, useFlowDirection } from '../flow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/i18n/use-translation';
 import { range } from '@/rules/arithmetic';
 import { STARS_PER_LEVEL } from '@/rules/stars';
 import { usePalette } from '@/theme/scheme';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -7,6 +6,7 @@ import { AchievementEmblem } from '@/components/ui/emblem';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { GOALS, type AchievementId } from '@/rules/achievements';
 import type { DayKey } from '@/rules/dates';
 import { space } from '@/theme/tokens';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -7,6 +6,7 @@ import { Page } from '@/components/page';
 import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
+import { useTranslation } from '@/i18n/use-translation';
 import { ACHIEVEMENT_IDS, getGoalProgress } from '@/rules/achievements';
 import { getAchievementDate } from '@/rules/records';
 import { useAppSelector } from '@/state/hooks';

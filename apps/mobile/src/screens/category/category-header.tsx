@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TopBar } from '@/components/top-bar';
@@ -9,6 +8,7 @@ import { CoverIllustration } from '@/components/ui/cover';
 import { StarCount } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { countCategoryStars, STARS_PER_CATEGORY } from '@/rules/stars';
 import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';

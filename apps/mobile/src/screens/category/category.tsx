@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverPage } from '@/components/cover-page';
 import { Button } from '@/components/ui/button';
+import { useTranslation } from '@/i18n/use-translation';
 import { LEVEL_NUMBERS } from '@/rules/categories';
 import { accessTo, highestPlayable, playedIn, progressAt } from '@/rules/levels';
 import { selectIsPremium } from '@/state/entitlement';

@@ -4,7 +4,6 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -13,6 +12,7 @@ import { Grid } from '@/components/ui/grid';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
+import { useTranslation } from '@/i18n/use-translation';
 import { selectEndlessBest } from '@/state/endless';
 import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -14,6 +13,7 @@ import { RowCard } from '@/components/ui/row-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { isStepPlayed, type CircuitStep } from '@/rules/circuit';
 import type { DayKey } from '@/rules/dates';
 import { selectAccess } from '@/state/access';
@@ -61,7 +61,14 @@ export function CircuitCard({ today }: { today: DayKey }): ReactNode {
   const { steps } = useCircuit(today);
   const playedCount = steps.filter(isStepPlayed).length;
   if (playedCount === steps.length) {
-    return <RowCard testID="circuit" picture={<Icon icon={CircleCheck} color="good" />} title={t('circuit.complete')} onPress={openCircuit} />;
+    return (
+      <RowCard
+        testID="circuit"
+        picture={<Icon icon={CircleCheck} color="good" />}
+        title={t('circuit.complete')}
+        onPress={openCircuit}
+      />
+    );
   }
   return (
     <Card style={styles.card}>
@@ -74,7 +81,14 @@ export function CircuitCard({ today }: { today: DayKey }): ReactNode {
             {t('circuit.doneOf', { done: playedCount, total: steps.length })}
           </Text>
         </View>
-        <IconButton testID="circuit" isOnCard directional icon={ChevronRight} label={t('circuit.details')} onPress={openCircuit} />
+        <IconButton
+          testID="circuit"
+          isOnCard
+          directional
+          icon={ChevronRight}
+          label={t('circuit.details')}
+          onPress={openCircuit}
+        />
       </View>
       <View style={[styles.steps, !isNarrow && styles.columns]}>
         {steps.map((step) => (

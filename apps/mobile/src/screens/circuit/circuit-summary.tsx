@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverPage } from '@/components/cover-page';
@@ -12,6 +11,7 @@ import { Callout } from '@/components/ui/callout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { findNextStep, isStepPlayed, swapCircuitStep, type Circuit } from '@/rules/circuit';
 import { circuitUpdated, selectPlanningContext } from '@/state/circuit';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -25,7 +25,13 @@ import { useToday } from '../use-today';
 import { StepRow } from './step-row';
 import { useCircuit } from './use-circuit';
 
-function CircuitHeader({ circuit: { steps }, hasPoints }: { circuit: Circuit; hasPoints: boolean }): ReactNode {
+function CircuitHeader({
+  circuit: { steps },
+  hasPoints,
+}: {
+  circuit: Circuit;
+  hasPoints: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useWindowClass();
   const playedCount = steps.filter(isStepPlayed).length;
@@ -45,7 +51,9 @@ function CircuitHeader({ circuit: { steps }, hasPoints }: { circuit: Circuit; ha
           {t(isComplete ? 'circuit.complete' : 'circuit.title')}
         </Text>
         <Text color="onCover" align={align}>
-          {isComplete ? t('circuit.tomorrow') : t('circuit.doneOf', { done: playedCount, total: steps.length })}
+          {isComplete
+            ? t('circuit.tomorrow')
+            : t('circuit.doneOf', { done: playedCount, total: steps.length })}
         </Text>
       </View>
     </View>
@@ -57,12 +65,19 @@ function StepList({ circuit }: { circuit: Circuit }): ReactNode {
   const dispatch = useAppDispatch();
   const context = useAppSelector((state) => selectPlanningContext(state, circuit.date));
   const swappedCircuits = circuit.steps.map((_, index) => swapCircuitStep(circuit, index, context));
-  const hasSwapNote = swappedCircuits.some(Boolean) || (circuit.isSwapUsed && findNextStep(circuit) !== undefined);
+  const hasSwapNote =
+    swappedCircuits.some(Boolean) || (circuit.isSwapUsed && findNextStep(circuit) !== undefined);
   return (
     <>
       {circuit.steps.map((step, index) => {
         const swapped = swappedCircuits[index];
-        return <StepRow key={step.role} step={step} onSwap={swapped ? () => dispatch(circuitUpdated(swapped)) : undefined} />;
+        return (
+          <StepRow
+            key={step.role}
+            step={step}
+            onSwap={swapped ? () => dispatch(circuitUpdated(swapped)) : undefined}
+          />
+        );
       })}
       {hasSwapNote && (
         <Text variant="caption" color="muted" align="center" aria-live="polite">
@@ -88,13 +103,21 @@ export function CircuitSummary(): ReactNode {
   const needsPoints = !unplayedStep && points === 0;
   const offeredStep = needsPoints ? circuit.steps[0] : unplayedStep;
   const footer = offeredStep ? (
-    <Button testID="onward" label={t('circuit.next', { level: levelTitle(t, offeredStep) })} onPress={() => router.replace(playHref(offeredStep, 'circuit'))} />
+    <Button
+      testID="onward"
+      label={t('circuit.next', { level: levelTitle(t, offeredStep) })}
+      onPress={() => router.replace(playHref(offeredStep, 'circuit'))}
+    />
   ) : (
     <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
   );
 
   return (
-    <CoverPage categoryId={circuit.steps[0].categoryId} header={<CircuitHeader circuit={circuit} hasPoints={points > 0} />} footer={footer}>
+    <CoverPage
+      categoryId={circuit.steps[0].categoryId}
+      header={<CircuitHeader circuit={circuit} hasPoints={points > 0} />}
+      footer={footer}
+    >
       {needsPoints && (
         <Callout>
           <Text variant="caption">{t('circuit.noPoints')}</Text>
@@ -103,7 +126,11 @@ export function CircuitSummary(): ReactNode {
       <StepList circuit={circuit} />
       <MetricRow>
         <Metric testID="circuit-points" label={t('home.todaysPoints')} value={number(points)} />
-        <Metric testID="streak" label={t('common.streak')} value={t('common.days', { count: streakLength })} />
+        <Metric
+          testID="streak"
+          label={t('common.streak')}
+          value={t('common.days', { count: streakLength })}
+        />
       </MetricRow>
     </CoverPage>
   );

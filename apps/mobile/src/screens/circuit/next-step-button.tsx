@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useTranslation } from '@/i18n/use-translation';
 import { findNextStep, getCircuitDate, type Circuit } from '@/rules/circuit';
 import type { DayKey } from '@/rules/dates';
 import type { Session } from '@/rules/session';
@@ -16,7 +16,10 @@ function getNextLink(t: TFunction, circuit: Circuit, today: DayKey): { label: st
   const nextStep = findNextStep(circuit);
   if (!nextStep) return { label: t('circuit.finish'), href: `/circuit?date=${circuit.date}` };
   if (circuit.date !== today) return { label: t('circuit.details'), href: '/circuit' };
-  return { label: t('circuit.next', { level: levelTitle(t, nextStep) }), href: playHref(nextStep, 'circuit') };
+  return {
+    label: t('circuit.next', { level: levelTitle(t, nextStep) }),
+    href: playHref(nextStep, 'circuit'),
+  };
 }
 
 /** Leads from the Result of `session` to its circuit's next step, or to the summary. */

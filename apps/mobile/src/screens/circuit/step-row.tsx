@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import type { CircuitStep } from '@/rules/circuit';
 import { PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
@@ -47,10 +47,14 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
           <Text variant="caption" bold color={step.categoryId}>
             {getRoleName(t, step)}
           </Text>
-          <Text variant="label" maxScale={1.5}>{title}</Text>
+          <Text variant="label" maxScale={1.5}>
+            {title}
+          </Text>
           {accuracy === null && (
             <Text variant="caption" color="muted">
-              {isOpen ? describeGoal(t, step) : t('category.unearned', { mark: PASS_MARK, level: step.level - 1 })}
+              {isOpen
+                ? describeGoal(t, step)
+                : t('category.unearned', { mark: PASS_MARK, level: step.level - 1 })}
             </Text>
           )}
           {(accuracy ?? 0) > (previousBest ?? 0) && (
@@ -61,7 +65,14 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
         </View>
         {accuracy !== null && <StarScore accuracy={accuracy} />}
       </Card>
-      {onSwap && <IconButton testID={`swap-${step.role}`} icon={Shuffle} label={t('circuit.swapLevel', { level: title })} onPress={onSwap} />}
+      {onSwap && (
+        <IconButton
+          testID={`swap-${step.role}`}
+          icon={Shuffle}
+          label={t('circuit.swapLevel', { level: title })}
+          onPress={onSwap}
+        />
+      )}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { countLives, getEndlessScore, LIFE_COUNT } from '@/modes/endless';
 import { range } from '@/rules/arithmetic';
 import type { Run } from '@/runner/run';

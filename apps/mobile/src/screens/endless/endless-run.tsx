@@ -2,9 +2,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import Timer from 'lucide-react-native/icons/timer';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { leaveScreen } from '@/components/top-bar';
+import { useTranslation } from '@/i18n/use-translation';
 import { createEndlessMode, getEndlessScore } from '@/modes/endless';
 import type { RunState } from '@/runner/run-state';
 import { SessionLayout } from '@/runner/session-layout';
@@ -66,7 +66,11 @@ export function EndlessRun({ categoryId, title, onFinish, onRestart }: EndlessRu
         ...(relaxed ? [{ icon: Timer, text: t('endless.relaxed') }] : []),
       ]}
       progress={<EndlessProgress run={run} />}
-      note={previousBest > 0 ? t('endless.levelAndBest', { level, score: previousBest }) : t('common.level', { level })}
+      note={
+        previousBest > 0
+          ? t('endless.levelAndBest', { level, score: previousBest })
+          : t('common.level', { level })
+      }
       pauseOptions={{ note: t('endless.quitNote'), quitLabel: t('play.quit'), onQuit: run.finish, onRestart }}
     />
   );

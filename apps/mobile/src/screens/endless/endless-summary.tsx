@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Attempt } from '@/challenges/challenge';
 import { Metric, MetricRow } from '@/components/metric';
 import { IconTile } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { getEndlessScore, getReachedLevel } from '@/modes/endless';
 import type { Cue } from '@/rules/cues';
 import { useCuePlayer } from '@/services/cue-player';

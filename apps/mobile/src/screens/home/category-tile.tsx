@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -11,6 +10,7 @@ import { CategoryCover } from '@/components/ui/cover';
 import { StarCount } from '@/components/ui/stars';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { freeMaxLevel, type CategoryId } from '@/rules/categories';
 import { highestUnlocked, playedIn, type PlayedLevels } from '@/rules/levels';
 import { countCategoryStars, STARS_PER_CATEGORY } from '@/rules/stars';

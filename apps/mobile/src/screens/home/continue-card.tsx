@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -12,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { StarRow } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
 import { highestUnlocked, progressAt } from '@/rules/levels';
 import { countStars } from '@/rules/stars';

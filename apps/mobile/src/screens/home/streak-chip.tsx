@@ -1,11 +1,11 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
 import { selectStreak } from '@/state/records';

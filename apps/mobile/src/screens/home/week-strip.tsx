@@ -1,11 +1,11 @@
 import { useCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import type { DailyPoints } from '@/rules/daily-points';
 import type { DayKey } from '@/rules/dates';
 import { listWeekDays } from '@/rules/week';

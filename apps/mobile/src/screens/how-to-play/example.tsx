@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { createTutorialMode } from '@/modes/tutorial';
 import { ExplanationScene } from '@/runner/explanation-scene';
 import { LiveStage } from '@/runner/live-stage';
@@ -34,7 +34,9 @@ export function Example({ categoryId, showsRule }: InCategory & { showsRule: boo
           <Text variant={isCompact ? 'caption' : 'body'}>{t(`categories.${categoryId}.rule`)}</Text>
         </ScrollView>
       )}
-      <View style={[layout.centered, { height: VERDICT_HEIGHT * sizeScale }, !isCompact && styles.spacedStatus]}>
+      <View
+        style={[layout.centered, { height: VERDICT_HEIGHT * sizeScale }, !isCompact && styles.spacedStatus]}
+      >
         <VerdictBadge run={run}>
           <Text variant={isCompact ? 'micro' : 'caption'} color="muted" align="center" maxScale={1}>
             {t('howTo.example')}

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -10,6 +9,7 @@ import { TopBar } from '@/components/top-bar';
 import { Button } from '@/components/ui/button';
 import { CategoryCover } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { GameSurface } from '@/runner/game-surface';
 import { useTextScale } from '@/theme/text-scale';
 import { radius, space } from '@/theme/tokens';

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flow } from '@/components/flow';
@@ -12,6 +11,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { isolateDirection } from '@/i18n/format';
 import { LanguageContext } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { TYPEFACES } from '@/theme/fonts';
 import { space } from '@/theme/tokens';
 

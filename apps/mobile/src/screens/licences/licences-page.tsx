@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/page';
 import { TopBar } from '@/components/top-bar';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 
 import { LicenceCard } from './licence-card';
 import licences from './licences.json';

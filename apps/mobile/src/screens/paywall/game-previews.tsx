@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -11,6 +10,7 @@ import { Grid } from '@/components/ui/grid';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
+import { useTranslation } from '@/i18n/use-translation';
 import { CATEGORY_IDS, freeMaxLevel, type CategoryId } from '@/rules/categories';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';

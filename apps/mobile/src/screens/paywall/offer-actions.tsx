@@ -1,13 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Button } from '@/components/ui/button';
 import { isolateDirection } from '@/i18n/format';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 
 import { RestoreButton } from './restore-button';
 import { StoreNote } from './store-note';

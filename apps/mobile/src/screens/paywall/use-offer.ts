@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toasts';
 import { isolateDirection } from '@/i18n/format';
+import { useTranslation } from '@/i18n/use-translation';
 import type { BuyFailure } from '@/services/billing';
 import { useAppDispatch } from '@/state/hooks';
 import { buyPremium, fetchPremiumProduct } from '@/state/purchase-actions';

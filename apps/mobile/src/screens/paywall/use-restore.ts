@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toasts';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch } from '@/state/hooks';
 import { restorePremium } from '@/state/purchase-actions';
 

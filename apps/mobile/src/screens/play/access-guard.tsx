@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
+import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
 import { playedIn } from '@/rules/levels';
 import { PASS_MARK } from '@/rules/session';
@@ -56,5 +56,10 @@ export function AccessGuard({ startLabel, children, ...target }: AccessGuardProp
   if (access !== 'open') return <LockedLevel {...target} needsPremium={access === 'premium'} />;
   if (isReady) return children;
   const label = startLabel ?? t('howTo.startLevel', { level: target.level });
-  return <Lesson categoryId={target.categoryId} action={{ testID: 'start', label, onPress: () => setIsReady(true) }} />;
+  return (
+    <Lesson
+      categoryId={target.categoryId}
+      action={{ testID: 'start', label, onPress: () => setIsReady(true) }}
+    />
+  );
 }

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import { leaveScreen } from '@/components/top-bar';
+import { useTranslation } from '@/i18n/use-translation';
 import { createLevelMode, isPassSecured } from '@/modes/level';
 import type { LevelRef } from '@/rules/categories';
 import { summarizeAttempts } from '@/runner/attempt-summary';

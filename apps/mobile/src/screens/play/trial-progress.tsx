@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { Run } from '@/runner/run';
 import { TrialBar } from '@/runner/trial-bar';
 import { useDeferredRunState, useRunState } from '@/runner/use-run';
@@ -23,7 +23,10 @@ function LiveTrialBar({ run, ...barProps }: TrialProgressProps & { currentIndex:
 
 export function TrialProgress({ run, total, hue }: TrialProgressProps): ReactNode {
   const { t } = useTranslation();
-  const current = useRunState(run, ({ attempts, moment }) => attempts.length + (moment.phase === 'verdict' ? 0 : 1));
+  const current = useRunState(
+    run,
+    ({ attempts, moment }) => attempts.length + (moment.phase === 'verdict' ? 0 : 1),
+  );
   return (
     <View style={[layout.row, styles.row]}>
       <LiveTrialBar run={run} total={total} hue={hue} currentIndex={current - 1} />

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { useTranslation } from '@/i18n/use-translation';
 import type { Run } from '@/runner/run';
 import { useDeferredRunState } from '@/runner/use-run';
 import { usePalette } from '@/theme/scheme';
@@ -62,12 +62,23 @@ export function PracticeActions({ run, hasHints }: { run: Run; hasHints: boolean
   return (
     <View style={styles.actions}>
       {hasHints && <HintButton run={run} />}
-      <ActionButton testID="finish" icon={Flag} color="ink" label={t('practice.finish')} onPress={run.finish} />
+      <ActionButton
+        testID="finish"
+        icon={Flag}
+        color="ink"
+        label={t('practice.finish')}
+        onPress={run.finish}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  button: { minWidth: TOUCH_SIZE + space.xs, height: TOUCH_SIZE, paddingHorizontal: 6, borderRadius: radius.sm },
+  button: {
+    minWidth: TOUCH_SIZE + space.xs,
+    height: TOUCH_SIZE,
+    paddingHorizontal: 6,
+    borderRadius: radius.sm,
+  },
 });

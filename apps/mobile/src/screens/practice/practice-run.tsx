@@ -3,7 +3,6 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -11,6 +10,7 @@ import { layout } from '@/components/layout';
 import { leaveScreen } from '@/components/top-bar';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { createPracticeMode } from '@/modes/practice';
 import { TOP_LEVEL, type LevelRef } from '@/rules/categories';
 import type { CountdownFact } from '@/runner/countdown';

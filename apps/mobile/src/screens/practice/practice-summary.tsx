@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import type { Attempt } from '@/challenges/challenge';
@@ -9,6 +8,7 @@ import { Metric, MetricRow } from '@/components/metric';
 import { IconTile } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
 import { summarizeAttempts } from '@/runner/attempt-summary';
 import { selectHighestPlayable } from '@/state/access';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Button } from '@/components/ui/button';
+import { useTranslation } from '@/i18n/use-translation';
 
 export function MissingContent({ title, body }: { title: string; body: string }): ReactNode {
   const { t } = useTranslation();

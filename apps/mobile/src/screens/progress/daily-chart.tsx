@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flow, useFlowDirection } from '@/components/flow';
@@ -9,6 +8,7 @@ import { IndexStepper } from '@/components/ui/index-stepper';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { daysUpTo, type DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
 import { selectDailyPoints } from '@/state/records';
@@ -52,7 +52,13 @@ function DayBar({ day, points, maxPoints, isSelected, onSelect }: DayBarProps): 
       style={(isPressed) => [styles.day, (isSelected || isPressed) && { backgroundColor: palette.tint }]}
     >
       <View style={[styles.bar, bar]} />
-      <Text variant="micro" bold={isSelected} color={isSelected ? 'brand' : 'muted'} align="center" maxScale={1}>
+      <Text
+        variant="micro"
+        bold={isSelected}
+        color={isSelected ? 'brand' : 'muted'}
+        align="center"
+        maxScale={1}
+      >
         {date(day, 'weekdayInitial')}
       </Text>
     </Touchable>
@@ -84,10 +90,24 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
       <Flow direction="ltr" style={styles.chart}>
         <View style={styles.days}>
           {days.map(({ day, points }, index) => (
-            <DayBar key={day} day={day} points={points} maxPoints={maxPoints} isSelected={index === selectedIndex} onSelect={() => setSelectedIndex(index)} />
+            <DayBar
+              key={day}
+              day={day}
+              points={points}
+              maxPoints={maxPoints}
+              isSelected={index === selectedIndex}
+              onSelect={() => setSelectedIndex(index)}
+            />
           ))}
         </View>
-        <IndexStepper testID="selected-day" index={selectedIndex} count={DAY_COUNT} previousLabel={t('progress.previousDay')} nextLabel={t('progress.nextDay')} onChange={setSelectedIndex}>
+        <IndexStepper
+          testID="selected-day"
+          index={selectedIndex}
+          count={DAY_COUNT}
+          previousLabel={t('progress.previousDay')}
+          nextLabel={t('progress.nextDay')}
+          onChange={setSelectedIndex}
+        >
           <Flow direction={textDirection}>
             <Text variant="caption" color="muted" align="center" maxScale={1.5}>
               {date(selected.day, 'full')}
@@ -105,6 +125,12 @@ export function DailyChart({ today }: { today: DayKey }): ReactNode {
 const styles = StyleSheet.create({
   chart: { gap: space.sm },
   days: { flexDirection: 'row', minHeight: MAX_BAR_HEIGHT, marginHorizontal: -space.xs },
-  day: { flex: 1, justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.xs, borderRadius: space.sm },
+  day: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    borderRadius: space.sm,
+  },
   bar: { borderRadius: 6, marginHorizontal: 3 },
 });

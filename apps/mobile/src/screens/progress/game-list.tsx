@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -10,6 +9,7 @@ import { CategoryCover } from '@/components/ui/cover';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { CATEGORY_IDS } from '@/rules/categories';
 import type { DayKey } from '@/rules/dates';
 import { bestIn } from '@/rules/levels';
@@ -27,7 +27,11 @@ function GameRow({ categoryId, today }: InCategory & { today: DayKey }): ReactNo
   const best = useAppSelector((state) => bestIn(state.records.levels, categoryId));
   const rating = useAppSelector((state) => selectRating(state, categoryId, today));
   return (
-    <Card testID={`best-${categoryId}`} style={[layout.row, styles.row]} onPress={() => router.navigate(`/trend/${categoryId}`)}>
+    <Card
+      testID={`best-${categoryId}`}
+      style={[layout.row, styles.row]}
+      onPress={() => router.navigate(`/trend/${categoryId}`)}
+    >
       {!isNarrow && <CategoryCover categoryId={categoryId} style={styles.cover} />}
       <View style={layout.fill}>
         <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
@@ -38,7 +42,11 @@ function GameRow({ categoryId, today }: InCategory & { today: DayKey }): ReactNo
         )}
         <Text variant="micro" color="muted">
           {best
-            ? t('progress.best', { points: t('common.points', { count: best.bestPoints }), level: best.level, accuracy: best.bestAccuracy })
+            ? t('progress.best', {
+                points: t('common.points', { count: best.bestPoints }),
+                level: best.level,
+                accuracy: best.bestAccuracy,
+              })
             : t('progress.notPlayed')}
         </Text>
       </View>

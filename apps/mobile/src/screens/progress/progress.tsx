@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Deferred } from '@/components/deferred';
@@ -13,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { StarCount } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { sum } from '@/rules/arithmetic';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { countPlays } from '@/rules/levels';
@@ -37,7 +37,12 @@ function Overview(): ReactNode {
     <>
       <MetricRow>
         <Metric testID="points-total" label={t('progress.totalPoints')} value={number(totalPoints)} />
-        <Metric testID="streak" label={t('common.streak')} value={t('common.days', { count: streakLength })} note={t('progress.longestStreak', { count: longestStreak })} />
+        <Metric
+          testID="streak"
+          label={t('common.streak')}
+          value={t('common.days', { count: streakLength })}
+          note={t('progress.longestStreak', { count: longestStreak })}
+        />
       </MetricRow>
       <DailyChart today={today} />
       <Deferred>
@@ -60,7 +65,14 @@ export function Progress(): ReactNode {
         <Text role="heading" variant="title">
           {t('tabs.progress')}
         </Text>
-        {hasPlayed && <StarCount earned={starCount} total={STARS_PER_CATEGORY * CATEGORY_IDS.length} showsTotal color="ink" />}
+        {hasPlayed && (
+          <StarCount
+            earned={starCount}
+            total={STARS_PER_CATEGORY * CATEGORY_IDS.length}
+            showsTotal
+            color="ink"
+          />
+        )}
       </View>
       {hasPlayed ? (
         <Overview />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { getRank, RANKS, type RankId } from '@/rules/ranks';
 import { useAppSelector } from '@/state/hooks';
 import { selectTotalPoints } from '@/state/records';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -7,6 +6,7 @@ import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { CATEGORY_IDS, TOP_LEVEL } from '@/rules/categories';
 import type { DayKey } from '@/rules/dates';
 import { getCurrentRating } from '@/rules/rating';
@@ -46,10 +46,18 @@ function WheelDrawing({ levels }: { levels: number[] }): ReactNode {
     <View aria-hidden style={styles.square}>
       <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Path d={GRID_PATH} fill="none" stroke={palette.line} strokeWidth={0.7} />
-        <Path d={createPolygonPath(levels)} fill={withOpacity(palette.brand, 0.2)} stroke={palette.brand} strokeWidth={1.2} strokeLinejoin="round" />
+        <Path
+          d={createPolygonPath(levels)}
+          fill={withOpacity(palette.brand, 0.2)}
+          stroke={palette.brand}
+          strokeWidth={1.2}
+          strokeLinejoin="round"
+        />
         {CATEGORY_IDS.map((categoryId, index) => {
           const [x, y] = getSpokePoint(index, levels[index]);
-          return levels[index] > 0 && <Circle key={categoryId} cx={x} cy={y} r={2.4} fill={palette[categoryId]} />;
+          return (
+            levels[index] > 0 && <Circle key={categoryId} cx={x} cy={y} r={2.4} fill={palette[categoryId]} />
+          );
         })}
       </Svg>
     </View>
@@ -76,7 +84,9 @@ export function SkillWheel({ today }: { today: DayKey }): ReactNode {
   const histories = useAppSelector(selectRatings);
   const ratings = CATEGORY_IDS.map((categoryId) => getCurrentRating(histories[categoryId], today));
   // Clockwise from the top right.
-  const labels = CATEGORY_IDS.map((categoryId, index) => <SpokeLabel key={categoryId} categoryId={categoryId} rating={ratings[index]} />);
+  const labels = CATEGORY_IDS.map((categoryId, index) => (
+    <SpokeLabel key={categoryId} categoryId={categoryId} rating={ratings[index]} />
+  ));
   return (
     <Card>
       <Text role="heading" variant="label">

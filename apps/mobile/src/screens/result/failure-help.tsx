@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import type { Attempt } from '@/challenges/challenge';
@@ -9,6 +8,7 @@ import { Callout } from '@/components/ui/callout';
 import { IconTile } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { CategoryId, LevelRef } from '@/rules/categories';
 
 export function SessionTip({ categoryId, misses }: { categoryId: CategoryId; misses: Attempt[] }): ReactNode {

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Metric, MetricRow } from '@/components/metric';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { PERFECT_BONUS, type Session } from '@/rules/session';
 import type { LastResult } from '@/state/last-result';
 import { space } from '@/theme/tokens';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Appear } from '@/components/appear';
@@ -8,6 +7,7 @@ import { CategoryCover } from '@/components/ui/cover';
 import { RankEmblem } from '@/components/ui/emblem';
 import { getGradientStyle } from '@/components/ui/gradient';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { getRank } from '@/rules/ranks';
 import type { LastResult } from '@/state/last-result';

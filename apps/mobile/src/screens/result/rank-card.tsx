@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -14,6 +13,7 @@ import { RankEmblem } from '@/components/ui/emblem';
 import { progressBarStyles } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { getRank } from '@/rules/ranks';
 import { usePalette } from '@/theme/scheme';
 import { GOLD, space } from '@/theme/tokens';

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
 import type { Attempt } from '@/challenges/challenge';
 import { Button } from '@/components/ui/button';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
 import { shouldOfferRelaxedPace } from '@/rules/failure';
 import { accessTo, highestUnlocked, progressAt } from '@/rules/levels';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoverPage } from '@/components/cover-page';
@@ -9,6 +8,7 @@ import { layout } from '@/components/layout';
 import { Page } from '@/components/page';
 import { IconTile } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
+import { useTranslation } from '@/i18n/use-translation';
 import { isPass } from '@/rules/session';
 import { TrialBar } from '@/runner/trial-bar';
 import { useAppSelector } from '@/state/hooks';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -8,6 +7,7 @@ import { Appear } from '@/components/appear';
 import { CategoryCover } from '@/components/ui/cover';
 import { AchievementEmblem } from '@/components/ui/emblem';
 import { RowCard } from '@/components/ui/row-card';
+import { useTranslation } from '@/i18n/use-translation';
 import type { AchievementId } from '@/rules/achievements';
 import { freeMaxLevel, TOP_LEVEL } from '@/rules/categories';
 import { highestPassed } from '@/rules/levels';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -8,6 +7,7 @@ import { Appear } from '@/components/appear';
 import { Star } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { range } from '@/rules/arithmetic';
 import { countAnswersToPass } from '@/rules/failure';
 import { isPass } from '@/rules/session';

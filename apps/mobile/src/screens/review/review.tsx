@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -8,6 +7,7 @@ import { Page } from '@/components/page';
 import { leaveScreen, TopBar } from '@/components/top-bar';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { Solution } from '@/runner/solution';
 import { useAppSelector } from '@/state/hooks';
 import { selectReview } from '@/state/review';

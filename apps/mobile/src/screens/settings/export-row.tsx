@@ -1,13 +1,13 @@
 import Share from 'lucide-react-native/icons/share-2';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { exportProgress } from '@/backup/backup-actions';
 import { showToast } from '@/components/toasts';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import type { TextFile } from '@/services/file-types';
 import { saveJsonFile, shareJsonFile } from '@/services/files';
 import { useAppDispatch } from '@/state/hooks';

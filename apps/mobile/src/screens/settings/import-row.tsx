@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { importProgress, planImport, type ImportPlan } from '@/backup/backup-actions';
 import { isProgressEmpty } from '@/backup/progress-file';
@@ -8,6 +7,7 @@ import { showToast } from '@/components/toasts';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { chooseJsonFile } from '@/services/file-choice';
 import { useAppDispatch } from '@/state/hooks';
 

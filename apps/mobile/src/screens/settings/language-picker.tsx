@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/page';
@@ -8,6 +7,7 @@ import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/i18n/languages';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { countPlays } from '@/rules/levels';
 import { useAppSelector } from '@/state/hooks';
 import { selectAchievements, selectLevels, selectTotalPoints } from '@/state/records';

@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toasts';
 import { Callout } from '@/components/ui/callout';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resetProgress } from '@/state/progress-actions';
 

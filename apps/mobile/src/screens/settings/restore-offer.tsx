@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 import { freeMaxLevel } from '@/rules/categories';
 import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';

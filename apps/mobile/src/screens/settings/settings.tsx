@@ -4,12 +4,12 @@ import Snail from 'lucide-react-native/icons/snail';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/page';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';
 

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { showToast } from '@/components/toasts';
+import { useTranslation } from '@/i18n/use-translation';
 
 import { SettingsRow } from './settings-row';
 

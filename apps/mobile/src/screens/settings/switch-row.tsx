@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
 import { space, type ColorName } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toasts';
+import { useTranslation } from '@/i18n/use-translation';
 import type { ProgressCallback } from '@/storage/progress-callback';
 
 import { getErrorMessage } from './error-message';

@@ -2,7 +2,6 @@ import { useLocales } from 'expo-localization';
 import { usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
@@ -14,6 +13,7 @@ import { TouchSurface } from '@/components/ui/touch-surface';
 import { getFormatLocale, LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { createTranslator } from '@/i18n/translator';
 import { FormatLocaleContext, LanguageContext } from '@/i18n/use-locale';
+import { TranslatorContext } from '@/i18n/use-translation';
 import { useAppSelector } from '@/state/hooks';
 import { createPaperTheme } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
@@ -56,7 +56,7 @@ function LocalizedProviders({
     <SchemeContext value={scheme}>
       <LanguageContext value={language}>
         <FormatLocaleContext value={formatLocale}>
-          <I18nextProvider i18n={translator}>
+          <TranslatorContext value={translator}>
             <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
               <TouchSurface>
                 <PaperProvider theme={createPaperTheme(scheme)}>
@@ -66,7 +66,7 @@ function LocalizedProviders({
                 </PaperProvider>
               </TouchSurface>
             </Flow>
-          </I18nextProvider>
+          </TranslatorContext>
         </FormatLocaleContext>
       </LanguageContext>
     </SchemeContext>

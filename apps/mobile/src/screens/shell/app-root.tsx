@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import type { AppStore } from '@/state/store';
+import { WindowProvider } from '@/theme/window-class';
 
 import { AppProviders } from './app-providers';
 import { StorageNotices, WhenLoaded } from './storage-watch';
@@ -11,10 +12,12 @@ export function AppRoot({ store, children }: { store: AppStore; children: ReactN
   return (
     <Provider store={store}>
       <WhenLoaded>
-        <AppProviders>
-          {children}
-          <StorageNotices />
-        </AppProviders>
+        <WindowProvider>
+          <AppProviders>
+            {children}
+            <StorageNotices />
+          </AppProviders>
+        </WindowProvider>
       </WhenLoaded>
     </Provider>
   );

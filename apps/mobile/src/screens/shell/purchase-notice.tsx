@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toasts';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { noticeShown } from '@/state/purchase-status';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/components/toasts';
+import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectDamage, selectIsLoaded, selectStorageError } from '@/state/storage-status';
 import { flushStorage } from '@/state/store';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -8,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { IndexStepper } from '@/components/ui/index-stepper';
 import { Text } from '@/components/ui/text';
 import { useLocale, type ActiveLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { sum } from '@/rules/arithmetic';
 import type { DayKey } from '@/rules/dates';
 import { playedIn, progressAt } from '@/rules/levels';
@@ -30,7 +30,10 @@ function formatMetric(metric: TrendMetric, value: number, t: TFunction, locale: 
   return formatAnswerTime(t, Math.round(value) || 0);
 }
 
-function MetricPlot({ categoryId, series: { metric, samples } }: InCategory & { series: MetricSeries }): ReactNode {
+function MetricPlot({
+  categoryId,
+  series: { metric, samples },
+}: InCategory & { series: MetricSeries }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const formatValue = (value: number): string => formatMetric(metric, value, t, locale);
@@ -46,14 +49,25 @@ function MetricPlot({ categoryId, series: { metric, samples } }: InCategory & { 
         <Text variant="heading">{formatValue(sum(values) / values.length)}</Text>
       </View>
       {formatValue(lowest) !== formatValue(highest) && (
-        <LinePlot values={values} domain={[lowest, highest]} dates={[samples[0].date, samples[samples.length - 1].date]} height={60} color={categoryId} formatValue={formatValue} />
+        <LinePlot
+          values={values}
+          domain={[lowest, highest]}
+          dates={[samples[0].date, samples[samples.length - 1].date]}
+          height={60}
+          color={categoryId}
+          formatValue={formatValue}
+        />
       )}
     </View>
   );
 }
 
 /** The metrics of one level at the pace last played there, because neither levels nor paces are comparable. */
-export function LevelMetrics({ categoryId, initialLevel, today }: InCategory & { initialLevel: number; today: DayKey }): ReactNode {
+export function LevelMetrics({
+  categoryId,
+  initialLevel,
+  today,
+}: InCategory & { initialLevel: number; today: DayKey }): ReactNode {
   const { t } = useTranslation();
   const levels = useAppSelector(selectLevels);
   const [level, setLevel] = useState(initialLevel);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -7,6 +6,7 @@ import { Flow, useFlowDirection } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import type { DayKey } from '@/rules/dates';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
@@ -49,7 +49,16 @@ function DateAxis({ dates }: { dates: DayKey[] }): ReactNode {
   );
 }
 
-export function LinePlot({ values, positions, domain: [bottom, top], solidFromIndex = 0, dates, height, color, formatValue }: LinePlotProps): ReactNode {
+export function LinePlot({
+  values,
+  positions,
+  domain: [bottom, top],
+  solidFromIndex = 0,
+  dates,
+  height,
+  color,
+  formatValue,
+}: LinePlotProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - SURROUNDING_WIDTH;
@@ -61,7 +70,12 @@ export function LinePlot({ values, positions, domain: [bottom, top], solidFromIn
   const [lastX, lastY] = points[lastIndex];
   const gridPath = [MARGIN, height / 2, height - MARGIN].map((y) => `M0,${y}H${width}`).join('');
   const areaPath = `M${points.join('L')}V${height - MARGIN}H${MARGIN}Z`;
-  const lineProps = { fill: 'none', stroke: palette[color], strokeWidth: 2.5, strokeLinejoin: 'round' } as const;
+  const lineProps = {
+    fill: 'none',
+    stroke: palette[color],
+    strokeWidth: 2.5,
+    strokeLinejoin: 'round',
+  } as const;
   const description = t('trends.chart', {
     first: formatValue(values[0]),
     last: formatValue(values[lastIndex]),
@@ -76,7 +90,13 @@ export function LinePlot({ values, positions, domain: [bottom, top], solidFromIn
           <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
             <Path d={gridPath} stroke={palette.line} />
             <Path d={areaPath} fill={withOpacity(palette[color])} />
-            {solidFromIndex > 0 && <Path {...lineProps} d={`M${points.slice(0, solidFromIndex + 1).join('L')}`} strokeDasharray="4 4" />}
+            {solidFromIndex > 0 && (
+              <Path
+                {...lineProps}
+                d={`M${points.slice(0, solidFromIndex + 1).join('L')}`}
+                strokeDasharray="4 4"
+              />
+            )}
             <Path {...lineProps} d={`M${points.slice(solidFromIndex).join('L')}`} />
             <Circle cx={lastX} cy={lastY} r={5} fill={palette[color]} stroke={palette.card} strokeWidth={2} />
           </Svg>

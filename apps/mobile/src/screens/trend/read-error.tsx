@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/i18n/use-translation';
 
 export function SessionReadError({ onRetry }: { onRetry(): void }): ReactNode {
   const { t } = useTranslation();

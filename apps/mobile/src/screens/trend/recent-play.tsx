@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { getRecentTrend, RECENT_SESSION_COUNT } from '@/rules/rating-trend';
 import type { Session } from '@/rules/session';
 
@@ -42,7 +42,11 @@ function SessionRow({ session }: { session: Session }): ReactNode {
 export function RecentPlay({ categoryId, points, today }: TrendProps): ReactNode {
   const { t } = useTranslation();
   const formatRating = useRatingFormat();
-  const { sessions, hasFailed, retry } = useLatestSessions({ categoryId, limit: RECENT_SESSION_COUNT, today });
+  const { sessions, hasFailed, retry } = useLatestSessions({
+    categoryId,
+    limit: RECENT_SESSION_COUNT,
+    today,
+  });
   const trend = getRecentTrend(points, today);
   const ratings = trend.points.map(({ rating }) => rating);
   const latestLevel = sessions.at(-1)?.level;
@@ -52,8 +56,20 @@ export function RecentPlay({ categoryId, points, today }: TrendProps): ReactNode
         <Text role="heading" variant="caption" bold color="muted">
           {t('trends.recent')}
         </Text>
-        <VerdictLine testID="recent-verdict" verdict={trend.verdict} text={t(`trends.verdicts.${trend.verdict}`)} />
-        {ratings.length > 1 && <LinePlot values={ratings} domain={getRatingDomain(ratings)} height={80} color={categoryId} formatValue={formatRating} />}
+        <VerdictLine
+          testID="recent-verdict"
+          verdict={trend.verdict}
+          text={t(`trends.verdicts.${trend.verdict}`)}
+        />
+        {ratings.length > 1 && (
+          <LinePlot
+            values={ratings}
+            domain={getRatingDomain(ratings)}
+            height={80}
+            color={categoryId}
+            formatValue={formatRating}
+          />
+        )}
         {hasFailed && <SessionReadError onRetry={retry} />}
         {[...sessions].reverse().map((session) => (
           <SessionRow key={session.id} session={session} />
@@ -64,7 +80,9 @@ export function RecentPlay({ categoryId, points, today }: TrendProps): ReactNode
           </Text>
         )}
       </Card>
-      {latestLevel !== undefined && <LevelMetrics key={latestLevel} categoryId={categoryId} initialLevel={latestLevel} today={today} />}
+      {latestLevel !== undefined && (
+        <LevelMetrics key={latestLevel} categoryId={categoryId} initialLevel={latestLevel} today={today} />
+      )}
     </>
   );
 }

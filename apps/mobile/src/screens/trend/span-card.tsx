@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -8,6 +7,7 @@ import { getLipStyle } from '@/components/ui/lip';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useLocale } from '@/i18n/use-locale';
+import { useTranslation } from '@/i18n/use-translation';
 import { convertToDayKey } from '@/rules/dates';
 import { getDefaultSpan, getSpanTrend, TREND_SPANS, type TrendSpan } from '@/rules/rating-trend';
 import { usePalette } from '@/theme/scheme';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverPage } from '@/components/cover-page';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { CoverIllustration } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
+import { useTranslation } from '@/i18n/use-translation';
 import { listTrendPoints } from '@/rules/rating-trend';
 import { PASS_MARK } from '@/rules/session';
 import { useAppSelector } from '@/state/hooks';

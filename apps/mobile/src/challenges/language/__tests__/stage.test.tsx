@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
 import { createTranslator } from '@/i18n/translator';
+import { TranslatorContext } from '@/i18n/use-translation';
 
 import { LanguageStage } from '../stage';
 
@@ -13,9 +13,9 @@ const trial = {
 
 function renderStage(moment, hintCount) {
   render(
-    <I18nextProvider i18n={createTranslator('en')}>
+    <TranslatorContext value={createTranslator('en')}>
       <LanguageStage trial={trial} moment={moment} hintCount={hintCount} onAnswer={jest.fn()} />
-    </I18nextProvider>,
+    </TranslatorContext>,
   );
 }
 

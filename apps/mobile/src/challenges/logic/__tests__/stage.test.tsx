@@ -1,11 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { TouchSurface } from '@/components/ui/touch-surface';
 import { createTranslator } from '@/i18n/translator';
+import { TranslatorContext } from '@/i18n/use-translation';
 import { LEVEL_NUMBERS } from '@/rules/categories';
+import { WindowProvider } from '@/theme/window-class';
 
 import { logic } from '..';
 import { updateDevice } from '../../../../test/driver/device';
@@ -20,9 +21,11 @@ const touchScreen = new TouchScreen();
 
 function Providers({ children }) {
   return (
-    <I18nextProvider i18n={translator}>
-      <TouchSurface>{children}</TouchSurface>
-    </I18nextProvider>
+    <TranslatorContext value={translator}>
+      <WindowProvider>
+        <TouchSurface>{children}</TouchSurface>
+      </WindowProvider>
+    </TranslatorContext>
   );
 }
 

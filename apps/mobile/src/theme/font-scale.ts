@@ -1,0 +1,5 @@
+import type { ScaledSize } from 'react-native';
+
+export function getFontScale({ fontScale }: ScaledSize): number {
+  return fontScale;
+}
