@@ -25,7 +25,22 @@ const nodeProject = {
   transform: { [SOURCE_PATTERN]: TRANSFORMER },
   setupFilesAfterEnv: [FAIL_ON_CONSOLE],
   // Reading a global is slow in Jest's sandbox.
-  sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Reflect',
+    'RegExp',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakSet',
+    'isNaN',
+  ],
 };
 
 function createNativeProject(platform) {

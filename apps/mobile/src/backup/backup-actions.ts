@@ -5,9 +5,9 @@ import type { PickedFile, TextFile } from '@/services/file-types';
 import { circuitUpdated, selectCircuit } from '@/state/circuit';
 import { endlessBestsImported } from '@/state/endless';
 import { loadHistory, mergeSessions } from '@/state/history';
-import { ENDLESS_BESTS_RECORD } from '@/state/slice-records';
 import { damageCleared } from '@/state/storage-status';
 import { flushStorage, type Thunk } from '@/state/store';
+import { STORED_BESTS } from '@/state/stored-slices';
 import { splitProgress, type ProgressCallback } from '@/storage/progress-callback';
 
 import { ImportError } from './import-error';
@@ -25,7 +25,7 @@ export interface ImportPlan {
 
 function loadProgress(onProgress?: ProgressCallback): Thunk<Promise<ProgressData>> {
   return async (dispatch, getState, { persistence }) => {
-    await persistence.runTask(() => persistence.loadRecord(ENDLESS_BESTS_RECORD));
+    await persistence.ensureLoaded(STORED_BESTS);
     return { ...(await dispatch(loadHistory(onProgress))), endlessBests: getState().endlessBests };
   };
 }
@@ -46,7 +46,7 @@ export function planImport(file: PickedFile, onProgress?: ProgressCallback): Thu
     const [onParseProgress, onLoadProgress] = splitProgress(onProgress);
     const progress = await parseProgressFile(file, onParseProgress);
     const current = await dispatch(loadProgress(onLoadProgress));
-    const newSessionCount = listNewSessions(current, progress).length;
+    const newSessionCount = listNewSessions(current.sessions, progress.sessions).length;
     // Only a merge is limited: any export can be restored.
     const maxCount = Math.max(MAX_SESSION_COUNT, current.sessions.length, progress.sessions.length);
     if (current.sessions.length + newSessionCount > maxCount) {

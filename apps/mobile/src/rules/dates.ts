@@ -10,7 +10,7 @@ export function dayOf(moment: Date | string | number): DayKey {
 }
 
 function shiftDay(day: DayKey, days: number): DayKey {
-  return dayOf(dayjs(day).add(days, 'day').valueOf());
+  return convertToDayKey(getDayNumber(day) + days);
 }
 
 /** Within a month it only counts down, which keeps a ten-year streak quick to walk. */

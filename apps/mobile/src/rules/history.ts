@@ -33,14 +33,16 @@ export function replayHistory({ sessions, carryover }: History): PlayerRecords {
   return applySessions({ ...NO_RECORDS, ...carryover }, sessions);
 }
 
-export function listNewSessions(current: History, incoming: History): Session[] {
-  const knownIds = new Set(current.sessions.map(({ id }) => id));
-  return incoming.sessions.filter(({ id }) => !knownIds.has(id));
+export function listNewSessions(known: readonly Session[], incoming: readonly Session[]): Session[] {
+  const knownIds = new Set(known.map(({ id }) => id));
+  return incoming.filter(({ id }) => !knownIds.has(id));
 }
 
-/** The carryover of two merged histories. It shrinks when one holds sessions that the other has lost. */
-export function mergeCarryovers(current: History, incoming: History): Carryover | null {
-  if (!current.carryover && !incoming.carryover) return null;
-  const sessions = sortSessions(current.sessions.concat(listNewSessions(current, incoming)));
-  return getCarryover([replayHistory(current), replayHistory(incoming)], sessions);
+/** The carryover shrinks when one history holds sessions that the other has lost. */
+export function mergeHistories(current: History, incoming: History): History {
+  const sessions = sortSessions(
+    current.sessions.concat(listNewSessions(current.sessions, incoming.sessions)),
+  );
+  if (!current.carryover && !incoming.carryover) return { sessions, carryover: null };
+  return { sessions, carryover: getCarryover([current, incoming].map(replayHistory), sessions) };
 }

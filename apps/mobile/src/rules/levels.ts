@@ -1,5 +1,12 @@
 import { sum } from './arithmetic';
-import { freeMaxLevel, LEVEL_NUMBERS, TOP_LEVEL, type CategoryId, type LevelRef } from './categories';
+import {
+  CATEGORY_IDS,
+  freeMaxLevel,
+  LEVEL_NUMBERS,
+  TOP_LEVEL,
+  type CategoryId,
+  type LevelRef,
+} from './categories';
 import { isPass, type Session } from './session';
 
 // A faster response is an anticipation, not a reaction.
@@ -59,11 +66,17 @@ export function playedIn(levels: PlayedLevels, categoryId: CategoryId): LevelPro
   return LEVEL_NUMBERS.flatMap((level) => progressAt(levels, { categoryId, level }) ?? []);
 }
 
+// Built once: a replay calls `highestPassed` up to 24 times for each session.
+const LEVEL_KEYS = Object.fromEntries(
+  CATEGORY_IDS.map((categoryId) => [
+    categoryId,
+    LEVEL_NUMBERS.map((level) => levelKey({ categoryId, level })),
+  ]),
+);
+
 /** 0 until level 1 is passed. */
 export function highestPassed(levels: PlayedLevels, categoryId: CategoryId): number {
-  const isPassed = (level: number): boolean =>
-    isPass(progressAt(levels, { categoryId, level })?.bestAccuracy ?? 0);
-  return LEVEL_NUMBERS.findLast(isPassed) ?? 0;
+  return LEVEL_KEYS[categoryId].findLastIndex((key) => isPass(levels[key]?.bestAccuracy ?? 0)) + 1;
 }
 
 export function highestUnlocked(levels: PlayedLevels, categoryId: CategoryId): number {

@@ -1,29 +1,26 @@
 import type { CategoryId } from '@/rules/categories';
-import { listNewSessions, mergeCarryovers, sortSessions, type History } from '@/rules/history';
+import { listNewSessions, mergeHistories, replayHistory, sortSessions, type History } from '@/rules/history';
 import type { Session } from '@/rules/session';
 import { splitProgress, type ProgressCallback } from '@/storage/progress-callback';
-import type { SessionLog } from '@/storage/session-log';
 
 import { selectUnsavedSessions } from './storage-status';
-import type { RootState, Thunk } from './store';
-
-async function readFullHistory(
-  log: SessionLog,
-  state: RootState,
-  onProgress?: ProgressCallback,
-): Promise<History> {
-  const { sessions, carryover } = await log.readHistory(onProgress);
-  return { sessions: sessions.concat(await log.orderLast(selectUnsavedSessions(state))), carryover };
-}
+import type { Thunk } from './store';
 
 /** The whole history, with any unsaved sessions. Rejects with a `StorageError` if it can't be read. */
 export function loadHistory(onProgress?: ProgressCallback): Thunk<Promise<History>> {
   return (_, getState, { persistence }) =>
-    persistence.runTask((log) => readFullHistory(log, getState(), onProgress));
+    persistence.runTask(async (log) => {
+      const { sessions, carryover } = await log.readHistory(onProgress);
+      return { sessions: sessions.concat(log.orderLast(selectUnsavedSessions(getState()))), carryover };
+    });
 }
 
 /** A category's latest sessions, in order of play. Rejects with a `StorageError` if they can't be read. */
-export function loadLatestSessions(categoryId: CategoryId, limit: number, isMatch: (session: Session) => boolean = () => true): Thunk<Promise<Session[]>> {
+export function loadLatestSessions(
+  categoryId: CategoryId,
+  limit: number,
+  isMatch: (session: Session) => boolean = () => true,
+): Thunk<Promise<Session[]>> {
   return (_, getState, { persistence }) =>
     persistence.runTask(async (log) => {
       const stored = await log.readLatestSessions(categoryId, limit, isMatch);
@@ -40,19 +37,17 @@ export function mergeSessions(
   carryover: History['carryover'] = null,
   onProgress?: ProgressCallback,
 ): Thunk<Promise<number>> {
-  const incoming = { sessions, carryover };
-  const [onReadProgress, onReloadProgress] = splitProgress(onProgress);
+  const [onReadProgress, onWriteProgress] = splitProgress(onProgress);
   return (_, getState, { persistence }) =>
-    persistence.runTask(
-      async (log) => {
-        const current = await readFullHistory(log, getState(), onReadProgress);
-        const added = sortSessions(listNewSessions(current, incoming));
-        await onReadProgress(1);
-        if (added.length > 0 || carryover) {
-          await log.append({ sessions: added, carryover: mergeCarryovers(current, incoming) });
-        }
-        return added.length;
-      },
-      { onProgress: onReloadProgress },
-    );
+    persistence.runTask(async (log) => {
+      const stored = await log.readHistory(onReadProgress);
+      // The next flush appends the unsaved sessions, which an export includes.
+      const incoming = sortSessions(listNewSessions(selectUnsavedSessions(getState()), sessions));
+      const added = listNewSessions(stored.sessions, incoming);
+      if (added.length === 0 && !carryover) return 0;
+      const merged = mergeHistories(stored, { sessions: incoming, carryover });
+      await log.append(added, merged.carryover, onWriteProgress);
+      persistence.setRecords(replayHistory(merged));
+      return added.length;
+    });
 }

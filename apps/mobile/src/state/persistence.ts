@@ -6,17 +6,15 @@ import {
 } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { applySessions } from '@/rules/records';
-import type { KeyValueStore } from '@/services/services';
-import type { ProgressCallback } from '@/storage/progress-callback';
+import { applySessions, type PlayerRecords } from '@/rules/records';
 import { SessionLog } from '@/storage/session-log';
 import { catchStorageError } from '@/storage/storage-error';
-import { VersionedStorage } from '@/storage/versioned-storage';
+import { StoredRecord } from '@/storage/stored-record';
+import type { TextStorage } from '@/storage/text-storage';
 
-import { recordsLoaded, sessionFinished } from './events';
+import { progressReset, recordsLoaded, sessionFinished } from './events';
 import { wordsShown } from './recent-words';
-import { INITIAL_STATE, type RootState } from './root-reducer';
-import { SLICE_RECORDS, type SliceRecord } from './slice-records';
+import type { RootState } from './root-reducer';
 import {
   damageFound,
   flushSettled,
@@ -25,104 +23,117 @@ import {
   selectUnsavedSessions,
   sessionsSaved,
 } from './storage-status';
+import { STORED_SLICES, type StoredSlice } from './stored-slices';
 
-interface FlushOptions {
-  /** The player has just changed something, and is told of a failure even if it is not new. */
-  isUserChange?: boolean;
-  onProgress?: ProgressCallback;
-}
-
-/** Loads each record into the store once, and from then on writes what changes. */
+/** Loads each record into the store once, and from then on writes what changes. One task runs at a time. */
 export class Persistence {
-  private readonly storage: VersionedStorage;
-  private readonly log: SessionLog;
-  /** Has an entry for each loaded record: its stored value, or undefined if that is unknown. */
-  private readonly storedValues = new Map<SliceRecord, unknown>();
-  /** The revision of the log that `state.records` is based on. */
-  private loadedRevision: string | null = null;
+  private log: SessionLog | undefined;
+  private readonly sliceRecords = new Map<StoredSlice, StoredRecord<unknown>>();
+  /** Whether `state.records` counts exactly the sessions in the log and the unsaved ones. */
+  private areRecordsLoaded = false;
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
-    keyValueStore: KeyValueStore,
+    private readonly storage: TextStorage,
     private readonly store: MiddlewareAPI<Dispatch, RootState>,
-  ) {
-    this.storage = new VersionedStorage(keyValueStore);
-    this.log = new SessionLog(this.storage, (lostCount) => store.dispatch(damageFound(lostCount)));
-  }
+  ) {}
 
   /** A record whose read fails stays at its defaults, and each flush retries it. */
-  load(): Promise<void> {
-    return this.runTask(async () => {
-      await catchStorageError(this.loadHistory());
-      for (const record of SLICE_RECORDS) await catchStorageError(this.loadRecord(record));
+  async load(): Promise<void> {
+    await this.enqueue(async () => {
+      await catchStorageError(this.loadRecords());
+      for (const slice of STORED_SLICES) await catchStorageError(this.loadSlice(slice));
       this.store.dispatch(loadSettled());
     });
-  }
-
-  /** Gives `task` exclusive use of the log, then flushes any repair, rollback or reload that it made necessary. */
-  runTask<Result>(task: (log: SessionLog) => Promise<Result>, options?: FlushOptions): Promise<Result> {
-    return this.enqueue(() => task(this.log)).finally(() => this.flush(options));
+    await this.flush();
   }
 
   /** Writes all that is unsaved. A failure is reported in the state, and doesn't block other records. */
-  flush({ isUserChange = false, onProgress }: FlushOptions = {}): Promise<void> {
+  flush({ isUserChange = false } = {}): Promise<void> {
     return this.enqueue(async () => {
       const errors = [
-        await catchStorageError(this.storage.flush()),
-        await catchStorageError(this.saveHistory(onProgress)),
+        await catchStorageError(this.loadRecords()),
+        await catchStorageError(this.saveHistory()),
       ];
-      for (const record of SLICE_RECORDS) errors.push(await catchStorageError(this.saveRecord(record)));
+      for (const slice of STORED_SLICES) errors.push(await catchStorageError(this.saveSlice(slice)));
       this.store.dispatch(flushSettled({ kind: errors.find(Boolean)?.kind, isUserChange }));
     });
   }
 
-  /** Does nothing if the record is loaded. Call it only inside a task. */
-  async loadRecord(record: SliceRecord): Promise<void> {
-    if (this.storedValues.has(record)) return;
-    await this.completeReset(record);
-    const stored = await this.storage.read(record);
-    const isDamaged = this.storage.isDamaged(record.name);
-    this.storedValues.set(record, isDamaged ? undefined : (stored ?? record.select(INITIAL_STATE)));
-    if (isDamaged) this.store.dispatch(damageFound(0));
-    if (stored !== undefined) this.store.dispatch(record.createLoadAction(stored));
+  /** Gives `task` exclusive use of the log, then flushes any repair or rollback that it made necessary. */
+  runTask<Result>(task: (log: SessionLog) => Promise<Result>): Promise<Result> {
+    return this.enqueue(async () => task(await this.getLog())).finally(() => this.flush());
   }
 
-  private async saveRecord(record: SliceRecord): Promise<void> {
-    await this.loadRecord(record);
-    const value = record.select(this.store.getState());
-    if (shallowEqual(value, this.storedValues.get(record))) return;
-    await this.completeReset(record);
-    // A write can reject and still take effect.
-    this.storedValues.set(record, undefined);
-    await this.storage.write(record, value);
-    this.storedValues.set(record, value);
+  /** Rejects with a `StorageError` if the slice is still unreadable. */
+  async ensureLoaded(slice: StoredSlice): Promise<void> {
+    await this.enqueue(() => this.loadSlice(slice));
   }
 
-  /** An interrupted reset must remove the record before it is read or written again. */
-  private async completeReset({ name, survivesReset }: SliceRecord): Promise<void> {
-    if (!survivesReset && (await this.log.getHead()).discardedPrefixes.includes(name)) await this.log.flush();
+  reset(): Promise<void> {
+    const slices = STORED_SLICES.filter(({ survivesReset }) => !survivesReset);
+    return this.runTask(async (log) => {
+      await log.reset(slices.map(({ name }) => name));
+      for (const slice of slices) this.sliceRecords.set(slice, new StoredRecord(this.storage, slice));
+      this.store.dispatch(progressReset());
+    });
   }
 
-  /** Runs at launch, and again only after an import, a reset or a loss of sessions. */
-  private async loadHistory(onProgress?: ProgressCallback): Promise<void> {
-    if (this.loadedRevision === (await this.log.getHead()).revision) return;
-    const stored = await this.log.readRecords(onProgress);
-    this.loadedRevision = (await this.log.getHead()).revision;
-    const records = applySessions(stored, selectUnsavedSessions(this.store.getState()));
+  /** Replaces `state.records` with those of the whole log, and counts the unsaved sessions again. */
+  setRecords(logRecords: PlayerRecords): void {
+    const records = applySessions(logRecords, selectUnsavedSessions(this.store.getState()));
+    this.areRecordsLoaded = true;
     this.store.dispatch(recordsLoaded({ records }));
   }
 
-  private async saveHistory(onProgress?: ProgressCallback): Promise<void> {
-    await this.loadHistory(onProgress);
+  private async getLog(): Promise<SessionLog> {
+    this.log ??= await SessionLog.open(this.storage, (lostSessionCount) => {
+      this.areRecordsLoaded = false;
+      this.store.dispatch(damageFound(lostSessionCount));
+    });
+    return this.log;
+  }
+
+  private async loadRecords(): Promise<void> {
+    const log = await this.getLog();
+    if (!this.areRecordsLoaded) this.setRecords(await log.readRecords());
+  }
+
+  private async saveHistory(): Promise<void> {
+    const log = await this.getLog();
     // One snapshot, so that a session that finishes during the write is in neither the log nor the cache.
     const state = this.store.getState();
-    const sessions = await this.log.orderLast(selectUnsavedSessions(state));
+    const sessions = selectUnsavedSessions(state);
     if (sessions.length > 0) {
-      await this.log.append({ sessions, carryover: (await this.log.getHead()).carryover });
-      this.loadedRevision = (await this.log.getHead()).revision;
+      await log.append(log.orderLast(sessions));
       this.store.dispatch(sessionsSaved(sessions.length));
     }
-    await this.log.cacheRecords(state.records);
+    await log.flush();
+    if (this.areRecordsLoaded) await log.cacheRecords(state.records);
+  }
+
+  private async loadSlice(slice: StoredSlice): Promise<StoredRecord<unknown>> {
+    const loadedRecord = this.sliceRecords.get(slice);
+    if (loadedRecord) return loadedRecord;
+    await this.completeReset(slice);
+    const record = await StoredRecord.read(this.storage, slice);
+    this.sliceRecords.set(slice, record);
+    if (record.damagedTexts.length > 0) this.store.dispatch(damageFound(0));
+    if (record.data !== undefined) this.store.dispatch(slice.actions.loaded(record.data));
+    return record;
+  }
+
+  private async saveSlice(slice: StoredSlice): Promise<void> {
+    const record = await this.loadSlice(slice);
+    const value = slice.selectSlice(this.store.getState());
+    if (!record.isDirty && shallowEqual(value, record.data ?? slice.getInitialState())) return;
+    await this.completeReset(slice);
+    await record.write(value);
+  }
+
+  /** An interrupted reset must remove the slice's record before it is read or written again. */
+  private async completeReset({ survivesReset }: StoredSlice): Promise<void> {
+    if (!survivesReset) await (await this.getLog()).completeReset();
   }
 
   private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -138,7 +149,7 @@ export function createPersistenceMiddleware(persistence: Persistence): Middlewar
     predicate: (action, state, previous) =>
       selectIsLoaded(state) &&
       (sessionFinished.match(action) ||
-        SLICE_RECORDS.some(({ select }) => !shallowEqual(select(state), select(previous)))),
+        STORED_SLICES.some((slice) => slice.selectSlice(state) !== slice.selectSlice(previous))),
     // A repeated warning must not interrupt play.
     effect: (action) => persistence.flush({ isUserChange: !wordsShown.match(action) }),
   });

@@ -8,8 +8,7 @@ import { applySessions } from '@/rules/records';
 import { withScore, type SessionFacts } from '@/rules/session';
 
 import { selectCircuit } from './circuit';
-import { progressReset, sessionFinished } from './events';
-import { SLICE_RECORDS } from './slice-records';
+import { sessionFinished } from './events';
 import type { Thunk } from './store';
 
 export type PlayedSession = Omit<SessionFacts, 'id' | 'endedAt' | 'date' | 'orderOffsetMs'>;
@@ -32,9 +31,5 @@ export function finishSession(played: PlayedSession, attempts: readonly Attempt[
 
 /** Rejects with a `StorageError`, and changes nothing, if the reset can't be stored. */
 export function resetProgress(): Thunk<Promise<void>> {
-  return (dispatch, _, { persistence }) =>
-    persistence.runTask(async (log) => {
-      await log.reset(SLICE_RECORDS.filter(({ survivesReset }) => !survivesReset).map(({ name }) => name));
-      dispatch(progressReset());
-    });
+  return (_dispatch, _getState, { persistence }) => persistence.reset();
 }

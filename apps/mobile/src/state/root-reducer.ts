@@ -25,5 +25,3 @@ export const rootReducer = combineSlices(
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
-
-export const INITIAL_STATE = rootReducer(undefined, { type: 'init' });

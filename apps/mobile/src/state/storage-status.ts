@@ -27,6 +27,7 @@ export const storageStatusSlice = createSlice({
     sessionsSaved(status, { payload: savedCount }: PayloadAction<number>) {
       status.unsavedSessions.splice(0, savedCount);
     },
+    /** After `isUserChange`, the player is told of a failure even if it is not new. */
     flushSettled(status, { payload }: PayloadAction<{ kind?: StorageErrorKind; isUserChange: boolean }>) {
       const { kind, isUserChange } = payload;
       if (isUserChange || kind !== status.error?.kind) status.error = kind ? { kind } : null;

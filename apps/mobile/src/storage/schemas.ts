@@ -25,12 +25,8 @@ const levelProgressSchema = v.object({
   bestPoints: countSchema,
   plays: countSchema,
   lastPlayedAt: v.pipe(v.string(), v.isoTimestamp()),
-  // Version 1 lacks these two fields.
-  fastestPassMs: v.optional(v.object({ standard: v.nullable(v.number()), relaxed: v.nullable(v.number()) }), {
-    standard: null,
-    relaxed: null,
-  }),
-  consecutiveFailures: v.optional(countSchema, 0),
+  fastestPassMs: v.object({ standard: v.nullable(v.number()), relaxed: v.nullable(v.number()) }),
+  consecutiveFailures: countSchema,
 });
 
 export const levelsSchema = v.pipe(
@@ -74,7 +70,7 @@ export const entitlementSchema = v.object({
   lastVerifiedAt: v.nullable(v.string()),
 });
 
-export const preferencesSchema = v.object({
+export const settingsSchema = v.object({
   language: v.string(),
   appearance: v.picklist(['system', 'light', 'dark']),
   sound: v.boolean(),
@@ -83,4 +79,4 @@ export const preferencesSchema = v.object({
 });
 
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
-export type Preferences = v.InferOutput<typeof preferencesSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -4,7 +4,7 @@ import { CATEGORY_IDS, type CategoryId } from '@/rules/categories';
 import { DAY_DURATION_MS, getUtcDayOffset } from '@/rules/dates';
 import { withScore, type Session } from '@/rules/session';
 
-import { epochMsSchema, sessionSchema } from './session-schema';
+import { durationMsSchema, epochMsSchema, sessionSchema } from './session-schema';
 
 /** A session in about 60 characters, a quarter of its size as an object. `decodeRow` names the columns. */
 export const rowSchema = v.tupleWithRest(
@@ -13,7 +13,7 @@ export const rowSchema = v.tupleWithRest(
     v.number(),
     v.number(),
     epochMsSchema,
-    epochMsSchema,
+    durationMsSchema,
     v.picklist<number[]>([-1, 0, 1]),
     v.number(),
     v.number(),

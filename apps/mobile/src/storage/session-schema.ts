@@ -6,9 +6,12 @@ import { withScore, type Session } from '@/rules/session';
 import { countSchema, dateSchema, levelRefFields, startsWithValidDate } from './schemas';
 
 const MAX_TRIALS = 100;
+// Wide enough for any time that a device's clock can be set to.
+const MIN_EPOCH_MS = Date.UTC(1900, 0);
+const MAX_EPOCH_MS = Date.UTC(9000, 0);
 
-/** Wide enough for any time that a device's clock can be set to. */
-export const epochMsSchema = v.pipe(v.number(), v.minValue(Date.UTC(1900, 0)), v.maxValue(Date.UTC(9000, 0)));
+export const epochMsSchema = v.pipe(v.number(), v.minValue(MIN_EPOCH_MS), v.maxValue(MAX_EPOCH_MS));
+export const durationMsSchema = v.pipe(countSchema, v.maxValue(MAX_EPOCH_MS - MIN_EPOCH_MS));
 
 const timestampSchema = v.pipe(
   v.string(),
@@ -45,7 +48,8 @@ export const sessionSchema: v.GenericSchema<unknown, Session> = v.pipe(
     avgReactionMs: v.nullable(v.pipe(measurementSchema, v.minValue(0))),
     measure: v.nullable(measurementSchema),
     relaxed: v.boolean(),
-    orderOffsetMs: v.optional(v.pipe(countSchema, v.maxValue(1e15))),
+    // It has no maximum, because the next session can need a higher offset than any that was imported.
+    orderOffsetMs: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
     accuracy: v.number(),
     points: v.number(),
   }),

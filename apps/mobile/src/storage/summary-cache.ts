@@ -5,9 +5,10 @@ import type { DailyPoints } from '@/rules/daily-points';
 import type { RatingPoint } from '@/rules/rating';
 import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
-import { EMPTY_HEAD } from './history-records';
+import { EMPTY_HEAD } from './history-head';
 import { achievementsSchema, countSchema, levelRefFields, levelsSchema } from './schemas';
-import type { RecordType, VersionedStorage } from './versioned-storage';
+import { StoredRecord, type RecordType } from './stored-record';
+import type { TextStorage } from './text-storage';
 
 // One pass and no copy: `v.record` over ten years of days would slow every launch.
 const dailyPointsSchema = v.custom<DailyPoints>(
@@ -44,37 +45,45 @@ const SUMMARY_FIELDS: Record<string, FieldSchemas> = {
 
 export const SUMMARY_NAMES = Object.keys(SUMMARY_FIELDS);
 
-function getSummaryRecord(name: string): RecordType<{ revision: string; fields: Partial<PlayerRecords> }> {
+interface Summary {
+  revision: string;
+  fields: Partial<PlayerRecords>;
+}
+
+const SUMMARY_TYPES = SUMMARY_NAMES.map((name): RecordType<Summary> => {
   const fields = v.object(SUMMARY_FIELDS[name] as v.ObjectEntries);
   return { name, schema: v.object({ revision: v.string(), fields }), kind: 'cache' };
-}
+});
 
 /** Stores the records derived from the history, so that launch needn't replay it. */
 export class SummaryCache {
-  private storedRevision: string | null = null;
+  private summaries: StoredRecord<Summary>[] | undefined;
 
-  constructor(private readonly storage: VersionedStorage) {}
+  constructor(private readonly storage: TextStorage) {}
 
-  /** Returns every valid field. `revision` is null unless all fields are valid and from the same revision. */
-  async read(): Promise<{ revision: string | null; records: PlayerRecords }> {
-    const parts = await Promise.all(SUMMARY_NAMES.map((name) => this.storage.read(getSummaryRecord(name))));
-    const revision = parts[0]?.revision ?? null;
-    this.storedRevision = parts.every((part) => part?.revision === revision) ? revision : null;
+  /** Returns every valid field. `revision` is absent unless all fields are valid and from the same revision. */
+  async read(): Promise<{ revision?: string; records: PlayerRecords }> {
+    const parts = (await this.getSummaries()).map(({ data }) => data);
     const records = parts.reduce((merged, part) => ({ ...merged, ...part?.fields }), NO_RECORDS);
-    return { revision: this.storedRevision, records };
+    const revision = parts[0]?.revision;
+    return parts.every((part) => part?.revision === revision) ? { revision, records } : { records };
   }
 
   async write(revision: string, records: PlayerRecords): Promise<void> {
-    if (revision === this.storedRevision || revision === EMPTY_HEAD.revision) return;
-    for (const name of SUMMARY_NAMES) {
-      const entries = Object.entries(records).filter(([field]) => field in SUMMARY_FIELDS[name]);
-      await this.storage.write(getSummaryRecord(name), { revision, fields: Object.fromEntries(entries) });
+    for (const summary of await this.getSummaries()) {
+      if (revision === summary.data?.revision || revision === EMPTY_HEAD.revision) continue;
+      const entries = Object.entries(records).filter(([field]) => field in SUMMARY_FIELDS[summary.type.name]);
+      await summary.write({ revision, fields: Object.fromEntries(entries) });
     }
-    this.storedRevision = revision;
   }
 
   async clear(): Promise<void> {
-    this.storedRevision = null;
+    this.summaries = SUMMARY_TYPES.map((type) => new StoredRecord(this.storage, type));
     await this.storage.removeByPrefix(SUMMARY_NAMES);
+  }
+
+  private async getSummaries(): Promise<StoredRecord<Summary>[]> {
+    this.summaries ??= await Promise.all(SUMMARY_TYPES.map((type) => StoredRecord.read(this.storage, type)));
+    return this.summaries;
   }
 }

@@ -15,16 +15,14 @@ async function playLevel(categoryId, level, { missCount = 0, history = [], premi
 }
 
 describe('Home', () => {
-  const settings = { lastCategoryId: 'memory', lastLevel: 1 };
-
   test('offers the next level once the last played one is passed', async () => {
-    const app = await launchApp({ sessions: [played({ date: '2026-06-09' })], settings });
+    const app = await launchApp({ sessions: [played({ date: '2026-06-09' })] });
     await app.tap({ text: 'Next: Level 2' });
     expect(screen.getByText('Memory · Level 2')).toBeOnTheScreen();
   });
 
   test('offers no next level after a failure', async () => {
-    await launchApp({ sessions: [played({ date: '2026-06-09', correct: 6 })], settings });
+    await launchApp({ sessions: [played({ date: '2026-06-09', correct: 6 })] });
     expect(screen.queryByTestId('continue-next')).not.toBeOnTheScreen();
   });
 

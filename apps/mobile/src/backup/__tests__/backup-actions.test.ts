@@ -5,6 +5,7 @@ import { finishEndlessRun } from '@/state/endless';
 import { resetProgress } from '@/state/progress-actions';
 
 import { openTestStore } from '../../../test/open-test-store';
+import { played } from '../../../test/played';
 import { StandInStorage } from '../../../test/stand-in-storage';
 import { failReads, fillDisk, listPageKeys } from '../../../test/storage-faults';
 import {
@@ -13,6 +14,7 @@ import {
   getPersistentState,
   importText,
   loadPersistentState,
+  loadSessions,
   pastSessions,
   play,
   storageOf,
@@ -116,6 +118,20 @@ describe('an import', () => {
     });
     await importText(store, text);
     expect(store.getState().endlessBests).toEqual({ 'logic:standard': 15, 'speed:standard': 30 });
+  });
+
+  test.each([
+    [
+      'duration',
+      { sessions: [played({ startedAt: '1900-01-01T00:00:00.000Z', endedAt: '8999-06-10T12:00:00.000Z' })] },
+    ],
+    ['order offset', { sessions: [played({ date: '2300-01-01', orderOffsetMs: 1e15 })] }],
+  ])('with the highest valid %s loses no earlier or later session', async (_, progress) => {
+    const storage = await storageOf(sessions.slice(0, 8));
+    const store = await openTestStore({ storage });
+    await importText(store, createFileText(progress));
+    await play(store);
+    expect(await loadSessions(await openTestStore({ storage }))).toHaveLength(10);
   });
 
   test.each([

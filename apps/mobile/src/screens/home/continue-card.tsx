@@ -48,10 +48,10 @@ export function ContinueCard(): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { isCompact, sizeScale } = useWindowClass();
-  const { lastCategoryId, lastLevel } = useAppSelector((state) => state.settings);
+  const lastPlayed = useAppSelector((state) => state.records.lastPlayed);
   const levels = useAppSelector(selectLevels);
-  const categoryId = lastCategoryId ?? 'memory';
-  const target = { categoryId, level: lastLevel ?? 1 };
+  const target: LevelRef = lastPlayed ?? { categoryId: 'memory', level: 1 };
+  const { categoryId } = target;
   const hasNextLevel = highestUnlocked(levels, categoryId) > target.level;
   const illustrationHeight = (isCompact ? 64 : 88) * sizeScale;
   return (
@@ -64,12 +64,12 @@ export function ContinueCard(): ReactNode {
       >
         <View style={styles.text}>
           <Text variant="caption" color="onCover">
-            {t(lastCategoryId ? 'home.continue' : 'home.firstSession')}
+            {t(lastPlayed ? 'home.continue' : 'home.firstSession')}
           </Text>
           <Text variant={isCompact ? 'label' : 'heading'} color="onCover">
-            {lastCategoryId ? levelTitle(t, target) : t('home.startWithMemory')}
+            {lastPlayed ? levelTitle(t, target) : t('home.startWithMemory')}
           </Text>
-          {lastCategoryId && (
+          {lastPlayed && (
             <StarRow
               count={countStars(progressAt(levels, target)?.bestAccuracy ?? 0)}
               size={18}

@@ -42,7 +42,8 @@ async function expectConsistent(store: AppStore, allowed: Session[][]) {
   expect(ids).toBe(joinIds(expected));
   // Several times faster than toEqual.
   deepEqual(records, applySessions(NO_RECORDS, expected));
-  expect(settings).toMatchObject({ language: 'de', lastCategoryId: expected.at(-1)?.categoryId ?? null });
+  expect(records.lastPlayed?.categoryId).toBe(expected.at(-1)?.categoryId);
+  expect(settings.language).toBe('de');
   expect(entitlement).toMatchObject({ premium: true, purchasedAt: PURCHASE_TIME });
   expect(storageStatus).toMatchObject({ error: null, damage: null });
   return expected;
@@ -98,8 +99,9 @@ test('a failure or a kill at any storage call leaves the old state or the new', 
     [3, 205, ['import', 'play']],
     [0, 2, ['import', 'play', 'play']],
     [0, 2, ['play', 'reset', 'import', 'reset']],
+    [3, 2, ['reset', 'import']],
   ];
-  await fc.assert(property, { seed: 8, numRuns: 7, examples, endOnFailure: true });
+  await fc.assert(property, { seed: 8, numRuns: 8, examples, endOnFailure: true });
   expect(runCount).toBeGreaterThanOrEqual(1000);
 }, 180_000);
 

@@ -77,8 +77,9 @@ describe('storage of version 1', () => {
       records: {
         levels: JSON.parse(storedVersion1['eightwits.progress']).data.levels,
         achievements: JSON.parse(storedVersion1['eightwits.achievements']).data.achievements,
+        lastPlayed: { categoryId: 'logic' },
       },
-      settings: { language: 'de', lastCategoryId: 'logic' },
+      settings: { language: 'de' },
       entitlement: { premium: true },
       damage: null,
     });
@@ -88,6 +89,14 @@ describe('storage of version 1', () => {
     await openTestStore({ storage });
     const addedKeys = listKeys(storage).filter((key) => !(key in storedVersion1));
     expect(addedKeys.sort()).toEqual(['eightwits.entitlement:copy', `${PAGE_KEY}:copy`, `${HEAD_KEY}:copy`]);
+  });
+
+  test('gets the second copy of a page at the next launch if its write failed', async () => {
+    storage.getFault = ({ method, key }) => method === 'setItem' && key === `${PAGE_KEY}:copy` && 'refuse';
+    await openTestStore({ storage });
+    const nextStorage = new StandInStorage(storage.values);
+    await openTestStore({ storage: nextStorage });
+    expect(listKeys(nextStorage)).toContain(`${PAGE_KEY}:copy`);
   });
 
   test.each([

@@ -1,22 +1,35 @@
 import * as v from 'valibot';
 
 import { getCarryover, type Carryover } from '@/rules/carryover';
-import { sortSessions } from '@/rules/history';
+import { listNewSessions, sortSessions } from '@/rules/history';
 import { NO_RECORDS } from '@/rules/records';
 import type { Session } from '@/rules/session';
 
-import { EMPTY_HEAD, listPageNames, readPages, ROWS_PER_PAGE, type HistoryHead } from '../history-records';
-import { carryoverSchema, countSchema } from '../schemas';
+import { decodeRecord } from '../envelope';
+import { EMPTY_HEAD, type HistoryHead } from '../history-head';
+import { HistoryPages, ROWS_PER_PAGE } from '../history-pages';
+import { carryoverSchema, countSchema, levelsSchema } from '../schemas';
 import { decodeRows, encodeRow, rowSchema } from '../session-rows';
-import type { VersionedStorage } from '../versioned-storage';
+import { StoredRecord } from '../stored-record';
+import type { TextStorage } from '../text-storage';
 
 const HEAD_NAME = 'sessions';
 const SUMMARY_NAMES = ['progress', 'dailyPoints', 'achievements'];
 const ROW_PATTERN = /\["[^[\]]+\]/g;
+// The fields of a level that version 1 lacks.
+const LEVEL_DEFAULTS = { fastestPassMs: { standard: null, relaxed: null }, consecutiveFailures: 0 };
 
 const stampSchema = v.object({ resetAt: countSchema, count: countSchema });
 const headSchema = v.object({ stamp: stampSchema, pages: v.array(v.number()), recent: v.array(rowSchema) });
-const summarySchema = v.object({ stamp: stampSchema, ...v.partial(carryoverSchema).entries });
+const levelSchema = v.pipe(
+  v.looseObject({}),
+  v.transform((level): unknown => ({ ...LEVEL_DEFAULTS, ...level })),
+);
+const summarySchema = v.object({
+  ...v.partial(carryoverSchema).entries,
+  stamp: stampSchema,
+  levels: v.optional(v.pipe(v.record(v.string(), levelSchema), v.any(), levelsSchema)),
+});
 const rowTextSchema = v.pipe(v.string(), v.parseJson(), rowSchema);
 
 type Version1Head = v.InferOutput<typeof headSchema>;
@@ -24,11 +37,11 @@ type Version1Summary = v.InferOutput<typeof summarySchema>;
 
 /** Finds the time of the last reset and the pages committed since, named `sessions.<resetAt>.<index>`. */
 async function locateHistory(
-  storage: VersionedStorage,
+  storage: TextStorage,
   head: Version1Head | undefined,
   summaries: Version1Summary[],
 ): Promise<{ resetAt: number; pageNames: string[] }> {
-  const pages = (await listPageNames(storage))
+  const pages = (await new HistoryPages(storage).listNames())
     .map((name) => {
       const [, resetAt, index] = name.split('.').map(Number);
       return { name, resetAt, index };
@@ -48,7 +61,7 @@ async function locateHistory(
 }
 
 /** A reset in version 1 left the damaged records in place, so those from before the last one are skipped. */
-async function listSetAsideNames(storage: VersionedStorage, resetAt: number): Promise<string[]> {
+async function listSetAsideNames(storage: TextStorage, resetAt: number): Promise<string[]> {
   const records = [];
   for (const name of await storage.listNames([`damaged.${HEAD_NAME}.`])) {
     const match =
@@ -60,37 +73,36 @@ async function listSetAsideNames(storage: VersionedStorage, resetAt: number): Pr
 }
 
 /** Extracts the intact rows of records that may not be valid JSON, except those in `known`. */
-async function extractSessions(
-  storage: VersionedStorage,
-  names: string[],
-  known: Session[],
-): Promise<Session[]> {
+async function extractSessions(storage: TextStorage, names: string[], known: Session[]): Promise<Session[]> {
   const texts = await Promise.all(names.map((name) => storage.readText(name)));
   const rows = texts
     .flatMap((text) => text?.match(ROW_PATTERN) ?? [])
     .map((rowText) => v.safeParse(rowTextSchema, rowText))
     .flatMap((result) => (result.success ? [result.output] : []));
-  const knownIds = new Set(known.map(({ id }) => id));
-  return sortSessions(decodeRows(rows)).filter(({ id }) => !knownIds.has(id));
+  return listNewSessions(known, sortSessions(decodeRows(rows)));
 }
 
 /**
  * Returns a version 2 head for a version 1 history, or null if there is none. It writes nothing: the pages keep
  * their names and rows, and get their checksum and second copy from the ordinary repair.
  */
-export async function migrateVersion1(storage: VersionedStorage): Promise<HistoryHead | null> {
-  const summaries = (
-    await Promise.all(
-      SUMMARY_NAMES.map((name) => storage.read({ name, schema: summarySchema, kind: 'cache' })),
-    )
-  ).filter((summary) => summary !== undefined);
+export async function migrateVersion1(
+  storage: TextStorage,
+  headRecord: StoredRecord<HistoryHead>,
+): Promise<HistoryHead | null> {
+  const summaryRecords = await Promise.all(
+    SUMMARY_NAMES.map((name) => StoredRecord.read(storage, { name, schema: summarySchema, kind: 'cache' })),
+  );
+  const summaries = summaryRecords.flatMap(({ data }) => data ?? []);
   const headText = await storage.readText(HEAD_NAME);
   if (summaries.length === 0 && !headText?.startsWith('{"version":1,"data":{"stamp"')) return null;
 
-  const head = await storage.read({ name: HEAD_NAME, schema: headSchema, kind: 'single' });
+  const head = decodeRecord(headText ?? '', headSchema);
+  // A valid version 1 head fails the version 2 schema, but is not damaged.
+  if (head) headRecord.damagedTexts = [];
   const { resetAt, pageNames } = await locateHistory(storage, head, summaries);
-  const { pages, sessions } = await readPages(storage, pageNames);
-  const damagedNames = pageNames.filter((name) => storage.isDamaged(name));
+  const { pages, sessions } = await new HistoryPages(storage).readSessions(pageNames);
+  const damagedNames = pageNames.filter((name) => !pages.some((page) => page.name === name));
   const setAsideNames = await listSetAsideNames(storage, resetAt);
   const recent = await extractSessions(storage, [...setAsideNames, ...damagedNames, HEAD_NAME], sessions);
 
