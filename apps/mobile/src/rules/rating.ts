@@ -12,6 +12,8 @@ const MIN_SESSION_EVIDENCE = 0.25;
 export const SETTLING_SESSION_COUNT = 4;
 // A pass says nothing about levels that are more than this far above it.
 const MAX_EXTRAPOLATION = 2;
+// During placement, a pass lifts the rating to within this distance of its level.
+const MAX_PLACEMENT_LAG = 1;
 const RELAXED_LEVEL_DISCOUNT = 1;
 const POINTS_PER_DOUBLING = 16;
 
@@ -39,14 +41,15 @@ export function getExpectedAccuracy(rating: number, level: number): number {
   return (100 * odds) / (1 + odds);
 }
 
-function getNextRating(rating: number, session: Session, step: number): number {
+function getNextRating(rating: number, session: Session, step: number, isPlacement: boolean): number {
   const { accuracy, level, relaxed } = session;
   const ceiling = relaxed ? level : Math.min(TOP_LEVEL, level + MAX_EXTRAPOLATION);
   if (isPass(accuracy) && rating > ceiling) return rating;
 
-  const expected = getExpectedAccuracy(rating, relaxed ? level - RELAXED_LEVEL_DISCOUNT : level);
-  const updated = rating + (step * (accuracy - expected)) / 100;
-  const bounded = Math.max(1, Math.min(updated, Math.max(rating, ceiling)));
+  const ratedLevel = relaxed ? level - RELAXED_LEVEL_DISCOUNT : level;
+  const floor = isPlacement && isPass(accuracy) ? ratedLevel - MAX_PLACEMENT_LAG : 1;
+  const updated = rating + (step * (accuracy - getExpectedAccuracy(rating, ratedLevel))) / 100;
+  const bounded = Math.max(1, floor, Math.min(updated, Math.max(rating, ceiling)));
   return Math.round(100 * bounded) / 100;
 }
 
@@ -62,7 +65,8 @@ function appendSession(history: RatingHistory, session: Session): void {
   const placementStep = PLACEMENT_STEP / (1 + history.evidence);
   if (placementStep <= usualStep) history.placementIndex ??= index + SETTLING_SESSION_COUNT;
 
-  const rating = getNextRating(previousRating, session, Math.max(usualStep, placementStep));
+  const isPlacement = index < (history.placementIndex ?? Infinity);
+  const rating = getNextRating(previousRating, session, Math.max(usualStep, placementStep), isPlacement);
   history.points.push([index, getDayNumber(session.date), rating]);
 }
 

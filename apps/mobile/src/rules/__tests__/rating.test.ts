@@ -31,6 +31,10 @@ describe('the rating', () => {
     expect(getRating([...STEADY_AT_LEVEL_5, played({ level: 5, correct: 10 })])).toBe(5.36);
   });
 
+  test('keeps within a level of a new player who just passes each level', () => {
+    expect(getRating(range(6).map((index) => played({ level: index + 1, correct: 7 })))).toBe(5);
+  });
+
   test('ignores passes on much easier levels', () => {
     expect(getRating([...STEADY_AT_LEVEL_5, ...createSessions([8, 9, 10, 7], { level: 1 })])).toBe(5);
   });

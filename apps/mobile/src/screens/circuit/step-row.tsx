@@ -44,7 +44,7 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
       >
         {!isNarrow && <StepCover step={step} size={styles.cover} />}
         <View style={!isNarrow && layout.fill}>
-          <Text variant="caption" bold color={step.categoryId}>
+          <Text variant="caption" bold color={step.categoryId} maxScale={1.5}>
             {getRoleName(t, step)}
           </Text>
           <Text variant="label" maxScale={1.5}>
@@ -80,5 +80,5 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
 const styles = StyleSheet.create({
   row: { gap: space.sm },
   card: { padding: space.md },
-  cover: { width: 72, height: 52 },
+  cover: { width: 60, height: 52 },
 });

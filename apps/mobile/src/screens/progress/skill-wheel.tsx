@@ -115,7 +115,7 @@ export function SkillWheel({ today }: { today: DayKey }): ReactNode {
 
 const styles = StyleSheet.create({
   wheel: { marginHorizontal: -space.sm },
-  labelRow: { flexDirection: 'row', alignSelf: 'center', width: 240, gap: space.xs },
+  labelRow: { flexDirection: 'row', alignSelf: 'center', width: '75%', maxWidth: 300, gap: space.xs },
   middleRow: { flexDirection: 'row', justifyContent: 'center', gap: space.xs },
   labelColumn: { justifyContent: 'space-evenly', maxWidth: '36%' },
   // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.

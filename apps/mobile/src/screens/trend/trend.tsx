@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverPage } from '@/components/cover-page';
+import { Deferred } from '@/components/deferred';
 import { Notice } from '@/components/notice';
 import { TopBar } from '@/components/top-bar';
 import { Button } from '@/components/ui/button';
@@ -77,7 +78,9 @@ function TrendScreen({ categoryId }: InCategory): ReactNode {
       ) : (
         <>
           <SpanCard categoryId={categoryId} points={points} today={today} />
-          <RecentPlay categoryId={categoryId} points={points} today={today} />
+          <Deferred>
+            <RecentPlay categoryId={categoryId} points={points} today={today} />
+          </Deferred>
         </>
       )}
     </CoverPage>
