@@ -44,7 +44,8 @@ const nodeProject = {
 };
 
 function createNativeProject(platform) {
-  const transformer = [TRANSFORMER, { platform }];
+  // The React Compiler is slow, so only one preset runs components as a release does.
+  const transformer = [TRANSFORMER, { platform, usesReactCompiler: platform === 'android' }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

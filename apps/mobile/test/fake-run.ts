@@ -20,11 +20,15 @@ function callImmediately(callback: () => void) {
 }
 
 /** Starts a run on Jest's fake timers. By default every state is committed at once and no finger is down. */
-export function startFakeRun(rules, createMode, { autoCommit = true, waitForTaps = callImmediately, ...options } = {}) {
+export function startFakeRun(
+  rules,
+  createMode,
+  { autoCommit = true, waitForTaps = callImmediately, ...options } = {},
+) {
   jest.useFakeTimers();
   const playCue = jest.fn();
   const run = new Run({ rules, mode: createMode(createModeContext(rules, options)), playCue, waitForTaps });
-  if (autoCommit) run.subscribe(() => run.markCommitted(run.getState()));
+  if (autoCommit) run.subscribe(() => run.markCommitted(run.getState().phaseKey));
   run.start();
   return { run, playCue };
 }

@@ -126,7 +126,7 @@ export interface Challenge<Params = unknown, Trial = unknown, Answer = unknown> 
   Trial,
   Answer
 > {
-  /** Remounted for each trial. It fills its parent, owns no timer and never saves. */
+  /** Remounted for each trial, except in quick-fire games. It fills its parent, owns no timer and never saves. */
   Stage(props: StageProps<Trial, Answer>): ReactNode;
   /** The puzzle with its solution, for an explanation. It sets its own height. */
   Picture(props: PictureProps<Trial, Answer>): ReactNode;

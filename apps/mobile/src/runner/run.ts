@@ -48,7 +48,9 @@ export class Run {
       countdownSeconds: COUNTDOWN_SECONDS,
       round,
       stageKey: 0,
+      phaseKey: 0,
       moment: getTrialPhase(round, 0),
+      verdict: null,
       hintCount: 0,
       restartReason: null,
       attempts: [],
@@ -76,9 +78,10 @@ export class Run {
     this.cancelTapWait?.();
   };
 
-  /** Reports that `state` is on screen. No phase is timed before this. */
-  markCommitted = (state: RunState): void => {
-    if (state !== this.state || state.status !== 'running' || this.timer.isRunning) return;
+  /** Reports that the phase with `phaseKey` is on screen. It is not timed before this. */
+  markCommitted = (phaseKey: number): void => {
+    const { state } = this;
+    if (phaseKey !== state.phaseKey || state.status !== 'running' || this.timer.isRunning) return;
     const { moment, round } = state;
     if (isTrialUnanswered(state)) {
       const acceptsAnswer = moment.phase !== 'step' || round.steps[moment.stepIndex].acceptsAnswer === true;
@@ -151,7 +154,7 @@ export class Run {
   private beginPhase(change: Partial<RunState>, durationMs: number | null, onElapsed: () => void): void {
     this.stopTimers();
     this.timer.reset(durationMs, onElapsed);
-    this.setState(change);
+    this.setState({ ...change, phaseKey: this.state.phaseKey + 1, verdict: null });
   }
 
   private countDown(countdownSeconds: number): void {
@@ -179,7 +182,15 @@ export class Run {
 
   private showRound(round: Round, { hintCount = 0, restartReason = null }: Partial<RunState> = {}): void {
     const stageKey = this.state.stageKey + 1;
-    this.state = { ...this.state, scene: 'trial', status: 'running', round, stageKey, hintCount, restartReason };
+    this.state = {
+      ...this.state,
+      scene: 'trial',
+      status: 'running',
+      round,
+      stageKey,
+      hintCount,
+      restartReason,
+    };
     this.onsets = [];
     this.showStep(0);
   }
@@ -212,10 +223,12 @@ export class Run {
       : (rules.verdictMs ?? VERDICT_MS[rules.quickFire ? 'quickFire' : 'thinking']);
 
     playCue(getVerdictCue(attempts), { vibrates: answer !== null });
-    this.beginPhase(
-      { moment: { phase: 'verdict', answer, correct, reactionMs }, attempts },
-      correct ? durations.right : durations.wrong,
-      () => (isExplained ? this.setState({ scene: 'explanation' }) : this.showNextRound()),
+    this.stopTimers();
+    this.timer.reset(correct ? durations.right : durations.wrong, () =>
+      isExplained ? this.setState({ scene: 'explanation' }) : this.showNextRound(),
     );
+    // Timed from the answer, so that a slow render cannot delay the next trial.
+    this.timer.start();
+    this.setState({ verdict: attempt, attempts });
   }
 }

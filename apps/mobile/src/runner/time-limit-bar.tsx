@@ -22,7 +22,7 @@ import { radius, space, type ColorName } from '@/theme/tokens';
 
 import type { Run } from './run';
 import { isAwaitingAnswer } from './run-state';
-import { useRunState } from './use-run';
+import { useDeferredRunState } from './use-run';
 
 const WARNING_FRACTION = 0.3;
 const MAX_WARNING_MS = 5000;
@@ -39,7 +39,7 @@ export function TimeLimitBar({ run, limitMs, hue }: TimeLimitBarProps): ReactNod
   const { t } = useTranslation();
   const palette = usePalette();
   const transformOrigin = useFlowDirection() === 'rtl' ? 'right' : 'left';
-  const isRunning = useRunState(run, isAwaitingAnswer);
+  const isRunning = useDeferredRunState(run, isAwaitingAnswer);
   const [seconds, setSeconds] = useState(Math.ceil(limitMs / 1000));
   const [isNearEnd, setIsNearEnd] = useState(false);
   const fraction = useSharedValue(1);

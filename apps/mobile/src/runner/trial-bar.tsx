@@ -2,12 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
+import { VerdictMark } from '@/components/ui/verdict-mark';
 import { range } from '@/rules/arithmetic';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import type { ColorName } from '@/theme/tokens';
-
-import { VerdictMark } from '@/components/ui/verdict-mark';
 
 /** With more trials than this, a segment is too narrow for a tick or a cross on a small phone. */
 const MAX_MARKED_TRIALS = 15;

@@ -1,4 +1,13 @@
-import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import type { ChallengeRules } from '@/challenges/challenge';
 import { useTouchTracker } from '@/components/ui/touch-surface';
@@ -25,27 +34,36 @@ export function useRun({ rules, cueSettings, createMode, onTrialShown, onFinish 
   const cues = useMemo(() => [...RUNNER_CUES, ...(rules.cues ?? [])], [rules]);
   const playCue = useCuePlayer(cues, cueSettings);
   const [run] = useState(
-    () => new Run({ rules, mode: createMode(), playCue, waitForTaps: (callback) => tracker.waitForTaps(callback) }),
+    () =>
+      new Run({
+        rules,
+        mode: createMode(),
+        playCue,
+        waitForTaps: (callback) => tracker.waitForTaps(callback),
+      }),
   );
-  const state = useSyncExternalStore(run.subscribe, run.getState);
+  const status = useRunState(run, (state) => state.status);
+  const phaseKey = useRunState(run, (state) => state.phaseKey);
 
   useEffect(() => {
     run.start();
     return run.stopTimers;
   }, [run]);
-  useLayoutEffect(() => run.markCommitted(state), [run, state]);
+  useLayoutEffect(() => {
+    if (status === 'running') run.markCommitted(phaseKey);
+  }, [run, status, phaseKey]);
 
-  const shownRound = state.scene === 'countdown' ? null : state.round;
+  const shownRound = useRunState(run, ({ scene, round }) => (scene === 'countdown' ? null : round));
   const reportTrial = useEffectEvent(onTrialShown);
   useEffect(() => {
     if (shownRound) reportTrial(shownRound.trial);
   }, [shownRound]);
 
-  const isFinished = state.status === 'finished';
+  const isFinished = status === 'finished';
   const reportFinish = useEffectEvent(() => {
     // The player may still be tapping when the next screen appears.
     if (rules.quickFire) tracker.guard.blockUntilIdle();
-    onFinish?.(state);
+    onFinish?.(run.getState());
   });
   useEffect(() => {
     if (isFinished) reportFinish();
@@ -59,7 +77,19 @@ export function useRunState<Value>(run: Run, select: (state: RunState) => Value)
   return useSyncExternalStore(run.subscribe, () => select(run.getState()));
 }
 
-/** Like `useRunState`, but in a second, low-priority render that does not delay the verdict. */
+/** Like `useRunState`, but in a second, low-priority render. `useDeferredValue` would render in the first too. */
 export function useDeferredRunState<Value>(run: Run, select: (state: RunState) => Value): Value {
-  return useDeferredValue(useRunState(run, select));
+  const [value, setValue] = useState(() => select(run.getState()));
+  const latestValueRef = useRef(value);
+  const updateValue = useEffectEvent(() => {
+    const nextValue = select(run.getState());
+    if (nextValue === latestValueRef.current) return;
+    latestValueRef.current = nextValue;
+    startTransition(() => setValue(nextValue));
+  });
+  useEffect(() => {
+    updateValue();
+    return run.subscribe(() => updateValue());
+  }, [run]);
+  return value;
 }

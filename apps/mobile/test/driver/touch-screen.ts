@@ -48,7 +48,8 @@ function getPointerEvents({ props }: ReactTestInstance) {
 function getHitPath(element: ReactTestInstance) {
   const views = listHostAncestors(element);
   const modes = views.map(getPointerEvents);
-  return views.slice(Math.max(modes.lastIndexOf('box-only'), modes.lastIndexOf('none') + 1));
+  const firstIndex = Math.max(modes.lastIndexOf('box-only'), modes.lastIndexOf('none') + 1);
+  return views.slice(modes.findIndex((mode, index) => index >= firstIndex && mode !== 'box-none'));
 }
 
 /** A touch whose view was unmounted gets no more events. */

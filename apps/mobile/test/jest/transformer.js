@@ -6,6 +6,7 @@ const { readFileSync } = require('node:fs');
 const { extname } = require('node:path');
 
 const FLOW_PACKAGE_PATTERN = /node_modules[\\/]@?react-native[\\/]/;
+const APP_COMPONENT_PATTERN = /mobile[\\/]src[\\/](?!.*__tests__).*(\.tsx|use-[\w-]+\.ts)$/;
 const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js', '.jsonc': 'json' };
 const TRANSFORMER_VERSION = readFileSync(module.filename, 'utf8') + esbuild.version;
 
@@ -14,9 +15,15 @@ function needsBabel(source, path) {
   return FLOW_PACKAGE_PATTERN.test(path) || source.includes('jest.mock(');
 }
 
-exports.createTransformer = ({ platform = 'ios' } = {}) => {
+exports.createTransformer = ({ platform = 'ios', usesReactCompiler = false } = {}) => {
   const babel = babelJest.createTransformer({
-    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    caller: {
+      name: 'metro',
+      bundler: 'jest',
+      engine: 'hermes',
+      platform,
+      supportsReactCompiler: usesReactCompiler,
+    },
   });
   return {
     getCacheKey: (source, path, { instrument }) =>
@@ -24,7 +31,9 @@ exports.createTransformer = ({ platform = 'ios' } = {}) => {
         .update([TRANSFORMER_VERSION, platform, instrument, path, source].join())
         .digest('hex'),
     process(source, path, options) {
-      if (needsBabel(source, path)) return babel.process(source, path, { ...options, instrument: false });
+      const isCompiled = usesReactCompiler && APP_COMPONENT_PATTERN.test(path);
+      if (isCompiled || needsBabel(source, path))
+        return babel.process(source, path, { ...options, instrument: false });
       return esbuild.transformSync(source, {
         loader: LOADERS[extname(path)],
         format: 'cjs',

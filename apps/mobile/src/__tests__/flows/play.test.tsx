@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { LiveStage } from '@/runner/live-stage';
+
 import { launchApp, type AppDriver } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
 import { watchSequence } from '../../../test/players/memory';
@@ -97,6 +99,21 @@ describe('an answer', () => {
   test('counts while another finger rests on the screen', async () => {
     const app = await startFirstLevel('numeric');
     await app.putFingerDown('trial-count');
+    expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
+  });
+
+  test('counts in Flexibility while another finger has rested on a pile since the last card', async () => {
+    const app = await startFirstLevel('flexibility');
+    await PLAYERS.flexibility.answerTrial(app, true);
+    await app.putFingerDown('option-3');
+    await waitForVerdict(app);
+    expect(await playTrial(app, PLAYERS.flexibility)).toBe('Correct');
+  });
+
+  test("counts while another finger has rested on the stage's background since the last puzzle", async () => {
+    const app = await startFirstLevel('numeric');
+    await app.putFingerDown(screen.UNSAFE_getByType(LiveStage).findByType('View'));
+    await playTrial(app, PLAYERS.numeric);
     expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
   });
 

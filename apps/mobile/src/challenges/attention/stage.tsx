@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n/use-translation';
@@ -31,12 +31,10 @@ export function AttentionStage({
   onAnswer,
 }: StageProps<AttentionTrial, number>): ReactNode {
   const isHinted = hintCount > 0;
-  // The marks render after the runner's verdict, so they never delay it.
-  const verdict = useDeferredValue(moment.phase === 'verdict' ? moment : null);
   return (
     <SquareStage heading={<Prompt trial={trial} isHinted={isHinted} />}>
       <ShapeBoard trial={trial} isHinted={isHinted} onChoose={onAnswer} />
-      {verdict && <BoardMarks trial={trial} answer={verdict.answer} />}
+      {moment.phase === 'verdict' && <BoardMarks trial={trial} answer={moment.answer} />}
     </SquareStage>
   );
 }

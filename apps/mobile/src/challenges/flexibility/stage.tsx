@@ -53,7 +53,10 @@ export function FlexibilityStage({
       <View style={[styles.board, boardLimits]}>
         <View style={styles.cardRow}>
           <CardFan />
-          <CardFlight pileIndex={moment.phase === 'verdict' ? moment.answer : null}>
+          <CardFlight
+            key={JSON.stringify(trial)}
+            pileIndex={moment.phase === 'verdict' ? moment.answer : null}
+          >
             {isFaceDown ? (
               <RuleCard rule={rule} heading={heading} />
             ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -58,7 +58,7 @@ interface WordButtonProps extends Pick<StageProps<LanguageTrial, string>, 'onAns
   mark: Mark | undefined;
 }
 
-function WordButton({ word, index, mark, onAnswer }: WordButtonProps): ReactNode {
+const WordButton = memo(function WordButton({ word, index, mark, onAnswer }: WordButtonProps): ReactNode {
   const { isShort, isWide, sizeScale } = useWindowClass();
   const isNarrow = isShort && !isWide;
   return (
@@ -79,7 +79,7 @@ function WordButton({ word, index, mark, onAnswer }: WordButtonProps): ReactNode
       </Text>
     </ChoiceButton>
   );
-}
+});
 
 export function LanguageStage({
   trial,

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Appear } from '@/components/appear';
@@ -27,10 +27,8 @@ export function MemoryStage({
   const isWatching = playback !== null && playback.shownCount < total;
   const [pendingTaps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
   const answer = moment.phase === 'verdict' ? moment.answer : null;
-  // The path has many views, so it renders after the runner's verdict and never delays it.
-  const deferredAnswer = useDeferredValue(answer);
-  const isJudged = deferredAnswer !== null;
-  const taps = deferredAnswer ?? pendingTaps;
+  const isJudged = answer !== null;
+  const taps = answer ?? pendingTaps;
   const correctCount = countCorrectTaps(trial, taps);
   const isPlayersTurn = playback === null || taps.length > 0;
 
@@ -56,7 +54,7 @@ export function MemoryStage({
     <SquareStage heading={heading}>
       <LightBoard
         side={trial.side}
-        litTiles={isJudged ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1), answer?.at(-1)]}
+        litTiles={isJudged ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1)]}
         input={input}
       />
       {isJudged && (

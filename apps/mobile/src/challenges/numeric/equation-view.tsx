@@ -38,7 +38,8 @@ export function EquationView({
   const lineWidthsEm = lines.map((line) =>
     sum([...line].map((character) => widthsEm[character] ?? DIGIT_WIDTH_EM)),
   );
-  const fontSize = Math.floor(Math.min(maxFontSize, width / Math.max(...lineWidthsEm)));
+  const maxLineWidthEm = Math.max(...lineWidthsEm);
+  const fontSize = Math.floor(Math.min(maxFontSize, width / maxLineWidthEm));
   const textStyle = getNumberTextStyle(fontSize);
 
   const unknownTile = (

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -27,8 +27,6 @@ export function NumericStage({
   const { language } = useLocale();
   const width = useStageWidth();
   const { height } = useWindowDimensions();
-  // Deferred, so that rendering the answer does not delay the verdict.
-  const showsAnswer = useDeferredValue(moment.phase === 'verdict');
   const sides = writeEquationSides(trial);
   // Screen readers skip "?", and read × and ÷ as operators but "·" and ":" as punctuation.
   const label = sides.join(' ').replace(UNKNOWN_SIGN, t('numeric.spokenUnknown'));
@@ -49,7 +47,7 @@ export function NumericStage({
           role="img"
           aria-label={label}
           lines={sides}
-          unknownText={showsAnswer ? String(trial.answer) : UNKNOWN_SIGN}
+          unknownText={moment.phase === 'verdict' ? String(trial.answer) : UNKNOWN_SIGN}
           options={trial.options}
           width={width - space.lg}
           maxFontSize={height * FONT_SIZE_PER_WINDOW_HEIGHT}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Announced } from '@/components/announced';
@@ -25,8 +25,6 @@ export function PatternsStage({
   const { t } = useTranslation();
   const width = useStageWidth();
   const { height } = useWindowDimensions();
-  // Deferred, so that rendering the solution does not delay the verdict.
-  const showsSolution = useDeferredValue(moment.phase === 'verdict');
   return (
     <NumberStage
       categoryId="patterns"
@@ -41,7 +39,7 @@ export function PatternsStage({
         <SeriesDiagram
           testID="prompt"
           trial={trial}
-          detail={showsSolution ? 'solution' : DETAILS_BY_HINT_COUNT[hintCount]}
+          detail={moment.phase === 'verdict' ? 'solution' : DETAILS_BY_HINT_COUNT[hintCount]}
           width={width * ROW_WIDTH_FRACTION}
           maxFontSize={height * FONT_SIZE_PER_WINDOW_HEIGHT}
         />

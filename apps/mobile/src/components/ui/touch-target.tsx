@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { getTargetEventProps } from './touch-events';
@@ -41,8 +41,10 @@ export function TouchTarget({
       return rect !== undefined && x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
     },
     setPressed(isDown) {
-      setIsPressed(isDown);
-      if (isDown) propsRef.current.onTouchDown?.();
+      // A release renders together with the stage's verdict, so a pressed answer turns straight into a marked one.
+      if (!isDown) return startTransition(() => setIsPressed(false));
+      setIsPressed(true);
+      propsRef.current.onTouchDown?.();
     },
     onTap(touchTimeMs) {
       if (viewRef.current && !propsRef.current.disabled) propsRef.current.onTap(touchTimeMs);

@@ -23,10 +23,7 @@ function LiveTrialBar({ run, ...barProps }: TrialProgressProps & { currentIndex:
 
 export function TrialProgress({ run, total, hue }: TrialProgressProps): ReactNode {
   const { t } = useTranslation();
-  const current = useRunState(
-    run,
-    ({ attempts, moment }) => attempts.length + (moment.phase === 'verdict' ? 0 : 1),
-  );
+  const current = useRunState(run, ({ attempts, verdict }) => attempts.length + (verdict ? 0 : 1));
   return (
     <View style={[layout.row, styles.row]}>
       <LiveTrialBar run={run} total={total} hue={hue} currentIndex={current - 1} />
