@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Flow, useFlowDirection } from '@/components/flow';
@@ -11,6 +11,7 @@ import type { DayKey } from '@/rules/dates';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { COLUMN_WIDTH, space, type ColorName } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 // Room for the last point's dot, and for half a line of the axis labels.
 const MARGIN = 8;
@@ -61,7 +62,7 @@ export function LinePlot({
 }: LinePlotProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - SURROUNDING_WIDTH;
+  const width = Math.min(useWindowClass().width, COLUMN_WIDTH) - SURROUNDING_WIDTH;
   const lastIndex = values.length - 1;
   const points = values.map((value, index) => [
     MARGIN + (width - 2 * MARGIN) * (positions?.[index] ?? index / lastIndex),
