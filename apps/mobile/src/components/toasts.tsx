@@ -33,7 +33,7 @@ interface ToastCardProps {
   detail?: string;
 }
 
-export function showToast(kind: ToastKind, message: string, detail?: string): void {
+export function displayToast(kind: ToastKind, message: string, detail?: string): void {
   Toast.show({ props: { kind, message, detail }, visibilityTime: VISIBLE_MS });
   AccessibilityInfo.announceForAccessibility(detail ? `${message} ${detail}` : message);
 }

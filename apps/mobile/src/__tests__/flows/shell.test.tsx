@@ -3,7 +3,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { Platform } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { readJsonAsset } from '@/services/json-asset';
 
@@ -87,7 +87,7 @@ if (Platform.OS === 'android') {
 
 test('a toast shown before the insets arrive clears the notch and the Close button', async () => {
   const app = await launchApp({ route: '/paywall' });
-  await act(async () => showToast('info', 'Early'));
+  await act(async () => displayToast('info', 'Early'));
   const inset = jest.replaceProperty(initialWindowMetrics.insets, 'top', 59);
   await app.resize(393, 852);
   inset.restore();

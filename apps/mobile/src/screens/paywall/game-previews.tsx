@@ -21,7 +21,7 @@ const PREMIUM_CATEGORY_IDS = CATEGORY_IDS.filter((categoryId) => freeMaxLevel(ca
 function PreviewTile({ categoryId }: { categoryId: CategoryId }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isCompact, isWide } = useWindowClass();
+  const { isCompact } = useWindowClass();
   const name = t(`categories.${categoryId}.name`);
   return (
     <Card
@@ -32,7 +32,7 @@ function PreviewTile({ categoryId }: { categoryId: CategoryId }): ReactNode {
     >
       <CategoryCover
         categoryId={categoryId}
-        style={[styles.cover, isWide && styles.wideCover, isCompact && styles.compactCover]}
+        style={[styles.cover, isCompact ? styles.compactCover : styles.fullCover]}
       >
         <View style={[layout.centered, styles.playBadge, { backgroundColor: palette.coverLip }]}>
           <Icon icon={Play} color="onCover" fill={palette.onCover} size={12} />
@@ -49,8 +49,10 @@ function PreviewTile({ categoryId }: { categoryId: CategoryId }): ReactNode {
 
 /** The covers of the premium games, each of which opens its free example. */
 export function GamePreviews(): ReactNode {
+  const { width, height } = useWindowClass();
+  const columnCount = useColumnCount(width > height ? [3, 2] : [2]);
   return (
-    <Grid columnCount={useColumnCount([3, 2])}>
+    <Grid columnCount={columnCount}>
       {PREMIUM_CATEGORY_IDS.map((categoryId) => (
         <PreviewTile key={categoryId} categoryId={categoryId} />
       ))}
@@ -61,13 +63,12 @@ export function GamePreviews(): ReactNode {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 0, gap: 0 },
   cover: {
-    height: 88,
     alignItems: 'flex-end',
     padding: 6,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  wideCover: { height: 136 },
+  fullCover: { aspectRatio: 2 },
   compactCover: { height: 58 },
   playBadge: { width: 24, height: 24, borderRadius: radius.pill },
   name: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: space.xs + 1 },

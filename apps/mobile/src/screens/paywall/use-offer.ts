@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { isolateDirection } from '@/i18n/format';
 import { useTranslation } from '@/i18n/use-translation';
 import type { BuyFailure } from '@/services/billing';
@@ -18,9 +18,9 @@ export interface Offer {
 }
 
 function showFailure(t: TFunction, { reason, message }: BuyFailure): void {
-  if (reason === 'unavailable') showToast('error', t('paywall.unavailable'));
-  else if (reason) showToast('error', t(`paywall.failure.${reason}`));
-  else showToast('error', t('paywall.failure.other'), message ? isolateDirection(message) : undefined);
+  if (reason === 'unavailable') displayToast('error', t('paywall.unavailable'));
+  else if (reason) displayToast('error', t(`paywall.failure.${reason}`));
+  else displayToast('error', t('paywall.failure.other'), message ? isolateDirection(message) : undefined);
 }
 
 /** Tracks a purchase from the price request to the store's outcome. */

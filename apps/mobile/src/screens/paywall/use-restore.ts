@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch } from '@/state/hooks';
 import { restorePremium } from '@/state/purchase-actions';
@@ -15,9 +15,9 @@ export function useRestore(): { isRestoring: boolean; restorePurchase(): Promise
     setIsRestoring(true);
     const outcome = await dispatch(restorePremium()).unwrap();
     setIsRestoring(false);
-    if (outcome === 'pending') showToast('info', t('paywall.waiting'));
-    if (outcome === 'nothing') showToast('info', t('paywall.nothingToRestore'));
-    if (outcome === 'failed') showToast('error', t('paywall.restoreFailed'));
+    if (outcome === 'pending') displayToast('info', t('paywall.waiting'));
+    if (outcome === 'nothing') displayToast('info', t('paywall.nothingToRestore'));
+    if (outcome === 'failed') displayToast('error', t('paywall.restoreFailed'));
   }
 
   return { isRestoring, restorePurchase };

@@ -3,7 +3,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
 import { exportProgress } from '@/backup/backup-actions';
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
@@ -24,12 +24,12 @@ export function ExportRow(): ReactNode {
   const [preparedFile, setPreparedFile] = useState<TextFile | null>(null);
 
   const saveFile = async (file: TextFile): Promise<void> => {
-    if (await saveJsonFile(file)) showToast('success', t('storage.export.saved'));
+    if (await saveJsonFile(file)) displayToast('success', t('storage.export.saved'));
   };
   const prepareFile = (): void =>
     runTask(t('storage.export.working'), async (onProgress) => {
       const file = await dispatch(exportProgress(onProgress));
-      if (!file) showToast('info', t('storage.export.empty'));
+      if (!file) displayToast('info', t('storage.export.empty'));
       else if (shareJsonFile) setPreparedFile(file);
       else await saveFile(file);
     });

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { importProgress, planImport, type ImportPlan } from '@/backup/backup-actions';
 import { isProgressEmpty } from '@/backup/progress-file';
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
@@ -48,7 +48,7 @@ export function ImportRow(): ReactNode {
       const plan = await dispatch(planImport(file, onProgress));
       if (plan.hasChanges) setPendingPlan(plan);
       else
-        showToast(
+        displayToast(
           'info',
           t(isProgressEmpty(plan.progress) ? 'storage.import.empty' : 'storage.import.nothingNew'),
         );
@@ -59,7 +59,7 @@ export function ImportRow(): ReactNode {
       const count = await dispatch(importProgress(plan.progress, onProgress));
       const summary =
         count > 0 ? t('storage.import.done', { count }) : t('storage.import.doneWithoutSessions');
-      showToast('success', summary);
+      displayToast('success', summary);
     });
   };
 

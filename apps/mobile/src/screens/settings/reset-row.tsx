@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { Callout } from '@/components/ui/callout';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
@@ -21,8 +21,8 @@ export function ResetRow(): ReactNode {
   const confirmReset = (): void => {
     setIsConfirming(false);
     dispatch(resetProgress()).then(
-      () => showToast('success', t('settings.resetDone')),
-      (error: unknown) => showToast('error', getErrorMessage(t, error)),
+      () => displayToast('success', t('settings.resetDone')),
+      (error: unknown) => displayToast('error', getErrorMessage(t, error)),
     );
   };
   return (

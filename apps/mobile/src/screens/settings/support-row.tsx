@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { SettingsRow } from './settings-row';
@@ -15,7 +15,7 @@ export function SupportRow(): ReactNode {
   if (!address) return null;
 
   function openMailApp(): void {
-    Linking.openURL(`mailto:${address}`).catch(() => showToast('error', t('about.noMailApp')));
+    Linking.openURL(`mailto:${address}`).catch(() => displayToast('error', t('about.noMailApp')));
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { useTranslation } from '@/i18n/use-translation';
 import type { ProgressCallback } from '@/storage/progress-callback';
 
@@ -36,7 +36,7 @@ export function useAsyncTask(): [TaskProgress | null, RunTask] {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     void task(throttleProgress((fraction) => setProgress({ title, fraction })))
-      .catch((error: unknown) => showToast('error', getErrorMessage(t, error)))
+      .catch((error: unknown) => displayToast('error', getErrorMessage(t, error)))
       .finally(() => {
         isRunningRef.current = false;
         setProgress(null);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { noticeShown } from '@/state/purchase-status';
@@ -12,7 +12,7 @@ export function PurchaseNotice(): null {
   const notice = useAppSelector((state) => state.purchaseStatus.notice);
   useEffect(() => {
     if (!notice) return;
-    showToast('success', t(`paywall.${notice}`));
+    displayToast('success', t(`paywall.${notice}`));
     dispatch(noticeShown());
   }, [notice, dispatch, t]);
   return null;

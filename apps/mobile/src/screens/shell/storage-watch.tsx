@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { showToast } from '@/components/toasts';
+import { displayToast } from '@/components/toasts';
 import { useTranslation } from '@/i18n/use-translation';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectDamage, selectIsLoaded, selectStorageError } from '@/state/storage-status';
@@ -24,10 +24,10 @@ export function StorageNotices(): null {
   const error = useAppSelector(selectStorageError);
   const damage = useAppSelector(selectDamage);
   const showDamage = useEffectEvent((lostCount: number) =>
-    showToast('error', getDamageMessage(t, lostCount)),
+    displayToast('error', getDamageMessage(t, lostCount)),
   );
   const showError = useEffectEvent((kind: StorageErrorKind) =>
-    showToast('error', t(`storage.fault.${kind}`)),
+    displayToast('error', t(`storage.fault.${kind}`)),
   );
 
   useEffect(() => {
