@@ -1,4 +1,8 @@
-import type { StandInStorage } from './stand-in-storage';
+import { createHash } from 'node:crypto';
+
+import { seededRandom } from '@/rules/random';
+
+import { StandInStorage } from './stand-in-storage';
 
 export const HEAD_KEY = 'eightwits.sessions';
 
@@ -47,3 +51,21 @@ export const FAULT_SCHEDULES = {
   outage: (offset: number) => offset >= 0 && offset < 12 && 'cacheOnly',
   misreport: (offset: number) => offset === 0 && 'misreport',
 } as const;
+
+/** Makes session ids and revisions repeat from one run to the next. */
+export function seedMathRandom(seed = 1) {
+  const random = seededRandom(seed);
+  jest.spyOn(Math, 'random').mockImplementation(() => random.int(1, 1e9 - 1) / 1e9);
+}
+
+/** Most faults leave the same stored values as another, and `relaunch` depends on nothing else. */
+export function memoizeRelaunch<Result>(relaunch: (storage: StandInStorage) => Result) {
+  const results = new Map<string, Result>();
+  return ({ values }: StandInStorage) => {
+    const key = createHash('sha1')
+      .update([...values].flat().join('\n'))
+      .digest('hex');
+    if (!results.has(key)) results.set(key, relaunch(new StandInStorage(values)));
+    return results.get(key)!;
+  };
+}

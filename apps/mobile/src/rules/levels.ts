@@ -76,7 +76,7 @@ const LEVEL_KEYS = Object.fromEntries(
 
 /** 0 until level 1 is passed. */
 export function highestPassed(levels: PlayedLevels, categoryId: CategoryId): number {
-  return LEVEL_KEYS[categoryId].findLastIndex((key) => isPass(levels[key]?.bestAccuracy ?? 0)) + 1;
+  return LEVEL_KEYS[categoryId].findLastIndex((key) => key in levels && isPass(levels[key].bestAccuracy)) + 1;
 }
 
 export function highestUnlocked(levels: PlayedLevels, categoryId: CategoryId): number {

@@ -6,7 +6,8 @@ import { CIRCUIT_ROLES } from '@/rules/circuit-planner';
 import { ENDLESS_KEYS } from '@/rules/endless-bests';
 import { levelKey } from '@/rules/levels';
 
-export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+/** The maximum keeps sums exact: a rounded sum could make a stored record invalid. */
+export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(1e15));
 
 /** `Date.parse` alone would read 30 February as 2 March. */
 export function startsWithValidDate(text: string): boolean {

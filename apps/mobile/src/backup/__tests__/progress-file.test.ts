@@ -4,6 +4,11 @@ import { parseProgressFile, serializeProgress } from '../progress-file';
 const sessions = pastSessions(8);
 const progress = { sessions, carryover: null, endlessBests: { 'logic:relaxed': 9 } };
 const validText = serializeProgress(progress, new Date(0));
+const overflowingCarryover = {
+  levels: {},
+  achievements: {},
+  dailyPoints: { '2025-06-10': Number.MAX_SAFE_INTEGER },
+};
 
 const editFile = (changes: object) => JSON.stringify({ ...JSON.parse(validText), ...changes });
 
@@ -33,6 +38,7 @@ describe('a file', () => {
     ['foreign', createPickedFile('date;points\n2026-01-01;80')],
     ['newer', createPickedFile(editFile({ version: 2, sessions: 'packed' }))],
     ['incomplete', createPickedFile(editFile({ endlessBests: { 'logic:standard': -1 } }))],
+    ['incomplete', createPickedFile(editFile({ carryover: overflowingCarryover }))],
     ['encoding', createPickedFile(Buffer.from(`\uFEFF${validText}`, 'utf16le').toString())],
     ['encoding', createPickedFile(Buffer.from(validText, 'utf16le').swap16().toString())],
     ['tooLarge', { ...createPickedFile(validText), size: 50_000_001 }],

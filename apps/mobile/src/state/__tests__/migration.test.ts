@@ -11,6 +11,8 @@ import {
   fillDisk,
   HEAD_KEY,
   listKeys,
+  memoizeRelaunch,
+  seedMathRandom,
   truncateValue,
 } from '../../../test/storage-faults';
 import { exportText, getPersistentState, importText, loadSessions, play } from '../../../test/stored-player';
@@ -34,6 +36,8 @@ async function loadPlayer(storage: StandInStorage) {
   };
 }
 
+const reloadPlayer = memoizeRelaunch(loadPlayer);
+
 /** Does what version 1 did with a damaged record. */
 function setAside(storage: StandInStorage, key: string) {
   storage.values.set(`${key.replace('.', '.damaged.')}.1`, storage.values.get(key)!.slice(0, -1));
@@ -53,6 +57,7 @@ beforeAll(async () => {
 beforeEach(() => {
   storage = createStorage();
 });
+afterEach(() => jest.restoreAllMocks());
 
 test('an export of version 1 imports', async () => {
   const store = await openTestStore();
@@ -138,16 +143,17 @@ describe('storage of version 1', () => {
   ])('%s', (_, prepareStorage) => {
     test.each(['kill', 'failure'])('survives a %s at any storage call of the migration', async (schedule) => {
       prepareStorage();
-      const uninterrupted = await loadPlayer(new StandInStorage(storage.values));
+      const uninterrupted = await reloadPlayer(storage);
       const reference = new StandInStorage(storage.values);
       await openTestStore({ storage: reference });
       for (const [index, { method }] of reference.calls.entries()) {
         // A kill during a read leaves the same data as one at the next write.
         if (schedule === 'kill' && method !== 'setItem') continue;
+        seedMathRandom();
         const interrupted = new StandInStorage(storage.values);
         interrupted.getFault = () => FAULT_SCHEDULES[schedule](interrupted.calls.length - 1 - index);
         await openTestStore({ storage: interrupted });
-        const player = await loadPlayer(new StandInStorage(interrupted.values));
+        const player = await reloadPlayer(interrupted);
         // Several times faster than toEqual. A loss is reported by only one of the launches.
         deepEqual({ ...player, damage: null }, { ...uninterrupted, damage: null });
       }
