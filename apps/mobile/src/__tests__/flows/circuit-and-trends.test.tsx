@@ -92,6 +92,12 @@ describe('a trend page', () => {
     expect(screen.getByTestId('recent-verdict')).toHaveTextContent('Improving');
   });
 
+  test("opens from its game's page", async () => {
+    const app = await launchApp({ route: '/category/logic', sessions: SESSIONS });
+    await app.tap('trend');
+    expect(screen).toHavePathname('/trend/logic');
+  });
+
   test('shows the times of the level last played, then of a picked level', async () => {
     const app = await launchApp({ route: '/trend/logic', sessions: SESSIONS });
     expect(screen.getByTestId('trend-puzzleTime')).toHaveTextContent(

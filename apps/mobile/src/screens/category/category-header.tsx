@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TopBar } from '@/components/top-bar';
 import { Button } from '@/components/ui/button';
 import { CoverIllustration } from '@/components/ui/cover';
+import { IconButton } from '@/components/ui/icon-button';
 import { StarCount } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
@@ -21,10 +23,22 @@ export function CategoryHeader({ categoryId }: InCategory): ReactNode {
   const isNarrow = useIsNarrow();
   const { isCompact, sizeScale } = useWindowClass();
   const starCount = useAppSelector((state) => countCategoryStars(state.records.levels, categoryId));
+  const hasTrend = useAppSelector((state) => categoryId in state.records.ratings);
   const illustrationHeight = (isCompact ? 80 : 116) * sizeScale;
   return (
     <View style={styles.header}>
       <TopBar isOnCover>
+        {hasTrend && (
+          <View style={styles.trendLink}>
+            <IconButton
+              testID="trend"
+              isOnCover
+              icon={ChartLine}
+              label={t('trends.link')}
+              onPress={() => router.navigate(`/trend/${categoryId}`)}
+            />
+          </View>
+        )}
         <Button
           testID="how-to-play"
           compact
@@ -56,6 +70,7 @@ export function CategoryHeader({ categoryId }: InCategory): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.md },
+  trendLink: { flexGrow: 1, alignItems: 'flex-end' },
   name: { marginTop: space.sm },
   columns: { flexDirection: 'row' },
   text: { flex: 1, justifyContent: 'space-between', gap: space.sm, paddingBottom: space.lg },

@@ -14,6 +14,7 @@ import { useIsNarrow } from '@/components/use-is-narrow';
 import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
 import { highestUnlocked, progressAt } from '@/rules/levels';
+import { findLastPlayed } from '@/rules/records';
 import { countStars } from '@/rules/stars';
 import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
@@ -23,6 +24,7 @@ import { GAME_COLORS, space, TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
 import { levelTitle, playHref } from '../level-links';
+import { useToday } from '../use-today';
 
 function NextLevelLink(target: LevelRef): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +50,8 @@ export function ContinueCard(): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { isCompact, sizeScale } = useWindowClass();
-  const lastPlayed = useAppSelector((state) => state.records.lastPlayed);
+  const today = useToday();
+  const lastPlayed = useAppSelector((state) => findLastPlayed(state.records, today));
   const levels = useAppSelector(selectLevels);
   const target: LevelRef = lastPlayed ?? { categoryId: 'memory', level: 1 };
   const { categoryId } = target;
