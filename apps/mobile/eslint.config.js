@@ -43,7 +43,7 @@ const unguardedControls = Object.entries({
 }).map(([name, importNamePattern]) => ({ group: [name], importNamePattern }));
 const paperControls = {
   group: ['react-native-paper'],
-  allowImportNames: ['DefaultTheme', 'MD3Theme', 'PaperProvider', 'Portal', 'Switch'],
+  allowImportNames: ['DefaultTheme', 'MD3Theme', 'Switch', 'ThemeProvider'],
 };
 const restrictedImports = [...unguardedControls, paperControls].map((pattern) => ({
   ...pattern,

@@ -1,8 +1,9 @@
-// Renders the covers, emblems and stars to PNG. An image is one native view; the same SVG is dozens.
+// Renders the covers, emblems, stars and icons to PNG. An image is one native view; the same SVG is dozens.
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { ICON_IMAGES } from '@/components/ui/icon-images';
 import type { AchievementId } from '@/rules/achievements';
 import { CATEGORY_IDS } from '@/rules/categories';
 import type { RankId } from '@/rules/ranks';
@@ -59,8 +60,17 @@ function formatPolygon(radius: number): string {
     .join(' ');
 }
 
+function readIconSvg(icon: string): string {
+  return readFileSync(require.resolve(`lucide-static/icons/${icon}.svg`), 'utf8');
+}
+
+/** `style` is CSS for the icon's shapes. */
+function drawIcon(name: string, icon: string, style = ''): Artwork {
+  const svg = `<svg viewBox="0 0 24 24"><style>svg svg { ${style} }</style>${readIconSvg(icon)}</svg>`;
+  return { name, width: 72, height: 72, svg };
+}
+
 function drawEmblem(name: string, { icon, colors: { light, dark } }: EmblemDesign): Artwork {
-  const iconSvg = readFileSync(require.resolve(`lucide-static/icons/${icon}.svg`), 'utf8');
   const lip = mixColors(light, '#000000', 0.4);
   const rim = mixColors(light, '#FFFFFF', 0.55);
   const svg = `<svg viewBox="-32 -31 64 64" stroke-linejoin="round" color="#fff">
@@ -68,7 +78,7 @@ function drawEmblem(name: string, { icon, colors: { light, dark } }: EmblemDesig
     <polygon points="${formatPolygon(27.5)}" fill="${light}" stroke="${light}" stroke-width="5"/>
     <polygon points="${formatPolygon(22)}" fill="${dark}" stroke="${rim}" stroke-width="1.4"/>
     <path d="M-19 -11 0 -22 19 -11 -19 11Z" fill="#fff" opacity=".1"/>
-    <g transform="translate(-12 -12)">${iconSvg}</g>
+    <g transform="translate(-12 -12)">${readIconSvg(icon)}</g>
   </svg>`;
   return { name, width: 288, height: 288, svg };
 }
@@ -99,6 +109,8 @@ function listArtwork(): Artwork[] {
     drawStar('star', { fill: GOLD, rim: '#E39A00', lip: '#B87400' }),
     drawStar('star-large', { fill: GOLD, rim: '#FFE9A3', lip: '#C98600' }),
     drawStar('star-empty', { fill: 'none', rim: '#FFFFFF', lip: 'none' }),
+    ...Object.keys(ICON_IMAGES).map((icon) => drawIcon(`icons/${icon}`, icon)),
+    drawIcon('flame-fill', 'flame', `fill: ${GOLD}; stroke: none`),
   ];
 }
 

@@ -3,6 +3,8 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { Deferred } from './components/deferred';
+import { Preloader } from './preloader';
 import { AppRoot } from './screens/shell/app-root';
 import type { Services } from './services/services';
 import { openStore } from './state/store';
@@ -18,6 +20,9 @@ export function launch(services: Services): void {
     return (
       <AppRoot store={store}>
         <ExpoRoot context={routes} />
+        <Deferred>
+          <Preloader />
+        </Deferred>
       </AppRoot>
     );
   }

@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme/scheme';
-import { space } from '@/theme/tokens';
+import { space, TAB_BAR_HEIGHT } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
+import { ViewportHeightContext } from './deferred';
 import { layout } from './layout';
 
 // Below this height, divided by the text scale, a pinned footer would leave too little to read.
@@ -28,6 +29,7 @@ export function Page({ children, header, footer, inTabs, scrollRef }: PageProps)
   const insets = useSafeAreaInsets();
   const { isCompact, height, textScale } = useWindowClass();
   const isPinned = height / textScale >= MIN_PINNING_HEIGHT;
+  const viewportHeight = height - insets.top - insets.bottom - (inTabs ? TAB_BAR_HEIGHT : 0);
   const sideInsets = { paddingHorizontal: Math.max(insets.left, insets.right) };
   const spacing = isCompact && styles.compact;
   const actions = footer && (
@@ -49,7 +51,9 @@ export function Page({ children, header, footer, inTabs, scrollRef }: PageProps)
       <ScrollView ref={scrollRef} tabIndex={0} bounces={!header} contentContainerStyle={layout.grow}>
         {header}
         <View style={[layout.grow, sideInsets]}>
-          <View style={[layout.column, styles.content, spacing]}>{children}</View>
+          <View style={[layout.column, styles.content, spacing]}>
+            <ViewportHeightContext value={viewportHeight}>{children}</ViewportHeightContext>
+          </View>
         </View>
         {!isPinned && actions}
       </ScrollView>

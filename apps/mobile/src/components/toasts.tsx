@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { use, type ReactNode } from 'react';
@@ -20,7 +19,7 @@ const VISIBLE_MS = 5000;
 const TOP_MARGIN = TOUCH_SIZE + space.xl;
 
 const ICONS = {
-  success: { icon: CircleCheck, color: 'good' },
+  success: { icon: 'circle-check', color: 'good' },
   info: { icon: Info, color: 'brand' },
   error: { icon: TriangleAlert, color: 'bad' },
 } as const;

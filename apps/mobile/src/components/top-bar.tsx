@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +20,7 @@ export function TopBar({ isOnCover, children }: { isOnCover?: boolean; children?
     <View style={layout.spread}>
       <IconButton
         testID="back"
-        icon={ArrowLeft}
+        icon="arrow-left"
         directional
         isOnCover={isOnCover}
         label={t('common.back')}

@@ -19,6 +19,8 @@ export function createTranslator(language: LanguageCode, formatLocale: string = 
   void instance.init({
     lng: language,
     fallbackLng: false,
+    load: 'currentOnly',
+    nsSeparator: false,
     resources: { [language]: { translation: getLanguagePack(language).strings } },
     initAsync: false,
     interpolation: { escapeValue: false },

@@ -1,7 +1,9 @@
-import { sum } from './arithmetic';
-import { dayBefore, type DayKey } from './dates';
+import { range, sum } from './arithmetic';
+import { shiftDay, type DayKey } from './dates';
 
 export type DailyPoints = Record<DayKey, number>;
+
+const DAY_SUFFIXES = range(32).map((date) => String(date).padStart(2, '0'));
 
 export function totalOf(dailyPoints: DailyPoints): number {
   return sum(Object.values(dailyPoints));
@@ -9,13 +11,17 @@ export function totalOf(dailyPoints: DailyPoints): number {
 
 /** Days in a row with points, ending today or yesterday. */
 export function getStreakLength(dailyPoints: DailyPoints, today: DayKey): number {
-  let day = dailyPoints[today] > 0 ? today : dayBefore(today);
+  let lastDay = dailyPoints[today] > 0 ? today : shiftDay(today, -1);
   let length = 0;
-  while (dailyPoints[day] > 0) {
-    length += 1;
-    day = dayBefore(day);
+  // Date arithmetic is slow, so it runs once a month and not once a day.
+  while (true) {
+    const monthPrefix = lastDay.slice(0, -2);
+    for (let date = Number(lastDay.slice(-2)); date > 0; date -= 1) {
+      if (!dailyPoints[monthPrefix + DAY_SUFFIXES[date]]) return length;
+      length += 1;
+    }
+    lastDay = shiftDay(`${monthPrefix}01`, -1);
   }
-  return length;
 }
 
 export function getLongestStreak(dailyPoints: DailyPoints): number {

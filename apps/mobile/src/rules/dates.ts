@@ -9,14 +9,8 @@ export function dayOf(moment: Date | string | number): DayKey {
   return dayjs(moment).format('YYYY-MM-DD');
 }
 
-function shiftDay(day: DayKey, days: number): DayKey {
+export function shiftDay(day: DayKey, days: number): DayKey {
   return convertToDayKey(getDayNumber(day) + days);
-}
-
-/** Within a month it only counts down, which keeps a ten-year streak quick to walk. */
-export function dayBefore(day: DayKey): DayKey {
-  const date = Number(day.slice(-2));
-  return date > 1 ? day.slice(0, -2) + String(date - 1).padStart(2, '0') : shiftDay(day, -1);
 }
 
 /** The `count` days that end on `lastDay`, oldest first. */

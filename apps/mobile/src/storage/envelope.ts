@@ -1,4 +1,4 @@
-import { str as crc32 } from 'crc-32';
+import { buf as crc32 } from 'crc-32';
 import * as v from 'valibot';
 
 import { StorageError } from './storage-error';
@@ -8,7 +8,8 @@ const HEADER_PATTERN = /^\{"version":(\d+),(?:"checksum":(\d+),)?"data":/;
 
 /** Seeded with the version, so that a damaged version number can't pass for a newer format. */
 export function getChecksum(text: string): number {
-  return crc32(text, FORMAT_VERSION) >>> 0;
+  // `crc-32` is several times faster on bytes than on a string.
+  return crc32(new TextEncoder().encode(text), FORMAT_VERSION) >>> 0;
 }
 
 export function encodeRecord(data: unknown): string {

@@ -110,6 +110,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 12, lg: 20, pill: 999 } as const;
 
 export const TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 68;
 export const COLUMN_WIDTH = 720;
 
 export type FontWeight = 'regular' | 'bold';

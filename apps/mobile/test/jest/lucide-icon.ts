@@ -1,2 +1,6 @@
-// Replaces every Lucide icon with one host element. A real one renders about eight components.
-export default 'LucideIcon';
+import { createElement } from 'react';
+
+/** Replaces every Lucide icon with one host element. A real one renders about eight components. */
+export default function LucideIcon(props: object) {
+  return createElement('LucideIcon', props);
+}

@@ -5,6 +5,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// Idle tasks run at once, so that a screen is complete when it opens.
+jest.mock('@/components/idle', () => ({ runWhenIdle: jest.fn((task) => void task()) }));
+
 // The transformer compiles a `.jsonc` asset to its content.
 jest.mock('@/services/json-asset', () => ({ readJsonAsset: jest.fn(async (content) => content) }));
 

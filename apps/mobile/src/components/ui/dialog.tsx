@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
@@ -9,10 +8,11 @@ import {
   View,
   type Text as NativeText,
 } from 'react-native';
-import { Modal as PaperModal, Portal } from 'react-native-paper';
+import { Modal as PaperModal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/use-translation';
+import { PaperTheme } from '@/theme/paper-theme';
 import { space } from '@/theme/tokens';
 
 import { Flow, useFlowDirection } from '../flow';
@@ -20,7 +20,8 @@ import { layout } from '../layout';
 import { useIsNarrow } from '../use-is-narrow';
 import { Button } from './button';
 import { Card } from './card';
-import { IconTile } from './icon';
+import { IconTile, type IconSource } from './icon';
+import { Portal } from './portal';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -36,34 +37,36 @@ export function DialogOverlay({
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
   return (
-    <PaperModal
-      visible
-      dismissable={onDismiss !== undefined}
-      onDismiss={onDismiss}
-      overlayAccessibilityLabel={t('common.close')}
-      style={styles.wrapper}
-      contentContainerStyle={styles.container}
-    >
-      <View style={[layout.fill, layout.centered, padding]}>
-        {/* Covers Paper's backdrop, which has no double-tap guard and plays Android's touch click. */}
-        {onDismiss && (
-          <Touchable
-            testID="backdrop"
-            accessible={false}
-            role={undefined}
-            tabIndex={-1}
-            onPress={onDismiss}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        <View style={styles.frame}>{children}</View>
-      </View>
-    </PaperModal>
+    <PaperTheme>
+      <PaperModal
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.wrapper}
+        contentContainerStyle={styles.container}
+      >
+        <View style={[layout.fill, layout.centered, padding]}>
+          {/* Covers Paper's backdrop, which has no double-tap guard and plays Android's touch click. */}
+          {onDismiss && (
+            <Touchable
+              testID="backdrop"
+              accessible={false}
+              role={undefined}
+              tabIndex={-1}
+              onPress={onDismiss}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <View style={styles.frame}>{children}</View>
+        </View>
+      </PaperModal>
+    </PaperTheme>
   );
 }
 
 interface DialogProps {
-  icon: LucideIcon;
+  icon: IconSource;
   title: string;
   children: ReactNode;
   action: string;

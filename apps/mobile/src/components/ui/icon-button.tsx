@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +5,7 @@ import { usePalette } from '@/theme/scheme';
 import { radius, TOUCH_SIZE } from '@/theme/tokens';
 
 import { layout } from '../layout';
-import { Icon } from './icon';
+import { Icon, type IconSource } from './icon';
 import { getLipStyle } from './lip';
 import { Touchable } from './touchable';
 
@@ -17,7 +16,7 @@ const TONES = {
 } as const;
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconSource;
   label: string;
   onPress(): void;
   directional?: boolean;
@@ -30,7 +29,14 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({ icon, label, directional, isOnCover, isOnCard, ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  directional,
+  isOnCover,
+  isOnCard,
+  ...props
+}: IconButtonProps): ReactNode {
   const palette = usePalette();
   const { fill, lip, color } = TONES[isOnCover ? 'onCover' : isOnCard ? 'onCard' : 'onPage'];
   return (

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,14 +17,40 @@ interface IndexStepperProps {
 }
 
 /** Two buttons that move a selection through `count` items. */
-export function IndexStepper({ testID, index, count, previousLabel, nextLabel, onChange, children }: IndexStepperProps): ReactNode {
+export function IndexStepper({
+  testID,
+  index,
+  count,
+  previousLabel,
+  nextLabel,
+  onChange,
+  children,
+}: IndexStepperProps): ReactNode {
   return (
     <View style={layout.row}>
-      <IconButton testID={`${testID}-previous`} icon={ChevronLeft} directional repeatable isOnCard label={previousLabel} disabled={index === 0} onPress={() => onChange(index - 1)} />
+      <IconButton
+        testID={`${testID}-previous`}
+        icon="chevron-left"
+        directional
+        repeatable
+        isOnCard
+        label={previousLabel}
+        disabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
       <View testID={testID} accessible aria-live="polite" style={layout.fill}>
         {children}
       </View>
-      <IconButton testID={`${testID}-next`} icon={ChevronRight} directional repeatable isOnCard label={nextLabel} disabled={index === count - 1} onPress={() => onChange(index + 1)} />
+      <IconButton
+        testID={`${testID}-next`}
+        icon="chevron-right"
+        directional
+        repeatable
+        isOnCard
+        label={nextLabel}
+        disabled={index === count - 1}
+        onPress={() => onChange(index + 1)}
+      />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +32,7 @@ export function RowCard({ picture, title, detail, onPress, testID }: RowCardProp
           </Text>
         )}
       </View>
-      {onPress && !isNarrow && <Icon icon={ChevronRight} color="muted" size={18} directional />}
+      {onPress && !isNarrow && <Icon icon="chevron-right" color="muted" size={18} directional />}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -6,12 +5,12 @@ import { usePalette } from '@/theme/scheme';
 import { radius, space, type ColorName } from '@/theme/tokens';
 
 import { layout } from '../layout';
-import { Icon } from './icon';
+import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 
 interface TagProps {
   label: string;
-  icon?: LucideIcon;
+  icon?: IconSource;
   color?: ColorName;
   fill?: ColorName;
   style?: StyleProp<ViewStyle>;

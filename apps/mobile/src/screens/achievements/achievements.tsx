@@ -14,6 +14,10 @@ import { useAppSelector } from '@/state/hooks';
 import { useToday } from '../use-today';
 import { AchievementCard } from './achievement-card';
 
+function getMinRowOffset(rowIndex: number): number {
+  return 52 + 180 * rowIndex;
+}
+
 export function Achievements(): ReactNode {
   const { t } = useTranslation();
   const records = useAppSelector((state) => state.records);
@@ -32,7 +36,7 @@ export function Achievements(): ReactNode {
           })}
         </Text>
       </View>
-      <Grid columnCount={columnCount}>
+      <Grid columnCount={columnCount} getMinRowOffset={getMinRowOffset}>
         {ACHIEVEMENT_IDS.map((id) => (
           <AchievementCard
             key={id}

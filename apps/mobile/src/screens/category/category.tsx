@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { CoverPage } from '@/components/cover-page';
+import { Deferred } from '@/components/deferred';
 import { Button } from '@/components/ui/button';
 import { useTranslation } from '@/i18n/use-translation';
 import { LEVEL_NUMBERS } from '@/rules/categories';
@@ -35,6 +36,10 @@ function LockedGameActions({ categoryId }: InCategory): ReactNode {
   );
 }
 
+function getMinRowOffset(rowIndex: number): number {
+  return 250 + 73 * rowIndex;
+}
+
 function LevelList({ categoryId }: InCategory): ReactNode {
   const levels = useAppSelector(selectLevels);
   const isPremium = useAppSelector(selectIsPremium);
@@ -48,15 +53,16 @@ function LevelList({ categoryId }: InCategory): ReactNode {
         <LockedGameActions categoryId={categoryId} />
       )}
       {LEVEL_NUMBERS.map((level) => (
-        <LevelRow
-          key={level}
-          categoryId={categoryId}
-          level={level}
-          access={accessTo(levels, isPremium, { categoryId, level })}
-          bestAccuracy={progressAt(levels, { categoryId, level })?.bestAccuracy}
-          isRelaxed={isRelaxed}
-          isHighestPlayable={level === highestLevel}
-        />
+        <Deferred key={level} minOffset={getMinRowOffset(level - 1)}>
+          <LevelRow
+            categoryId={categoryId}
+            level={level}
+            access={accessTo(levels, isPremium, { categoryId, level })}
+            bestAccuracy={progressAt(levels, { categoryId, level })?.bestAccuracy}
+            isRelaxed={isRelaxed}
+            isHighestPlayable={level === highestLevel}
+          />
+        </Deferred>
       ))}
     </CoverPage>
   );

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -103,8 +102,8 @@ export function LevelRow({
           </Text>
         )}
       </View>
-      {access === 'premium' && <Tag icon={Lock} color="muted" fill="page" label={t('common.premium')} />}
-      {access === 'unearned' && !isNarrow && <Icon icon={Lock} color="muted" size={18} />}
+      {access === 'premium' && <Tag icon="lock" color="muted" fill="page" label={t('common.premium')} />}
+      {access === 'unearned' && !isNarrow && <Icon icon="lock" color="muted" size={18} />}
       {access === 'open' && isPassed && <PassedScore accuracy={bestAccuracy} />}
       {isNext && (
         <View style={[styles.play, { backgroundColor: hue }]}>

@@ -1,15 +1,11 @@
 import { router, type Href } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import InfinityIcon from 'lucide-react-native/icons/infinity';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/grid';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconSource } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { useTranslation } from '@/i18n/use-translation';
@@ -22,7 +18,7 @@ import type { InCategory } from '../category-route';
 
 interface ModeLinkProps extends InCategory {
   testID: string;
-  icon: LucideIcon;
+  icon: IconSource;
   title: string;
   detail: string;
   href: Href;
@@ -54,7 +50,7 @@ export function ModeLinks({ categoryId }: InCategory): ReactNode {
       <ModeLink
         categoryId={categoryId}
         testID="practice"
-        icon={Dumbbell}
+        icon="dumbbell"
         title={t('practice.title')}
         detail={t('category.practiceDetail')}
         href={`/practice/${categoryId}`}
@@ -62,7 +58,7 @@ export function ModeLinks({ categoryId }: InCategory): ReactNode {
       <ModeLink
         categoryId={categoryId}
         testID="endless"
-        icon={isPremium ? InfinityIcon : Lock}
+        icon={isPremium ? 'infinity' : 'lock'}
         title={t('category.endless')}
         detail={isPremium ? endlessDetail : t('common.premium')}
         href={isPremium ? `/endless/${categoryId}` : '/paywall'}

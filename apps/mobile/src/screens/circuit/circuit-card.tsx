@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,7 +62,7 @@ export function CircuitCard({ today }: { today: DayKey }): ReactNode {
     return (
       <RowCard
         testID="circuit"
-        picture={<Icon icon={CircleCheck} color="good" />}
+        picture={<Icon icon="circle-check" color="good" />}
         title={t('circuit.complete')}
         onPress={openCircuit}
       />
@@ -85,7 +83,7 @@ export function CircuitCard({ today }: { today: DayKey }): ReactNode {
           testID="circuit"
           isOnCard
           directional
-          icon={ChevronRight}
+          icon="chevron-right"
           label={t('circuit.details')}
           onPress={openCircuit}
         />

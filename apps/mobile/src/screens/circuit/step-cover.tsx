@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -9,12 +8,18 @@ import { isStepPlayed, type CircuitStep } from '@/rules/circuit';
 import { radius } from '@/theme/tokens';
 
 /** The cover of a step's game, with a check mark once the step is played. */
-export function StepCover({ step, size }: { step: CircuitStep; size: Pick<ViewStyle, 'width' | 'height'> }): ReactNode {
+export function StepCover({
+  step,
+  size,
+}: {
+  step: CircuitStep;
+  size: Pick<ViewStyle, 'width' | 'height'>;
+}): ReactNode {
   return (
     <CategoryCover categoryId={step.categoryId} style={[styles.cover, size]}>
       {isStepPlayed(step) && (
         <View style={[layout.fill, layout.centered, styles.scrim]}>
-          <Icon icon={Check} color="onCover" size={30} />
+          <Icon icon="check" color="onCover" size={30} />
         </View>
       )}
     </CategoryCover>

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,20 +10,26 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n/use-translation';
 import { freeMaxLevel, type CategoryId } from '@/rules/categories';
-import { highestUnlocked, playedIn, type PlayedLevels } from '@/rules/levels';
-import { countCategoryStars, STARS_PER_CATEGORY } from '@/rules/stars';
+import { STARS_PER_CATEGORY } from '@/rules/stars';
 import { radius, space } from '@/theme/tokens';
 
 interface CategoryTileProps {
   categoryId: CategoryId;
-  levels: PlayedLevels;
+  highestLevel: number;
+  starCount: number;
+  isUntried: boolean;
   isPremium: boolean;
 }
 
-export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProps): ReactNode {
+export function CategoryTile({
+  categoryId,
+  highestLevel,
+  starCount,
+  isUntried,
+  isPremium,
+}: CategoryTileProps): ReactNode {
   const { t } = useTranslation();
   const needsPremium = freeMaxLevel(categoryId) === 0;
-  const isUntried = playedIn(levels, categoryId).length === 0;
   return (
     <Card
       testID={`tile-${categoryId}`}
@@ -33,20 +37,18 @@ export function CategoryTile({ categoryId, levels, isPremium }: CategoryTileProp
       onPress={() => router.navigate(`/category/${categoryId}`)}
     >
       <CategoryCover categoryId={categoryId} style={styles.cover}>
-        {needsPremium && !isPremium && <Tag icon={Lock} label={t('common.premium')} />}
+        {needsPremium && !isPremium && <Tag icon="lock" label={t('common.premium')} />}
         {needsPremium && isPremium && isUntried && (
-          <Tag icon={LockOpen} color="good" label={t('home.newGame')} />
+          <Tag icon="lock-open" color="good" label={t('home.newGame')} />
         )}
       </CategoryCover>
       <View style={styles.details}>
         <Text variant="label">{t(`categories.${categoryId}.name`)}</Text>
         <View style={[layout.spread, styles.progress]}>
           <Text variant="caption" color="muted">
-            {t('home.levelOfTen', { level: highestUnlocked(levels, categoryId) })}
+            {t('home.levelOfTen', { level: highestLevel })}
           </Text>
-          {!isUntried && (
-            <StarCount earned={countCategoryStars(levels, categoryId)} total={STARS_PER_CATEGORY} />
-          )}
+          {!isUntried && <StarCount earned={starCount} total={STARS_PER_CATEGORY} />}
         </View>
       </View>
     </Card>

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,7 +38,7 @@ function NextLevelLink(target: LevelRef): ReactNode {
       <Text variant="label" color="onCover" style={layout.fill}>
         {t('home.nextLevel', { level: target.level })}
       </Text>
-      <Icon icon={isOpen ? ChevronRight : Lock} color="onCover" size={20} directional />
+      <Icon icon={isOpen ? 'chevron-right' : 'lock'} color="onCover" size={20} directional />
     </Card>
   );
 }

@@ -7,6 +7,8 @@ import { Grid } from '@/components/ui/grid';
 import { Text } from '@/components/ui/text';
 import { useColumnCount } from '@/components/use-column-count';
 import { CATEGORY_IDS } from '@/rules/categories';
+import { highestUnlocked, playedIn } from '@/rules/levels';
+import { countCategoryStars } from '@/rules/stars';
 import { selectIsPremium } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 import { selectLevels } from '@/state/records';
@@ -17,6 +19,10 @@ import { CategoryTile } from './category-tile';
 import { ContinueCard } from './continue-card';
 import { StreakChip } from './streak-chip';
 import { TodayCard } from './today-card';
+
+function getMinRowOffset(rowIndex: number): number {
+  return 400 + 150 * rowIndex;
+}
 
 export function Home(): ReactNode {
   const today = useToday();
@@ -34,9 +40,16 @@ export function Home(): ReactNode {
       <TodayCard today={today} />
       <ContinueCard />
       <CircuitCard today={today} />
-      <Grid columnCount={columnCount}>
+      <Grid columnCount={columnCount} getMinRowOffset={getMinRowOffset}>
         {CATEGORY_IDS.map((categoryId) => (
-          <CategoryTile key={categoryId} categoryId={categoryId} levels={levels} isPremium={isPremium} />
+          <CategoryTile
+            key={categoryId}
+            categoryId={categoryId}
+            highestLevel={highestUnlocked(levels, categoryId)}
+            starCount={countCategoryStars(levels, categoryId)}
+            isUntried={playedIn(levels, categoryId).length === 0}
+            isPremium={isPremium}
+          />
         ))}
       </Grid>
     </Page>

@@ -1,6 +1,5 @@
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { Icon } from '@/components/ui/icon';
@@ -10,7 +9,9 @@ import type { DayKey } from '@/rules/dates';
 import { useAppSelector } from '@/state/hooks';
 import { selectStreak } from '@/state/records';
 import { usePalette } from '@/theme/scheme';
-import { GOLD, radius, space } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
+
+const FLAME_SIZE = 18;
 
 /** The streak's length, with a flame that is lit once today has points. */
 export function StreakChip({ today }: { today: DayKey }): ReactNode {
@@ -28,7 +29,17 @@ export function StreakChip({ today }: { today: DayKey }): ReactNode {
       aria-label={t(isLit ? 'home.streak' : 'home.streakPending', { count })}
       style={[layout.tightRow, styles.chip, { backgroundColor: isLit ? palette.warnTint : palette.card }]}
     >
-      <Icon icon={Flame} color={color} fill={isLit ? GOLD : undefined} size={18} />
+      <View>
+        {isLit && (
+          <Image
+            aria-hidden
+            source={require('../../../assets/images/flame-fill.png')}
+            fadeDuration={0}
+            style={styles.flameFill}
+          />
+        )}
+        <Icon icon="flame" color={color} size={FLAME_SIZE} />
+      </View>
       <Text variant="caption" bold color={color}>
         {t('common.days', { count })}
       </Text>
@@ -38,4 +49,5 @@ export function StreakChip({ today }: { today: DayKey }): ReactNode {
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.pill },
+  flameFill: { position: 'absolute', width: FLAME_SIZE, height: FLAME_SIZE },
 });

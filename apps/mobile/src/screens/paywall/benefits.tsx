@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +17,7 @@ export function Benefits(): ReactNode {
     <View style={isCompact ? styles.compactList : styles.list}>
       {BENEFIT_IDS.map((id) => (
         <View key={id} style={[layout.row, styles.benefit]}>
-          <Icon icon={CircleCheck} color="good" size={isCompact ? 18 : 22} />
+          <Icon icon="circle-check" color="good" size={isCompact ? 18 : 22} />
           <Text variant={isCompact ? 'caption' : 'body'} style={layout.fill}>
             {t(`paywall.perks.${id}`)}
           </Text>

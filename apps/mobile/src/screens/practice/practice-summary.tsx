@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -67,7 +66,7 @@ export function PracticeSummary({
       {level === freeLimit && (
         <RowCard
           testID="unlock"
-          picture={<IconTile icon={Lock} color={categoryId} />}
+          picture={<IconTile icon="lock" color={categoryId} />}
           title={t('howTo.unlock')}
           detail={t('practice.freeLimit', { level })}
           onPress={() => router.navigate('/paywall')}

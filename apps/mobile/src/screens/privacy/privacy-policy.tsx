@@ -1,10 +1,7 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Crown from 'lucide-react-native/icons/crown';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,10 +20,10 @@ const SECTIONS = [
   { id: 'collection', icon: ShieldCheck, color: 'good' },
   { id: 'storage', icon: Smartphone, color: 'brand' },
   { id: 'purchases', icon: Crown, color: 'patterns' },
-  { id: 'diagnostics', icon: ChartColumn, color: 'flexibility' },
-  { id: 'copies', icon: Upload, color: 'speed' },
+  { id: 'diagnostics', icon: 'chart-column', color: 'flexibility' },
+  { id: 'copies', icon: 'upload', color: 'speed' },
   { id: 'retention', icon: Hourglass, color: 'attention' },
-  { id: 'deletion', icon: Trash, color: 'bad' },
+  { id: 'deletion', icon: 'trash', color: 'bad' },
 ] as const;
 
 export function PrivacyPolicy(): ReactNode {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,7 +49,7 @@ function GameRow({ categoryId, today }: InCategory & { today: DayKey }): ReactNo
             : t('progress.notPlayed')}
         </Text>
       </View>
-      {!isNarrow && <Icon icon={ChevronRight} color="muted" size={18} directional />}
+      {!isNarrow && <Icon icon="chevron-right" color="muted" size={18} directional />}
     </Card>
   );
 }

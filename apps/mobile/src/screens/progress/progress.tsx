@@ -45,9 +45,13 @@ function Overview(): ReactNode {
         />
       </MetricRow>
       <DailyChart today={today} />
-      <Deferred>
+      <Deferred minOffset={340}>
         <SkillWheel today={today} />
+      </Deferred>
+      <Deferred minOffset={700}>
         <GameList today={today} />
+      </Deferred>
+      <Deferred minOffset={1400}>
         <RankLadder />
       </Deferred>
     </>

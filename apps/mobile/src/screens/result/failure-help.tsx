@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 
 import { CHALLENGES } from '@/challenges/catalog';
@@ -29,7 +28,7 @@ export function PracticeLink({ categoryId, level }: LevelRef): ReactNode {
   return (
     <RowCard
       testID="practice"
-      picture={<IconTile icon={Dumbbell} color={categoryId} />}
+      picture={<IconTile icon="dumbbell" color={categoryId} />}
       title={t('result.practice')}
       detail={t(CHALLENGES[categoryId].quickFire ? 'category.practiceDetail' : 'result.practiceWithHints')}
       onPress={() => router.replace(`/practice/${categoryId}?level=${level}`)}

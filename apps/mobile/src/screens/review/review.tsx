@@ -15,6 +15,10 @@ import { selectReview } from '@/state/review';
 import { NoResult } from '../result/no-result';
 import { groupMistakes } from './group-mistakes';
 
+function getMinRowOffset(rowIndex: number): number {
+  return 130 + 240 * rowIndex;
+}
+
 export function Review(): ReactNode {
   const { t } = useTranslation();
   const review = useAppSelector(selectReview);
@@ -22,19 +26,20 @@ export function Review(): ReactNode {
 
   const { categoryId, attempts } = review;
   const challenge = CHALLENGES[categoryId];
-  const [firstSolution, ...otherSolutions] = groupMistakes(attempts, challenge.getMistakeKey).map(
-    ({ trialNumbers, trial, answer }) => (
-      <Solution
-        key={trialNumbers[0]}
-        challenge={challenge}
-        title={
-          trialNumbers.length === 1
-            ? t('play.trialOf', { current: trialNumbers[0], total: attempts.length })
-            : t('review.repeated', { count: trialNumbers.length })
-        }
-        trial={trial}
-        answer={answer}
-      />
+  const solutions = groupMistakes(attempts, challenge.getMistakeKey).map(
+    ({ trialNumbers, trial, answer }, index) => (
+      <Deferred key={trialNumbers[0]} minOffset={getMinRowOffset(index)}>
+        <Solution
+          challenge={challenge}
+          title={
+            trialNumbers.length === 1
+              ? t('play.trialOf', { current: trialNumbers[0], total: attempts.length })
+              : t('review.repeated', { count: trialNumbers.length })
+          }
+          trial={trial}
+          answer={answer}
+        />
+      </Deferred>
     ),
   );
   return (
@@ -48,8 +53,7 @@ export function Review(): ReactNode {
           {t(`categories.${categoryId}.name`)}
         </Text>
       </View>
-      {firstSolution}
-      <Deferred>{otherSolutions}</Deferred>
+      {solutions}
     </Page>
   );
 }

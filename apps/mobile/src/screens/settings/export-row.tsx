@@ -1,5 +1,4 @@
 import Share from 'lucide-react-native/icons/share-2';
-import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
 import { exportProgress } from '@/backup/backup-actions';
@@ -42,7 +41,7 @@ export function ExportRow(): ReactNode {
     <>
       <SettingsRow
         testID="export"
-        icon={Upload}
+        icon="upload"
         color="speed"
         title={t('storage.export.title')}
         detail={t('storage.export.detail')}
@@ -51,7 +50,7 @@ export function ExportRow(): ReactNode {
       {progress && <ProgressDialog {...progress} />}
       {preparedFile && (
         <Dialog
-          icon={Upload}
+          icon="upload"
           title={t('storage.export.ready')}
           action={t('storage.export.save')}
           onConfirm={() => closeAndRun(() => saveFile(preparedFile))}

@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 
 import { importProgress, planImport, type ImportPlan } from '@/backup/backup-actions';
@@ -67,7 +66,7 @@ export function ImportRow(): ReactNode {
     <>
       <SettingsRow
         testID="import"
-        icon={Download}
+        icon="download"
         color="speed"
         title={t('storage.import.title')}
         detail={t('storage.import.detail')}
@@ -76,7 +75,7 @@ export function ImportRow(): ReactNode {
       {progress && <ProgressDialog {...progress} />}
       {pendingPlan && (
         <Dialog
-          icon={Download}
+          icon="download"
           title={t('storage.import.question')}
           action={t('storage.import.action')}
           onConfirm={() => confirmImport(pendingPlan)}

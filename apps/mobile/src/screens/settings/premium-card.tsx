@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +36,7 @@ export function PremiumCard(): ReactNode {
           {t(isPremium ? 'paywall.ownedBody' : 'paywall.title')}
         </Text>
       </View>
-      {!isPremium && <Icon icon={ChevronRight} color="onCover" size={18} directional />}
+      {!isPremium && <Icon icon="chevron-right" color="onCover" size={18} directional />}
     </Card>
   );
 }

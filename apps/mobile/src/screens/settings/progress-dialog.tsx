@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Card } from '@/components/ui/card';
 import { DialogOverlay } from '@/components/ui/dialog';
+import { Portal } from '@/components/ui/portal';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
@@ -28,7 +27,7 @@ export function RadioOption({ label, labelStyle, isChecked, onPress }: RadioOpti
       style={[layout.centered, styles.option]}
     >
       <View style={layout.tightRow}>
-        {isChecked && <Icon icon={Check} color="onBrand" size={18} />}
+        {isChecked && <Icon icon="check" color="onBrand" size={18} />}
         <Text
           variant="label"
           color={isChecked ? 'onBrand' : 'ink'}

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { displayToast } from '@/components/toasts';
@@ -29,7 +28,7 @@ export function ResetRow(): ReactNode {
     <>
       <SettingsRow
         testID="reset"
-        icon={Trash}
+        icon="trash"
         color="bad"
         title={t('settings.reset')}
         onPress={() => setIsConfirming(true)}
@@ -37,7 +36,7 @@ export function ResetRow(): ReactNode {
       {isConfirming && (
         <Dialog
           destructive
-          icon={Trash}
+          icon="trash"
           title={t('settings.resetTitle')}
           action={t('settings.resetAction')}
           onConfirm={confirmReset}

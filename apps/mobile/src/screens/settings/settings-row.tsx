@@ -1,12 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { IconTile } from '@/components/ui/icon';
+import { IconTile, type IconSource } from '@/components/ui/icon';
 import { RowCard } from '@/components/ui/row-card';
 import type { ColorName } from '@/theme/tokens';
 
 interface SettingsRowProps extends Omit<ComponentProps<typeof RowCard>, 'picture'> {
-  icon: LucideIcon;
+  icon: IconSource;
   color?: ColorName;
 }
 

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
-import Snail from 'lucide-react-native/icons/snail';
-import Vibrate from 'lucide-react-native/icons/vibrate';
-import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/deferred';
 import { Page } from '@/components/page';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
@@ -48,7 +45,7 @@ export function SettingsTab(): ReactNode {
       </View>
       <SettingsRow
         testID="language"
-        icon={Globe}
+        icon="globe"
         title={t('settings.language')}
         detail={isChosen ? name : t('settings.system')}
         onPress={() => router.navigate('/language')}
@@ -57,17 +54,21 @@ export function SettingsTab(): ReactNode {
         <AppearanceChoice />
       </Section>
       <Section title={t('settings.sections.play')}>
-        <SwitchRow setting="sound" icon={Volume} color="attention" />
-        <SwitchRow setting="haptics" icon={Vibrate} color="flexibility" />
-        <SwitchRow setting="relaxed" icon={Snail} color="logic" detail={t('settings.relaxedDetail')} />
+        <SwitchRow setting="sound" icon="volume-2" color="attention" />
+        <SwitchRow setting="haptics" icon="vibrate" color="flexibility" />
+        <SwitchRow setting="relaxed" icon="snail" color="logic" detail={t('settings.relaxedDetail')} />
       </Section>
-      <Section title={t('settings.sections.progress')}>
-        <BackupRows />
-        <ResetRow />
-      </Section>
-      <Section title={t('settings.about')}>
-        <About />
-      </Section>
+      <Deferred minOffset={600}>
+        <Section title={t('settings.sections.progress')}>
+          <BackupRows />
+          <ResetRow />
+        </Section>
+      </Deferred>
+      <Deferred minOffset={820}>
+        <Section title={t('settings.about')}>
+          <About />
+        </Section>
+      </Deferred>
     </Page>
   );
 }

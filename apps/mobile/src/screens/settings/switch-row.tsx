@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
@@ -6,17 +5,18 @@ import { Switch } from 'react-native-paper';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon';
+import { IconTile, type IconSource } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useTranslation } from '@/i18n/use-translation';
 import { useAppSelector, useAppDispatch } from '@/state/hooks';
 import { changeSettings } from '@/state/settings';
+import { PaperTheme } from '@/theme/paper-theme';
 import { space, type ColorName } from '@/theme/tokens';
 
 interface SwitchRowProps {
   setting: 'sound' | 'haptics' | 'relaxed';
-  icon: LucideIcon;
+  icon: IconSource;
   color: ColorName;
   detail?: string;
 }
@@ -46,8 +46,10 @@ export function SwitchRow({ setting, icon, color, detail }: SwitchRowProps): Rea
         )}
       </View>
       <Flow direction="ltr" style={styles.switch}>
-        {/* The native Switch ignores aria-label. */}
-        <Switch accessibilityLabel={title} value={isOn} onValueChange={toggleSetting} />
+        <PaperTheme>
+          {/* The native Switch ignores aria-label. */}
+          <Switch accessibilityLabel={title} value={isOn} onValueChange={toggleSetting} />
+        </PaperTheme>
       </Flow>
     </Card>
   );

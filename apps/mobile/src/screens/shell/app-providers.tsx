@@ -3,22 +3,25 @@ import { usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/deferred';
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { SystemBars } from '@/components/system-bars';
 import { ToastOutlet } from '@/components/toasts';
+import { PortalHost } from '@/components/ui/portal';
 import { TouchSurface } from '@/components/ui/touch-surface';
 import { getFormatLocale, LANGUAGES, type LanguageCode } from '@/i18n/languages';
 import { createTranslator } from '@/i18n/translator';
 import { FormatLocaleContext, LanguageContext } from '@/i18n/use-locale';
 import { TranslatorContext } from '@/i18n/use-translation';
 import { useAppSelector } from '@/state/hooks';
-import { createPaperTheme } from '@/theme/paper-theme';
 import { SchemeContext } from '@/theme/scheme';
 
+import { EntitlementSync } from './entitlement-sync';
 import { PurchaseNotice } from './purchase-notice';
+import { StorageNotices } from './storage-watch';
 import { useActiveLanguage } from './use-active-language';
 import { applyWindowAppearance } from './window-appearance';
 
@@ -59,11 +62,17 @@ function LocalizedProviders({
           <TranslatorContext value={translator}>
             <Flow direction={LANGUAGES[language].rightToLeft ? 'rtl' : 'ltr'} style={layout.fill}>
               <TouchSurface>
-                <PaperProvider theme={createPaperTheme(scheme)}>
-                  <SystemBars scheme={scheme} />
-                  {children}
-                  <RootToasts />
-                </PaperProvider>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <PortalHost>
+                    <SystemBars scheme={scheme} />
+                    {children}
+                    <Deferred>
+                      <RootToasts />
+                      <StorageNotices />
+                      <EntitlementSync />
+                    </Deferred>
+                  </PortalHost>
+                </SafeAreaProvider>
               </TouchSurface>
             </Flow>
           </TranslatorContext>

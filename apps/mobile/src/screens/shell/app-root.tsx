@@ -5,7 +5,7 @@ import type { AppStore } from '@/state/store';
 import { WindowProvider } from '@/theme/window-class';
 
 import { AppProviders } from './app-providers';
-import { StorageNotices, WhenLoaded } from './storage-watch';
+import { WhenLoaded } from './storage-watch';
 
 /** The provider tree around the router. */
 export function AppRoot({ store, children }: { store: AppStore; children: ReactNode }): ReactNode {
@@ -13,10 +13,7 @@ export function AppRoot({ store, children }: { store: AppStore; children: ReactN
     <Provider store={store}>
       <WhenLoaded>
         <WindowProvider>
-          <AppProviders>
-            {children}
-            <StorageNotices />
-          </AppProviders>
+          <AppProviders>{children}</AppProviders>
         </WindowProvider>
       </WhenLoaded>
     </Provider>

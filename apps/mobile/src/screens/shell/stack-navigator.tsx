@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useFlowDirection } from '@/components/flow';
 import { usePalette } from '@/theme/scheme';
 
-import { useEntitlementSync } from './use-entitlement-sync';
-
 // An edge swipe must not discard a run.
 const RUN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 
@@ -16,7 +14,6 @@ function getLessonOptions(params?: { from?: string }): { presentation: 'fullScre
 
 export function StackNavigator(): ReactNode {
   const { page } = usePalette();
-  useEntitlementSync();
   return (
     <LocaleProvider direction={useFlowDirection()}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>

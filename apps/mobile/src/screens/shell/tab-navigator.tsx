@@ -1,9 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import Award from 'lucide-react-native/icons/award';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import House from 'lucide-react-native/icons/house';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -13,13 +9,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
-import { radius, space } from '@/theme/tokens';
+import { radius, space, TAB_BAR_HEIGHT } from '@/theme/tokens';
 
 const TABS = [
-  { route: 'index', name: 'home', icon: House },
-  { route: 'progress', name: 'progress', icon: ChartColumn },
-  { route: 'achievements', name: 'achievements', icon: Award },
-  { route: 'settings', name: 'settings', icon: Settings },
+  { route: 'index', name: 'home', icon: 'house' },
+  { route: 'progress', name: 'progress', icon: 'chart-column' },
+  { route: 'achievements', name: 'achievements', icon: 'award' },
+  { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
 
 // iOS has no accessibility trait for the role `tab`.
@@ -87,6 +83,11 @@ export function TabNavigator(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
-  tabs: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: space.sm },
-  tab: { flexGrow: 1, minWidth: 64, minHeight: 52, paddingHorizontal: space.xs, borderRadius: radius.lg },
+  tabs: {
+    minHeight: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  tab: { flexGrow: 1, minWidth: 64, paddingHorizontal: space.xs, borderRadius: radius.lg },
 });

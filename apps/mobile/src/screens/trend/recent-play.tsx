@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Deferred } from '@/components/deferred';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -18,6 +19,10 @@ import { SessionReadError } from './read-error';
 import type { TrendProps } from './trend-props';
 import { useLatestSessions } from './use-latest-sessions';
 import { VerdictLine } from './verdict-line';
+
+function getMinRowOffset(rowIndex: number): number {
+  return 600 + 50 * rowIndex;
+}
 
 function SessionRow({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
@@ -71,8 +76,10 @@ export function RecentPlay({ categoryId, points, today }: TrendProps): ReactNode
           />
         )}
         {hasFailed && <SessionReadError onRetry={retry} />}
-        {[...sessions].reverse().map((session) => (
-          <SessionRow key={session.id} session={session} />
+        {[...sessions].reverse().map((session, index) => (
+          <Deferred key={session.id} minOffset={getMinRowOffset(index)}>
+            <SessionRow session={session} />
+          </Deferred>
         ))}
         {sessions.some(({ relaxed }) => relaxed) && (
           <Text variant="micro" color="muted">
@@ -81,7 +88,9 @@ export function RecentPlay({ categoryId, points, today }: TrendProps): ReactNode
         )}
       </Card>
       {latestLevel !== undefined && (
-        <LevelMetrics key={latestLevel} categoryId={categoryId} initialLevel={latestLevel} today={today} />
+        <Deferred minOffset={getMinRowOffset(sessions.length)}>
+          <LevelMetrics key={latestLevel} categoryId={categoryId} initialLevel={latestLevel} today={today} />
+        </Deferred>
       )}
     </>
   );

@@ -1,10 +1,12 @@
+import { use, type ReactNode } from 'react';
 // Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either loads all of Paper.
-import { DefaultTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
 
 import { withOpacity } from './colors';
+import { SchemeContext } from './scheme';
 import { PALETTES, type Scheme } from './tokens';
 
-export function createPaperTheme(scheme: Scheme): MD3Theme {
+function createPaperTheme(scheme: Scheme): MD3Theme {
   const { page, card, line, ink, muted, brand, onBrand, tint, bad } = PALETTES[scheme];
   return {
     ...DefaultTheme,
@@ -38,4 +40,11 @@ export function createPaperTheme(scheme: Scheme): MD3Theme {
       },
     },
   };
+}
+
+const THEMES = { light: createPaperTheme('light'), dark: createPaperTheme('dark') };
+
+/** Wraps each use of Paper. A provider at the root would load Paper at launch. */
+export function PaperTheme({ children }: { children: ReactNode }): ReactNode {
+  return <ThemeProvider theme={THEMES[use(SchemeContext)]}>{children}</ThemeProvider>;
 }

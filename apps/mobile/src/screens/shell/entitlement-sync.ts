@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/state/hooks';
 import { recheckPremium, watchPurchases } from '@/state/purchase-actions';
 
 /** Synchronizes the entitlement with the store: at launch, on each return to the app, and when a purchase completes. */
-export function useEntitlementSync(): void {
+export function EntitlementSync(): null {
   const dispatch = useAppDispatch();
   useEffect(() => {
     // Listen first: connecting to the store releases the purchases that it was holding.
@@ -19,4 +19,5 @@ export function useEntitlementSync(): void {
       appStateSubscription.remove();
     };
   }, [dispatch]);
+  return null;
 }
