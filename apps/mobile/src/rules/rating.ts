@@ -1,4 +1,4 @@
-import { TOP_LEVEL, type CategoryId } from './categories';
+import type { CategoryId } from './categories';
 import { getDayNumber, type DayKey } from './dates';
 import { isPass, PASS_MARK, type Session } from './session';
 
@@ -43,7 +43,7 @@ export function getExpectedAccuracy(rating: number, level: number): number {
 
 function getNextRating(rating: number, session: Session, step: number, isPlacement: boolean): number {
   const { accuracy, level, relaxed } = session;
-  const ceiling = relaxed ? level : Math.min(TOP_LEVEL, level + MAX_EXTRAPOLATION);
+  const ceiling = relaxed ? level : level + MAX_EXTRAPOLATION;
   if (isPass(accuracy) && rating > ceiling) return rating;
 
   const ratedLevel = relaxed ? level - RELAXED_LEVEL_DISCOUNT : level;

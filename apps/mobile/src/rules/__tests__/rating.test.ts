@@ -75,7 +75,7 @@ describe('the verdict on recent play', () => {
     expect(getRecentVerdict(MOVED_UP)).not.toBe('declining');
   });
 
-  test.each([1, 5, 9])('is a decline after five falls that end a long rise on level %i', (level) => {
+  test.each([1, 5, 10])('is a decline after five falls that end a long rise on level %i', (level) => {
     const rise = range(25).map((index) => Math.round(7 + (8 * index) / 24));
     expect(getRecentVerdict(createSessions([...rise, 12, 10, 9, 8, 7], { level, total: 15 }))).toBe(
       'declining',

@@ -100,7 +100,7 @@ export function SkillWheel({ today }: { today: DayKey }): ReactNode {
         <View style={styles.middleRow}>
           <View style={styles.labelColumn}>{[labels[6], labels[5]]}</View>
           <View style={styles.drawing}>
-            <WheelDrawing levels={ratings.map((rating) => rating ?? 0)} />
+            <WheelDrawing levels={ratings.map((rating) => Math.min(rating ?? 0, TOP_LEVEL))} />
           </View>
           <View style={styles.labelColumn}>{[labels[1], labels[2]]}</View>
         </View>
