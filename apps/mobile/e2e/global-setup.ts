@@ -1,5 +1,5 @@
-import { serveWebBuild } from '../scripts/web-export';
+import { servePreview } from '../scripts/preview-server';
 
 export default async function startPreviewServer() {
-  process.env.PREVIEW_URL = await serveWebBuild('dev');
+  process.env.PREVIEW_URL = await servePreview();
 }

@@ -5,8 +5,8 @@ import { BrowserDriver } from '../e2e/browser-driver';
 import { memoryPlayer } from '../test/players/memory';
 import { playSession, startRun } from '../test/players/session';
 import { chromiumPath } from './chromium';
+import { servePreview } from './preview-server';
 import { WORKSPACE_ROOT } from './production-bundles';
-import { exportWebBuild, serveWebBuild } from './web-export';
 
 const OUTPUT_DIRECTORY = join(WORKSPACE_ROOT, 'docs/screenshots');
 const ANIMATION_MS = 1500;
@@ -37,8 +37,7 @@ async function captureScreens(driver: BrowserDriver): Promise<void> {
 }
 
 async function writeScreenshots(): Promise<void> {
-  exportWebBuild('dev');
-  const baseURL = await serveWebBuild('dev');
+  const baseURL = await servePreview();
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
     const page = await browser.newPage({ baseURL, locale: 'en-US', viewport: { width: 390, height: 844 } });

@@ -15,7 +15,7 @@ function formula(from: number, spent: number, predict: (x: number[], n: number) 
 function ofDifferences(fit: Fit): Fit {
   return (terms) => {
     const next = fit(differences(terms));
-    return next === null ? null : terms.at(-1) + next;
+    return next === null ? null : terms.at(-1)! + next;
   };
 }
 
@@ -36,7 +36,7 @@ const sumOfTwo = formula(2, 3, (x, n) => x[n - 1] + x[n - 2]);
 const STRANDS = Object.entries({ linear, geometric, triangular, quadratic, affine });
 
 /** Each repeats on `term` what turned `from` into `to`. */
-const OPERATIONS = Object.entries({
+const OPERATIONS = Object.entries<(term: number, from: number, to: number) => number>({
   add: (term, from, to) => term + to - from,
   multiply: (term, from, to) => (term * to) / from,
 });
@@ -88,6 +88,6 @@ export function readSeries(terms: number[]) {
   const fits = LIBRARY.map(([name, fit]) => ({ name, next: fit(terms) })).filter(({ next }) => next !== null);
   return {
     rules: fits.map(({ name }) => name),
-    nextTerms: [...new Set(fits.map(({ next }) => Number(next.toFixed(4))))],
+    nextTerms: [...new Set(fits.map(({ next }) => Number(next!.toFixed(4))))],
   };
 }

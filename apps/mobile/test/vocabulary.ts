@@ -1,7 +1,7 @@
 // What a speaker knows of each word, read from the word files without the game's code.
 import { getLanguagePack } from '@/i18n/language-packs';
 import type { LanguageCode } from '@/i18n/languages';
-import type { Facts } from '@/i18n/word-sets';
+import type { Facts, WordSet } from '@/i18n/word-sets';
 import factsFile from '@/i18n/words/facts.json';
 
 import './all-language-packs';
@@ -24,7 +24,7 @@ export function groupBy<Item>(items: Item[], getKey: (item: Item) => string) {
   for (const item of items) {
     const key = getKey(item);
     if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
+    groups.get(key)!.push(item);
   }
   return groups;
 }
@@ -84,7 +84,7 @@ function readVocabulary(language: LanguageCode) {
   );
   const sensesByText = groupBy(senses, ({ text }) => text);
   for (const sense of senses) {
-    const classIds = sensesByText.get(sense.text).flatMap(({ memberships }) => [...memberships.keys()]);
+    const classIds = sensesByText.get(sense.text)!.flatMap(({ memberships }) => [...memberships.keys()]);
     for (const id of classIds) {
       if (!sense.memberships.has(id) && !traitIds.has(id)) sense.memberships.set(id, 'maybe');
     }
@@ -119,7 +119,7 @@ export function listArguableAnswers(senses: Sense[], { traitIds }: Vocabulary) {
 /** Solves an item from its words alone. Returns undefined if no class singles out a word. */
 export function findOutsider(words: string[], { sensesByText, entries }: Vocabulary) {
   const listMemberships = (word: string, id: string) =>
-    sensesByText.get(word).map(({ memberships }) => memberships.get(id));
+    sensesByText.get(word)!.map(({ memberships }) => memberships.get(id));
   return words.find((word) =>
     entries.some(
       ({ id }) =>

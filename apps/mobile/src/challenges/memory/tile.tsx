@@ -30,7 +30,9 @@ export const LightTile = memo(function LightTile({ tile, side, isLit, input }: L
   const unlitColor = use(SchemeContext) === 'dark' ? palette.tint : palette.card;
 
   function getStyle(isPressed: boolean): StyleProp<ViewStyle> {
-    const isRaised = input?.isEnabled && !isPressed;
+    // A tile rises as soon as its tap has lit it. A second tap on it is ignored.
+    const isSunk = isPressed && !isLit;
+    const isRaised = input?.isEnabled && !isSunk;
     const litStyle: ViewStyle = {
       backgroundColor: palette.memory,
       boxShadow: [
@@ -39,7 +41,7 @@ export const LightTile = memo(function LightTile({ tile, side, isLit, input }: L
       ],
     };
     return [
-      input?.isEnabled && getLipStyle(palette.tintLip, isPressed),
+      input?.isEnabled && getLipStyle(palette.tintLip, isSunk),
       isLit || isPressed ? litStyle : { backgroundColor: unlitColor },
       getCellStyle(side),
     ];

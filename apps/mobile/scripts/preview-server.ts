@@ -1,4 +1,3 @@
-import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -7,18 +6,10 @@ import handleRequest from 'serve-handler';
 
 import { APP_ROOT } from './production-bundles';
 
-/** Writes a minified web build to `<projectDirectory>/dist`. */
-export function exportWebBuild(projectDirectory: string): void {
-  execSync(`npm run expo -- export -p web --output-dir dist ${projectDirectory}`, {
-    cwd: APP_ROOT,
-    stdio: 'pipe',
-  });
-}
-
-/** Serves `<projectDirectory>/dist` on a free loopback port until the process exits, and returns its URL. */
-export async function serveWebBuild(projectDirectory: string): Promise<string> {
+/** Serves the output of `npm run build:preview` on a free loopback port until the process exits. Returns its URL. */
+export async function servePreview(): Promise<string> {
   const options = {
-    public: join(APP_ROOT, projectDirectory, 'dist'),
+    public: join(APP_ROOT, 'dev/dist'),
     rewrites: [{ source: '**', destination: '/index.html' }],
   };
   const server = createServer((request, response) => handleRequest(request, response, options));
