@@ -13,9 +13,6 @@ import { TextStorage } from '@/storage/text-storage';
 import { createPersistenceMiddleware, Persistence } from './persistence';
 import { rootReducer, type RootState } from './root-reducer';
 
-// The development checks would otherwise traverse years of records on every action.
-const DEV_CHECK_OPTIONS = { ignoredPaths: ['records'], warnAfter: 1000 };
-
 type ThunkServices = Services & { persistence: Persistence };
 
 export type { RootState };
@@ -36,8 +33,13 @@ export function openStore(services: Services): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, persistence } },
-        immutableCheck: DEV_CHECK_OPTIONS,
-        serializableCheck: { ...DEV_CHECK_OPTIONS, ignoredActionPaths: ['payload.records'] },
+        // Either check would traverse years of `records` on every action. Immer freezes the other slices.
+        immutableCheck: false,
+        serializableCheck: {
+          ignoredPaths: ['records'],
+          ignoredActionPaths: ['payload.records'],
+          warnAfter: 1000,
+        },
       }).concat(createPersistenceMiddleware(persistence)),
   });
   void persistence.load();
