@@ -45,6 +45,7 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
     accessTo(levels, isPremium, nextLevel) === 'open'
       ? { label: t('result.nextLevel'), onPress: () => router.replace(playHref(nextLevel, from)) }
       : { label: t('result.goPremium'), onPress: () => router.navigate('/paywall') };
+  const endless = { label: t('endless.start'), onPress: () => router.replace(`/endless/${categoryId}`) };
   const retry = { label: t('result.retry'), onPress: () => router.replace(playHref(session, from)) };
   const retryRelaxed = {
     label: t('result.retryRelaxed'),
@@ -56,7 +57,7 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
   };
   const actions = (
     isPass(session.accuracy)
-      ? [isNextUnlocked && next, retry, back]
+      ? [isNextUnlocked ? next : endless, retry, back]
       : [retry, offersRelaxed && retryRelaxed, isNextUnlocked && next, back]
   ).filter((action) => action !== false);
 

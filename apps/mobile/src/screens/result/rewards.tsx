@@ -36,19 +36,16 @@ export function NewAchievements({ ids }: { ids: AchievementId[] }): ReactNode {
   ));
 }
 
-/** Previews the level that a pass unlocked, or Endless after the last level. */
+/** Previews the level that a pass unlocked, or Endless. A first pass of the last level is a milestone instead. */
 export function NextLevelPreview({ result: { session, gains } }: { result: LastResult }): ReactNode {
   const { t } = useTranslation();
   const { categoryId, level } = session;
   const cover = <CategoryCover categoryId={categoryId} style={styles.cover} />;
   if (level === TOP_LEVEL) {
     return (
-      <RowCard
-        picture={cover}
-        title={t(gains.completed ? 'category.endless' : 'result.categoryComplete')}
-        detail={t('result.tryEndless')}
-        onPress={() => router.replace(`/endless/${categoryId}`)}
-      />
+      !gains.completed && (
+        <RowCard picture={cover} title={t('result.categoryComplete')} detail={t('result.tryEndless')} />
+      )
     );
   }
   return (
