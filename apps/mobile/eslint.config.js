@@ -67,6 +67,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/i18n/language-assets.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.jsonc$'] }] },
+  },
+  {
     files: ['src/{state,storage,backup}/**/*.ts'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },

@@ -3,21 +3,26 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { createAnimatedComponent, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { Appear } from './components/appear';
 import { runWhenIdle } from './components/idle';
 import { layout } from './components/layout';
 
 function listLoadSteps(): (() => unknown)[] {
-  const sourceModules = require.context(
-    '.',
-    true,
-    /^\.\/(app|challenges|components|modes|rules|runner|screens|services)\/(?!.*__tests__)[^.]+\.tsx?$/,
-  );
+  // Every source file except tests and `.web` variants.
+  const sourceModules = require.context('.', true, /^(?!.*__tests__)\.[^.]+\.tsx?$/);
   return [
-    ...sourceModules.keys().map((path) => () => sourceModules(path)),
-    // With inline requires, a library is evaluated when one of its exports is first read.
+    // With inline requires, reading an export evaluates it. The largest libraries get their own steps.
+    () => scheduleOnUI,
+    () => withTiming,
+    () => useAnimatedStyle,
+    () => createAnimatedComponent,
+    () => Path,
     () => [createAudioPlayer, useKeepAwake, router, AccessibilityInfo],
+    ...sourceModules.keys().map((path) => () => sourceModules(path)),
   ];
 }
 
@@ -34,6 +39,6 @@ export function Preloader(): ReactNode {
     }
     return () => cancelStep();
   }, []);
-  // Reanimated evaluates more than half of its modules when the first animated view mounts.
+  // Reanimated finishes its setup when the first animated view mounts.
   return isLoaded && <Appear style={layout.hidden} />;
 }

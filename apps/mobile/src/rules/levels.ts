@@ -63,7 +63,7 @@ export function updateLevelProgress(previous: LevelProgress | undefined, session
 
 /** A category's played levels, lowest first. */
 export function playedIn(levels: PlayedLevels, categoryId: CategoryId): LevelProgress[] {
-  return LEVEL_NUMBERS.flatMap((level) => progressAt(levels, { categoryId, level }) ?? []);
+  return LEVEL_KEYS[categoryId].flatMap((key) => levels[key] ?? []);
 }
 
 // Built once: a replay calls `highestPassed` up to 24 times for each session.

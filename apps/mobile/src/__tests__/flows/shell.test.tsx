@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { displayToast } from '@/components/toasts';
+import { runWhenIdle } from '@/components/idle';
 import { CATEGORY_IDS } from '@/rules/categories';
 import { readJsonAsset } from '@/services/json-asset';
 
@@ -92,6 +93,27 @@ test('a toast shown before the insets arrive clears the notch and the Close butt
   await app.resize(393, 852);
   inset.restore();
   expect(screen.getByTestId('toast')).toHaveStyle({ marginTop: 59 + 68 });
+});
+
+describe("Home's tiles", () => {
+  const runAtOnce = jest.mocked(runWhenIdle).getMockImplementation();
+  let idleTasks;
+  beforeEach(() => {
+    idleTasks = [];
+    jest.mocked(runWhenIdle).mockImplementation((task) => void idleTasks.push(task));
+  });
+  afterEach(() => jest.mocked(runWhenIdle).mockImplementation(runAtOnce));
+
+  test('mount at once only on the first screen', async () => {
+    const app = await launchApp({ device: { width: 375, height: 667 } });
+    expect(await app.readElements(/^tile-/)).toHaveLength(4);
+  });
+
+  test('are all mounted after the idle tasks', async () => {
+    const app = await launchApp({ device: { width: 375, height: 667 } });
+    await act(async () => idleTasks.forEach((task) => task()));
+    expect(await app.readElements(/^tile-/)).toHaveLength(8);
+  });
 });
 
 test('the app opens in English if the language pack is unreadable', async () => {

@@ -21,8 +21,39 @@ const TABS = [
 // iOS has no accessibility trait for the role `tab`.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onSelect(route: string): void;
+}
+
+function TabButton({ tab: { route, name, icon }, isSelected, onSelect }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { tint } = usePalette();
+  const label = t(`tabs.${name}`);
+  const color = isSelected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onSelect(route)}
+      style={(isPressed) => [
+        layout.centered,
+        styles.tab,
+        (isSelected || isPressed) && { backgroundColor: tint },
+      ]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="micro" color={color} align="center" maxScale={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
   return (
     <View
@@ -32,30 +63,14 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       ]}
     >
       <View role="tablist" style={[layout.column, styles.tabs]}>
-        {TABS.map(({ route, name, icon }) => {
-          const selected = state.routes[state.index].name === route;
-          const color = selected ? 'brand' : 'muted';
-          return (
-            <Touchable
-              key={route}
-              role={TAB_ROLE}
-              aria-selected={selected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={t(`tabs.${name}`)}
-              onPress={() => navigation.navigate(route)}
-              style={(isPressed) => [
-                layout.centered,
-                styles.tab,
-                (selected || isPressed) && { backgroundColor: palette.tint },
-              ]}
-            >
-              <Icon icon={icon} color={color} />
-              <Text variant="micro" color={color} align="center" maxScale={1}>
-                {t(`tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.route}
+            tab={tab}
+            isSelected={state.routes[state.index].name === tab.route}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );
@@ -63,15 +78,15 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 /** Hides an inactive tab on the web, where a covered view still receives keyboard focus. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const focused = useIsFocused();
-  return <View style={focused || Platform.OS !== 'web' ? layout.fill : layout.hidden}>{children}</View>;
+  const isFocused = useIsFocused();
+  return <View style={isFocused ? layout.fill : layout.hidden}>{children}</View>;
 }
 
 export function TabNavigator(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={Platform.OS === 'web' ? ({ children }) => <TabScene>{children}</TabScene> : undefined}
       tabBar={(props) => <TabStrip {...props} />}
     >
       {TABS.map(({ route }) => (

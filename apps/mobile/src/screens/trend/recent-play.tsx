@@ -21,7 +21,7 @@ import { useLatestSessions } from './use-latest-sessions';
 import { VerdictLine } from './verdict-line';
 
 function getMinRowOffset(rowIndex: number): number {
-  return 600 + 50 * rowIndex;
+  return 640 + 50 * rowIndex;
 }
 
 function SessionRow({ session }: { session: Session }): ReactNode {

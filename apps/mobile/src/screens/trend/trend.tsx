@@ -78,7 +78,7 @@ function TrendScreen({ categoryId }: InCategory): ReactNode {
       ) : (
         <>
           <SpanCard categoryId={categoryId} points={points} today={today} />
-          <Deferred>
+          <Deferred minOffset={300}>
             <RecentPlay categoryId={categoryId} points={points} today={today} />
           </Deferred>
         </>

@@ -1,4 +1,4 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -9,11 +9,11 @@ import { storeBilling } from '../../../../store-billing';
 import { installFakeIap, NATIVE_CALLS } from '../../../../test/fake-iap-module';
 import { openTestStore } from '../../../../test/open-test-store';
 import { StandInStorage } from '../../../../test/stand-in-storage';
-import { useEntitlementSync } from '../use-entitlement-sync';
+import { EntitlementSync } from '../entitlement-sync';
 
 async function launchSync(storage = new StandInStorage()) {
   const store = await openTestStore({ billing: storeBilling, storage });
-  const { unmount } = renderHook(useEntitlementSync, {
+  const { unmount } = render(<EntitlementSync />, {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
   });
   await new Promise((resolve) => setTimeout(resolve));
