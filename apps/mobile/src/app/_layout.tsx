@@ -8,6 +8,8 @@ export { StackNavigator as default } from '@/screens/shell/stack-navigator';
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** A re-export would evaluate `Crashed`, and with it the SVG library, at launch. */
-export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+function LazyCrashed(props: ErrorBoundaryProps): ReactNode {
   return <Crashed {...props} />;
 }
+
+export { LazyCrashed as ErrorBoundary };
