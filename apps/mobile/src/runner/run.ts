@@ -90,7 +90,10 @@ export class Run {
     if (state.scene !== 'explanation') this.timer.start();
   };
 
-  playStageCue = (cue: Cue): void => this.options.playCue(cue);
+  /** Silent after the answer, so that continued tapping does not mask the verdict's cue. */
+  playStageCue = (cue: Cue): void => {
+    if (isTrialUnanswered(this.state)) this.options.playCue(cue);
+  };
 
   submitAnswer = (answer: unknown, touchTimeMs: number): void => {
     if (this.state.status !== 'running' || !isTrialUnanswered(this.state)) return;

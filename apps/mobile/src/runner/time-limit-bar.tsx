@@ -21,8 +21,7 @@ import { usePalette } from '@/theme/scheme';
 import { radius, space, type ColorName } from '@/theme/tokens';
 
 import type { Run } from './run';
-import { isAwaitingAnswer } from './run-state';
-import { useDeferredRunState } from './use-run';
+import { useDeferredRunState, useRunState } from './use-run';
 
 const WARNING_FRACTION = 0.3;
 const MAX_WARNING_MS = 5000;
@@ -39,7 +38,12 @@ export function TimeLimitBar({ run, limitMs, hue }: TimeLimitBarProps): ReactNod
   const { t } = useTranslation();
   const palette = usePalette();
   const transformOrigin = useFlowDirection() === 'rtl' ? 'right' : 'left';
-  const isRunning = useDeferredRunState(run, isAwaitingAnswer);
+  const hasStarted = useRunState(
+    run,
+    ({ status, moment }) => status === 'running' && moment.phase === 'answer',
+  );
+  const isJudged = useDeferredRunState(run, ({ verdict }) => verdict !== null);
+  const isRunning = hasStarted && !isJudged;
   const [seconds, setSeconds] = useState(Math.ceil(limitMs / 1000));
   const [isNearEnd, setIsNearEnd] = useState(false);
   const fraction = useSharedValue(1);

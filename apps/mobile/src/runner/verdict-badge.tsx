@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/announced';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/ui/text';
 import { VerdictMark } from '@/components/ui/verdict-mark';
@@ -10,50 +9,59 @@ import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import type { Run } from './run';
-import { useRunState } from './use-run';
+import type { RunState } from './run-state';
 
 /** The height that a parent reserves for the badge, before `sizeScale`. */
 export const VERDICT_HEIGHT = 24;
 
-interface VerdictBadgeProps {
-  run: Run;
-  children?: ReactNode;
+type Outcome = 'right' | 'wrong' | 'late';
+
+function getOutcome({ scene, verdict }: RunState): Outcome | null {
+  if (scene !== 'trial' || !verdict) return null;
+  if (verdict.correct) return 'right';
+  return verdict.answer === null ? 'late' : 'wrong';
 }
 
-interface ConnectedBadgeProps extends VerdictBadgeProps {
-  labels: Record<'right' | 'wrong' | 'late', string>;
-}
-
-function ConnectedBadge({ run, labels, children }: ConnectedBadgeProps): ReactNode {
+/**
+ * Shows the verdict of the current trial, and `children` at all other times. It is all that an answer renders
+ * at once. It avoids `useRunState` and `Announced`, whose effects would add two tree traversals to that commit.
+ */
+export function VerdictBadge({ run, children }: { run: Run; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const palette = usePalette();
-  const verdict = useRunState(run, (state) => (state.scene === 'trial' ? state.verdict : null));
-  if (!verdict) return children;
+  const [outcome, setOutcome] = useState(() => getOutcome(run.getState()));
+  const labels = useMemo(
+    () => ({ right: t('play.right'), wrong: t('play.wrong'), late: t('play.late') }),
+    [t],
+  );
 
-  const { correct, answer } = verdict;
-  const text = labels[correct ? 'right' : answer === null ? 'late' : 'wrong'];
+  useEffect(
+    () =>
+      run.subscribe(() => {
+        const state = run.getState();
+        const nextOutcome = getOutcome(state);
+        setOutcome(nextOutcome);
+        if (nextOutcome && state.status === 'running')
+          AccessibilityInfo.announceForAccessibility(labels[nextOutcome]);
+      }),
+    [run, labels],
+  );
+  if (!outcome) return children;
+
+  const isCorrect = outcome === 'right';
   const colors = {
-    backgroundColor: correct ? palette.good : palette.bad,
+    backgroundColor: isCorrect ? palette.good : palette.bad,
     // Separates the badge from the time limit bar behind it.
     boxShadow: [{ offsetX: 0, offsetY: 0, spreadDistance: 3, color: palette.page }],
   };
   return (
-    <Announced role="alert" message={text} style={[layout.tightRow, styles.badge, colors]}>
-      <VerdictMark correct={correct} color={palette.onBrand} size={12} />
+    <View role="alert" style={[layout.tightRow, styles.badge, colors]}>
+      <VerdictMark correct={isCorrect} color={palette.onBrand} size={12} />
       <Text testID="verdict" variant="caption" bold color="onBrand" maxScale={1.25}>
-        {text}
+        {labels[outcome]}
       </Text>
-    </Announced>
+    </View>
   );
-}
-
-/**
- * Shows the verdict of the current trial, and `children` at all other times. It is all that an answer
- * renders synchronously, so its labels are translated in advance.
- */
-export function VerdictBadge(props: VerdictBadgeProps): ReactNode {
-  const { t } = useTranslation();
-  const labels = { right: t('play.right'), wrong: t('play.wrong'), late: t('play.late') };
-  return <ConnectedBadge {...props} labels={labels} />;
 }
 
 const styles = StyleSheet.create({

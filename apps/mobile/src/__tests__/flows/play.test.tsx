@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { LiveStage } from '@/runner/live-stage';
 
@@ -82,6 +83,13 @@ describe('Memory', () => {
 });
 
 describe('an answer', () => {
+  test('has its verdict announced once', async () => {
+    const app = await startFirstLevel('numeric');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await PLAYERS.numeric.answerTrial(app, false);
+    expect(announce.mock.calls).toEqual([['Wrong']]);
+  });
+
   test('is not given by a finger that slides off', async () => {
     const app = await startFirstLevel('numeric');
     const finger = await app.putFingerDown('option-0');

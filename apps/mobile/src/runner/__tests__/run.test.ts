@@ -183,6 +183,13 @@ describe('verdict', () => {
 });
 
 describe('cues', () => {
+  test('of the stage are silent during a verdict', () => {
+    const { run, playCue } = startLevel();
+    answerEchoTrial(run, false);
+    run.playStageCue('tap');
+    expect(playCue).toHaveBeenLastCalledWith('wrong', { vibrates: true });
+  });
+
   test('vibrate only for answers', () => {
     const { run, playCue } = startLevel(STEP_RULES);
     answerEchoTrial(run);
