@@ -1,5 +1,11 @@
 import type { LevelRef } from './categories';
-import { chooseLevel, CIRCUIT_ROLES, planLevels, type CircuitRole, type PlanningContext } from './circuit-planner';
+import {
+  chooseLevel,
+  CIRCUIT_ROLES,
+  planLevels,
+  type CircuitRole,
+  type PlanningContext,
+} from './circuit-planner';
 import { dayOf, type DayKey } from './dates';
 import { highestUnlocked, levelKey, progressAt, type PlayedLevels } from './levels';
 import type { Session } from './session';
@@ -60,24 +66,33 @@ export function getCircuit(stored: Circuit | null, context: PlanningContext): Ci
   return { ...stored, isPremium, steps: replanUnplayedSteps(stored.steps, context) };
 }
 
+/** Whether `step` stays locked until the level `previous` is passed. */
+function isLockedBy(step: LevelRef, previous: LevelRef, levels: PlayedLevels): boolean {
+  return step.categoryId === previous.categoryId && step.level > highestUnlocked(levels, step.categoryId);
+}
+
 /** Counts `session` for the step on its level, if there is one. `levels` includes the session. */
 export function recordCircuitSession(circuit: Circuit, session: Session, levels: PlayedLevels): Circuit {
   const matches = circuit.steps.filter((step) => levelKey(step) === levelKey(session));
   const playedStep = matches.find((step) => !isStepPlayed(step)) ?? matches.at(-1);
-  const maxLevel = highestUnlocked(levels, session.categoryId);
   const steps = circuit.steps.map((step) => {
     if (step === playedStep) return { ...step, accuracy: Math.max(step.accuracy ?? 0, session.accuracy) };
     // A step that the session failed to unlock becomes a retry.
-    const isLocked = step.categoryId === session.categoryId && step.level > maxLevel;
-    return isLocked ? { ...step, level: maxLevel } : step;
+    return isLockedBy(step, session, levels) ? { ...step, level: session.level } : step;
   });
   return { ...circuit, steps };
 }
 
 /** Returns the circuit with another level at `stepIndex`, or null if that step can't be swapped. */
-export function swapCircuitStep(circuit: Circuit, stepIndex: number, context: PlanningContext): Circuit | null {
+export function swapCircuitStep(
+  circuit: Circuit,
+  stepIndex: number,
+  context: PlanningContext,
+): Circuit | null {
   const swapped = circuit.steps[stepIndex];
   if (circuit.isSwapUsed || isStepPlayed(swapped)) return null;
+  if (circuit.steps.some((step) => step !== swapped && isLockedBy(step, swapped, context.levels)))
+    return null;
   const ref = chooseLevel(context, swapped.role, circuit.steps);
   if (circuit.steps.some((step) => levelKey(step) === levelKey(ref))) return null;
   const steps = circuit.steps.map((step) => (step === swapped ? createStep(context, step.role, ref) : step));

@@ -281,6 +281,13 @@ describe('after an import on a new device', () => {
     await app.tap({ text: 'Restore purchase' });
     expect(screen.getByTestId('level-2')).toHaveTextContent(/Play$/);
   });
+
+  test('a locked level with sessions starts once the purchase is restored', async () => {
+    const app = await importSession({ categoryId: 'speed' });
+    await app.openRoute('/play/speed/1');
+    await app.tap({ text: 'Restore purchase' });
+    expect(await app.isVisible('countdown')).toBe(true);
+  });
 });
 
 describe('the entitlement', () => {

@@ -7,7 +7,7 @@ import { selectLevels } from '@/state/records';
 
 import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
-import { waitForVerdict } from '../../../test/players/session';
+import { startRun, waitForVerdict } from '../../../test/players/session';
 
 /** Opens the run at `route` as a premium player, and waits for its first trial. */
 async function launchRun(route, options) {
@@ -236,6 +236,14 @@ describe('Endless', () => {
     await playSums(app, 'xxx');
     expect(await readText(app, 'endless-best')).toBe('1');
     expect(screen.getByText('2 more for a new best')).toBeOnTheScreen();
+  });
+
+  test("shows a new game's lesson only before the first run", async () => {
+    const app = await launchApp({ route: '/endless/numeric', premium: true });
+    await startRun(app);
+    await playSums(app, 'xxx');
+    await app.pressControl('play-again');
+    expect(await app.isVisible('countdown')).toBe(true);
   });
 
   test('leads to a Review of its misses', async () => {

@@ -134,6 +134,12 @@ describe('a swap', () => {
     expect(swapCircuitStep(playStep(circuit, 0, 2, LEVEL_5_CONTEXT), 0, LEVEL_5_CONTEXT)).toBeNull();
   });
 
+  test('is refused for the step that unlocks a later one', () => {
+    const firstCircuit = getCircuit(null, createContext([]));
+    const context = createContext(passLevels(['logic'], 1));
+    expect(swapCircuitStep(playStep(firstCircuit, 1, 10, context), 0, context)).toBeNull();
+  });
+
   test('is refused when no other level is open', () => {
     const context = createContext([]);
     expect(swapCircuitStep(getCircuit(null, context), 0, context)).toBeNull();

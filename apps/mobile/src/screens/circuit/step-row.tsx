@@ -15,6 +15,7 @@ import { PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';
+import { useWindowClass } from '@/theme/window-class';
 
 import { levelTitle, playHref } from '../level-links';
 import { StarScore } from '../star-score';
@@ -31,6 +32,7 @@ function describeGoal(t: TFunction, { role, previousBest }: CircuitStep): string
 export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const { isWide, isCompact } = useWindowClass();
   const isOpen = useAppSelector((state) => selectAccess(state, step) === 'open');
   const { accuracy, previousBest } = step;
   const title = levelTitle(t, step);
@@ -42,7 +44,9 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
         style={[layout.fill, !isNarrow && layout.row, styles.card]}
         onPress={isOpen && accuracy === null ? () => router.replace(playHref(step, 'circuit')) : undefined}
       >
-        {!isNarrow && <StepCover step={step} size={styles.cover} />}
+        {!isNarrow && (
+          <StepCover step={step} size={isWide && !isCompact ? styles.largeCover : styles.cover} />
+        )}
         <View style={!isNarrow && layout.fill}>
           <Text variant="caption" bold color={step.categoryId} maxScale={1.5}>
             {getRoleName(t, step)}
@@ -81,4 +85,5 @@ const styles = StyleSheet.create({
   row: { gap: space.sm },
   card: { padding: space.md },
   cover: { width: 60, height: 52 },
+  largeCover: { width: 224, height: 140 },
 });

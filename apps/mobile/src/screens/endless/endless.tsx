@@ -18,25 +18,24 @@ function EndlessScreen({ categoryId }: InCategory): ReactNode {
   const title = t('endless.gameTitle', { category: t(`categories.${categoryId}.name`) });
 
   if (!isPremium) return <Redirect href="/paywall" />;
-  if (outcome) {
-    return (
-      <EndlessSummary
-        {...outcome}
-        categoryId={categoryId}
-        title={title}
-        onPlayAgain={() => setOutcome(null)}
-      />
-    );
-  }
   return (
     <AccessGuard categoryId={categoryId} level={1} startLabel={t('endless.start')}>
-      <EndlessRun
-        key={restartCount}
-        categoryId={categoryId}
-        title={title}
-        onFinish={setOutcome}
-        onRestart={() => setRestartCount(restartCount + 1)}
-      />
+      {outcome ? (
+        <EndlessSummary
+          {...outcome}
+          categoryId={categoryId}
+          title={title}
+          onPlayAgain={() => setOutcome(null)}
+        />
+      ) : (
+        <EndlessRun
+          key={restartCount}
+          categoryId={categoryId}
+          title={title}
+          onFinish={setOutcome}
+          onRestart={() => setRestartCount(restartCount + 1)}
+        />
+      )}
     </AccessGuard>
   );
 }

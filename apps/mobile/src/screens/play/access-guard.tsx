@@ -8,19 +8,22 @@ import { Button } from '@/components/ui/button';
 import { TopBar } from '@/components/top-bar';
 import { useTranslation } from '@/i18n/use-translation';
 import type { LevelRef } from '@/rules/categories';
-import { playedIn } from '@/rules/levels';
+import { playedIn, progressAt } from '@/rules/levels';
 import { PASS_MARK } from '@/rules/session';
 import { selectAccess } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
 import { selectLevels } from '@/state/records';
 
 import { Lesson } from '../how-to-play/lesson';
+import { RestoreButton } from '../paywall/restore-button';
 
 function LockedLevel({ categoryId, level, needsPremium }: LevelRef & { needsPremium: boolean }): ReactNode {
   const { t } = useTranslation();
+  const hasSessions = progressAt(useAppSelector(selectLevels), { categoryId, level }) !== undefined;
   const footer = (
     <>
       {needsPremium && <Button label={t('howTo.unlock')} onPress={() => router.replace('/paywall')} />}
+      {needsPremium && hasSessions && <RestoreButton />}
       <Button
         tone="soft"
         label={t('result.backToCategory')}
