@@ -11,11 +11,16 @@ export function countAnswersToPass(session: Session): number {
   return Math.max(0, passingCount - session.correct);
 }
 
-/** True after repeated failures of a level, or if most of `misses` are timeouts, whose answer is null. */
-export function shouldOfferRelaxedPace(
-  consecutiveFailures: number,
-  misses: readonly { answer: unknown }[],
-): boolean {
-  const timeoutCount = misses.filter(({ answer }) => answer === null).length;
-  return consecutiveFailures >= FAILURES_BEFORE_RELAXED_OFFER || timeoutCount > misses.length / 2;
+type Misses = readonly { answer: unknown }[];
+
+export function countTimeouts(misses: Misses): number {
+  return misses.filter(({ answer }) => answer === null).length;
+}
+
+export function areMostlyTimeouts(misses: Misses): boolean {
+  return countTimeouts(misses) > misses.length / 2;
+}
+
+export function shouldOfferRelaxedPace(consecutiveFailures: number, misses: Misses): boolean {
+  return consecutiveFailures >= FAILURES_BEFORE_RELAXED_OFFER || areMostlyTimeouts(misses);
 }

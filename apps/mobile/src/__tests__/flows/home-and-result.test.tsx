@@ -89,4 +89,12 @@ describe('Result', () => {
       settings: { relaxed: false },
     });
   });
+
+  test('names Relaxed pace, and leads with it after a failure at that pace', async () => {
+    const app = await launchApp({ route: '/play/patterns/1?from=lesson&pace=relaxed', premium: true });
+    await playSession(app, PLAYERS.patterns, 4);
+    expect(screen.getByText('Patterns · Level 1 · Relaxed pace')).toBeOnTheScreen();
+    const labels = (await app.readElements({ role: 'button' })).map(({ label }) => label);
+    expect(labels.slice(-3)).toEqual(['Retry relaxed', 'Retry', 'Back to category']);
+  });
 });

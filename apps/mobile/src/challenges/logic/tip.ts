@@ -37,7 +37,7 @@ export function getLogicTip(misses: Miss[], t: TFunction): Tip {
   });
   const counts = { count, total: misses.length };
   const advice = t(`logic.tips.advice.${kind}`);
-  if (kind === 'timeout') return { finding: t('logic.tips.timeout', counts), advice };
+  if (kind === 'timeout') return { finding: t('result.timeout', counts), advice };
   const [clue] = misses.flatMap((miss) => listBrokenClues(miss, CLUE_GROUPS[kind]));
   return { finding: t('logic.tips.brokenClue', { ...counts, clue: formatClue(t, clue) }), advice };
 }

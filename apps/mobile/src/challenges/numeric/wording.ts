@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { LANGUAGES, type LanguageCode } from '@/i18n/languages';
+import { areMostlyTimeouts, countTimeouts } from '@/rules/failure';
 
 import type { Attempt, Explanation, Tip } from '../challenge';
 import { findCommonMistake } from '../common-mistake';
@@ -63,7 +64,9 @@ export function getNumericTip(misses: Attempt<NumericTrial, number>[], t: TFunct
     addition: ({ trial }) => isPlainSum(trial, '+'),
   });
   return {
-    finding: t(`numeric.tips.${kind}.finding`, { count, total: misses.length }),
+    finding: areMostlyTimeouts(misses)
+      ? t('result.timeout', { count: countTimeouts(misses), total: misses.length })
+      : t(`numeric.tips.${kind}.finding`, { count, total: misses.length }),
     advice: t(`numeric.tips.${kind}.advice`),
   };
 }

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { areMostlyTimeouts, countTimeouts } from '@/rules/failure';
+
 import type { Attempt, Tip } from '../challenge';
 import { findCommonMistake } from '../common-mistake';
 import type { SeriesFamily } from './families';
@@ -75,7 +77,9 @@ export function getPatternsTip(misses: PatternsAttempt[], t: TFunction): Tip {
     steady: matchFamilies('smallStep', 'largeStep'),
   });
   return {
-    finding: t(`patterns.tips.${kind}.finding`, { count, total: misses.length }),
+    finding: areMostlyTimeouts(misses)
+      ? t('result.timeout', { count: countTimeouts(misses), total: misses.length })
+      : t(`patterns.tips.${kind}.finding`, { count, total: misses.length }),
     advice: t(`patterns.tips.${kind}.advice`),
   };
 }

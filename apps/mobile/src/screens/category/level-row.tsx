@@ -6,22 +6,20 @@ import { CHALLENGES } from '@/challenges/catalog';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { StarRow } from '@/components/ui/stars';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useIsNarrow } from '@/components/use-is-narrow';
-import { useLocale } from '@/i18n/use-locale';
 import { useTranslation } from '@/i18n/use-translation';
 import { getLevelConfig } from '@/modes/level-config';
 import type { LevelRef } from '@/rules/categories';
 import type { LevelAccess } from '@/rules/levels';
 import { isPass, PASS_MARK } from '@/rules/session';
-import { countStars } from '@/rules/stars';
 import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
 import { playHref } from '../level-links';
+import { StarScore } from '../star-score';
 
 type LevelStatus = 'passed' | 'open' | 'locked';
 
@@ -36,18 +34,6 @@ function LevelNumber({ categoryId, level, status }: LevelRef & { status: LevelSt
     <View aria-hidden style={[layout.centered, styles.number, { backgroundColor: colors[status].fill }]}>
       <Text variant="label" color={colors[status].text} maxScale={1.3}>
         {level}
-      </Text>
-    </View>
-  );
-}
-
-function PassedScore({ accuracy }: { accuracy: number }): ReactNode {
-  const { percent } = useLocale();
-  return (
-    <View style={styles.score}>
-      <StarRow count={countStars(accuracy)} />
-      <Text variant="caption" bold>
-        {percent(accuracy)}
       </Text>
     </View>
   );
@@ -104,7 +90,7 @@ export function LevelRow({
       </View>
       {access === 'premium' && <Tag icon="lock" color="muted" fill="page" label={t('common.premium')} />}
       {access === 'unearned' && !isNarrow && <Icon icon="lock" color="muted" size={18} />}
-      {access === 'open' && isPassed && <PassedScore accuracy={bestAccuracy} />}
+      {access === 'open' && isPassed && <StarScore accuracy={bestAccuracy} isInline={isNarrow} />}
       {isNext && (
         <View style={[styles.play, { backgroundColor: hue }]}>
           <Text variant="label" color="onBrand">
@@ -121,6 +107,5 @@ const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-start', gap: space.xs },
   fullWidth: { alignSelf: 'stretch' },
   number: { width: 40, height: 40, borderRadius: radius.pill },
-  score: { alignItems: 'flex-end', gap: 2 },
   play: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: radius.pill },
 });

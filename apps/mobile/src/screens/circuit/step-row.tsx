@@ -67,7 +67,7 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
             </Text>
           )}
         </View>
-        {accuracy !== null && <StarScore accuracy={accuracy} />}
+        {accuracy !== null && <StarScore accuracy={accuracy} isInline={isNarrow} />}
       </Card>
       {onSwap && (
         <IconButton

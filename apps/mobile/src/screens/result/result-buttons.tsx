@@ -39,7 +39,8 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
   const offersRelaxed =
     !isRelaxedByDefault &&
     dependsOnPace(session) &&
-    shouldOfferRelaxedPace(progressAt(levels, session)?.consecutiveFailures ?? 0, misses);
+    (session.relaxed ||
+      shouldOfferRelaxedPace(progressAt(levels, session)?.consecutiveFailures ?? 0, misses));
 
   const next =
     accessTo(levels, isPremium, nextLevel) === 'open'
@@ -55,10 +56,11 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
     label: t('result.backToCategory'),
     onPress: () => router.dismissTo(`/category/${categoryId}`),
   };
+  const bothRetries = session.relaxed ? [retryRelaxed, retry] : [retry, retryRelaxed];
   const actions = (
     isPass(session.accuracy)
       ? [isNextUnlocked ? next : endless, retry, back]
-      : [retry, offersRelaxed && retryRelaxed, isNextUnlocked && next, back]
+      : [...(offersRelaxed ? bothRetries : [retry]), isNextUnlocked && next, back]
   ).filter((action) => action !== false);
 
   const secondaryActions = actions.slice(from ? 0 : 1);

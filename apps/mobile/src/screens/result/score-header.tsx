@@ -72,6 +72,7 @@ export function ScoreHeader({ result }: { result: LastResult }): ReactNode {
       {isPassed && <MarginConfetti />}
       <Text variant="caption" color={secondaryColor} align="center">
         {levelTitle(t, result.session)}
+        {result.session.relaxed && ` · ${t('settings.relaxed')}`}
       </Text>
       <ResultStars count={countStars(accuracy)} size={starSize * sizeScale} />
       <Announced role="alert" message={`${percent(accuracy)}. ${headline}`}>

@@ -51,7 +51,7 @@ describe('the tip', () => {
   test.each([
     ['were off by exactly 10', 'cross a ten', createMiss('47 + 38 = ?', 85, 75)],
     ['were additions', 'Start from the larger', createMiss('47 + 38 = ?', 85, 84)],
-    ['were subtractions', 'Subtract in parts', createMiss('17 − 7 = ?', 10, null)],
+    ['were subtractions', 'Subtract in parts', createMiss('17 − 7 = ?', 10, 11)],
     ['were multiplications', 'Split the larger', createMiss('47 × 6 = ?', 282, 272)],
     ['had a missing number', 'Work backwards', createMiss('? × 7 = 56', 8, 9)],
     ['took more than one step', 'Finish one step', createMiss('9 × 7 − 25 = ?', 38, 48)],
@@ -60,6 +60,11 @@ describe('the tip', () => {
       finding: `2 of your 3 misses ${finding}.`,
       advice: expect.stringContaining(advice),
     });
+  });
+
+  test('counts the timeouts if they are most of the misses', () => {
+    const misses = [null, 8, null].map((given) => createMiss('4 + 3 = ?', 7, given));
+    expect(getNumericTip(misses, t).finding).toBe('2 of your 3 misses ran out of time.');
   });
 
   test('names the harder kind of sum on a tie', () => {

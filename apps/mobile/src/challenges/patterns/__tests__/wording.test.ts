@@ -59,3 +59,8 @@ test.each([
   const misses = families.split(' ').map((family) => ({ trial: { family } }));
   expect(getPatternsTip(misses, t)).toEqual({ finding, advice: expect.stringContaining(advice) });
 });
+
+test('the tip counts the timeouts if they are most of the misses', () => {
+  const misses = [null, 8, null].map((answer) => ({ trial: { family: 'geometric' }, answer }));
+  expect(getPatternsTip(misses, t).finding).toBe('2 of your 3 misses ran out of time.');
+});
