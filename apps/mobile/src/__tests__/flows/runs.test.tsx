@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { selectEndlessBest } from '@/state/endless';
 import { selectRecentWords } from '@/state/recent-words';
 import { selectLevels } from '@/state/records';
+import { PALETTES } from '@/theme/tokens';
 
 import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
@@ -56,6 +57,16 @@ describe('a level', () => {
     expect(await app.isVisible('pass-secured')).toBe(false);
     await playSums(app, '+');
     expect(await readText(app, 'pass-secured')).toBe('Pass secured');
+  });
+
+  test('turns its timer red for the last 30% of the time limit', async () => {
+    const app = await launchRun('/play/numeric/1');
+    const readTimerColors = async () =>
+      (await app.readElements({ role: 'timer' })).flatMap(({ colors }) => colors);
+    await app.advanceTime(6700);
+    expect(await readTimerColors()).not.toContain(PALETTES.light.bad);
+    await app.advanceTime(600);
+    expect(await readTimerColors()).toContain(PALETTES.light.bad);
   });
 
   test('counts a finger that lands in time and lifts after the limit', async () => {
