@@ -1,5 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Platform, View, type TextStyle, type ViewProps } from 'react-native';
+import { View, type TextStyle, type ViewProps } from 'react-native';
+
+import { getDirectionProps, SWAPS_TEXT_ALIGN } from './direction-props';
 
 type Direction = 'ltr' | 'rtl';
 
@@ -9,12 +11,10 @@ const DirectionContext = createContext<Direction | null>(null);
 
 /** Sets the reading direction of what it holds. Sums, series and boards are `ltr` in every language. */
 export function Flow({ direction, style, ...props }: ViewProps & { direction: Direction }): ReactNode {
-  // In a browser, a view with `dir` re-renders every view inside it, so only a change of direction gets one.
-  const dir = use(DirectionContext) === direction ? undefined : direction;
-  const directed = Platform.OS === 'web' ? { dir, style } : { style: [{ direction }, style] };
+  const isInherited = use(DirectionContext) === direction;
   return (
     <DirectionContext value={direction}>
-      <View {...props} {...directed} />
+      <View {...props} {...getDirectionProps({ direction, isInherited, style })} />
     </DirectionContext>
   );
 }
@@ -26,7 +26,6 @@ export function useFlowDirection(): Direction {
 export function useTextFlow(align: Alignment): TextStyle {
   const writingDirection = useFlowDirection();
   if (align === 'center') return { writingDirection, textAlign: 'center' };
-  // Phones swap left and right inside a right-to-left view; browsers don't.
-  const swapped = Platform.OS === 'web' && writingDirection === 'rtl';
-  return { writingDirection, textAlign: (align === 'start') === swapped ? 'right' : 'left' };
+  const startsOnRight = !SWAPS_TEXT_ALIGN && writingDirection === 'rtl';
+  return { writingDirection, textAlign: (align === 'start') === startsOnRight ? 'right' : 'left' };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -10,6 +9,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 import { radius, space, TAB_BAR_HEIGHT } from '@/theme/tokens';
+
+import { renderTabLayout } from './tab-layout';
 
 const TABS = [
   { route: 'index', name: 'home', icon: 'house' },
@@ -76,17 +77,11 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-/** Hides an inactive tab on the web, where a covered view still receives keyboard focus. */
-function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
-  return <View style={isFocused ? layout.fill : layout.hidden}>{children}</View>;
-}
-
 export function TabNavigator(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={Platform.OS === 'web' ? ({ children }) => <TabScene>{children}</TabScene> : undefined}
+      screenLayout={renderTabLayout}
       tabBar={(props) => <TabStrip {...props} />}
     >
       {TABS.map(({ route }) => (

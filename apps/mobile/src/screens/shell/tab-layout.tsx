@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return children;
+}
