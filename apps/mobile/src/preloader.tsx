@@ -10,6 +10,8 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { Appear } from './components/appear';
 import { runWhenIdle } from './components/idle';
 import { layout } from './components/layout';
+import { MARK_LOOKS } from './components/ui/choice-button';
+import { Icon } from './components/ui/icon';
 
 function listLoadSteps(): (() => unknown)[] {
   // Every source file except tests and `.web` variants.
@@ -39,6 +41,12 @@ export function Preloader(): ReactNode {
     }
     return () => cancelStep();
   }, []);
-  // Reanimated finishes its setup when the first animated view mounts.
-  return isLoaded && <Appear style={layout.hidden} />;
+  // Reanimated and the SVG library finish their setup when their first views mount.
+  return (
+    isLoaded && (
+      <Appear style={layout.hidden}>
+        <Icon icon={MARK_LOOKS.right.icon} />
+      </Appear>
+    )
+  );
 }

@@ -24,11 +24,28 @@ function getMinRowOffset(rowIndex: number): number {
   return 400 + 150 * rowIndex;
 }
 
-export function Home(): ReactNode {
-  const today = useToday();
+function CategoryGrid(): ReactNode {
   const levels = useAppSelector(selectLevels);
   const isPremium = useAppSelector(selectIsPremium);
   const columnCount = useColumnCount([4, 2]);
+  return (
+    <Grid columnCount={columnCount} getMinRowOffset={getMinRowOffset}>
+      {CATEGORY_IDS.map((categoryId) => (
+        <CategoryTile
+          key={categoryId}
+          categoryId={categoryId}
+          highestLevel={highestUnlocked(levels, categoryId)}
+          starCount={countCategoryStars(levels, categoryId)}
+          isUntried={playedIn(levels, categoryId).length === 0}
+          isPremium={isPremium}
+        />
+      ))}
+    </Grid>
+  );
+}
+
+export function Home(): ReactNode {
+  const today = useToday();
   return (
     <Page inTabs>
       <View style={layout.spread}>
@@ -40,18 +57,7 @@ export function Home(): ReactNode {
       <TodayCard today={today} />
       <ContinueCard />
       <CircuitCard today={today} />
-      <Grid columnCount={columnCount} getMinRowOffset={getMinRowOffset}>
-        {CATEGORY_IDS.map((categoryId) => (
-          <CategoryTile
-            key={categoryId}
-            categoryId={categoryId}
-            highestLevel={highestUnlocked(levels, categoryId)}
-            starCount={countCategoryStars(levels, categoryId)}
-            isUntried={playedIn(levels, categoryId).length === 0}
-            isPremium={isPremium}
-          />
-        ))}
-      </Grid>
+      <CategoryGrid />
     </Page>
   );
 }
