@@ -26,7 +26,7 @@ function LeadIn({ hue }: { hue: ColorName }): ReactNode {
     <Announced
       testID="lead-in"
       message={t('play.getReady')}
-      style={[layout.fill, layout.centered, layout.column]}
+      style={[layout.fill, layout.centered, layout.column, styles.transient]}
     >
       <Appear fromScale={0.7} fromOpacity={1}>
         <Text variant="title" color={hue} align="center">
@@ -66,6 +66,7 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
             layout.fill,
             isInColumn && [layout.column, isCompact ? styles.compactScene : styles.scene],
             status === 'resuming' && layout.hidden,
+            scene === 'countdown' && styles.transient,
           ]}
         >
           {scene === 'countdown' && (
@@ -82,5 +83,7 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
 
 const styles = StyleSheet.create({
   scene: { paddingBottom: space.lg },
+  // Android drops all touches while a finger rests on an unmounted view, so this one takes no touch.
+  transient: { pointerEvents: 'none' },
   compactScene: { paddingBottom: space.sm },
 });
