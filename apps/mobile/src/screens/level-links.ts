@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { LevelRef } from '@/rules/categories';
 
 /** `from` tells Play that the game was just taught, or tells Result to lead on through the circuit. */
-export function playHref(
+export function getPlayHref(
   { categoryId, level }: LevelRef,
   from?: 'lesson' | 'circuit',
   pace?: 'relaxed',
@@ -16,6 +16,6 @@ export function playHref(
 }
 
 /** "Memory · Level 3" */
-export function levelTitle(t: TFunction, { categoryId, level }: LevelRef): string {
+export function formatLevelTitle(t: TFunction, { categoryId, level }: LevelRef): string {
   return t('common.categoryLevel', { category: t(`categories.${categoryId}.name`), level });
 }

@@ -110,6 +110,13 @@ describe('an answer', () => {
     expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
   });
 
+  test('counts while another finger has rested on the screen since the countdown', async () => {
+    const app = await launchApp({ route: '/play/numeric/1?from=lesson', premium: true });
+    await app.putFingerDown('countdown');
+    await startRun(app);
+    expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
+  });
+
   test('counts in Flexibility while another finger has rested on a pile since the last card', async () => {
     const app = await startFirstLevel('flexibility');
     await PLAYERS.flexibility.answerTrial(app, true);

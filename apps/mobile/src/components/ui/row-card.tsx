@@ -18,20 +18,27 @@ interface RowCardProps {
   testID?: string;
 }
 
+/** A title over its detail, filling the width that a row has left. */
+export function RowLabel({ title, detail }: Pick<RowCardProps, 'title' | 'detail'>): ReactNode {
+  return (
+    <View style={layout.fill}>
+      <Text variant="label">{title}</Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** A card with one row: a picture, a title and, if it is pressable, a chevron. */
 export function RowCard({ picture, title, detail, onPress, testID }: RowCardProps): ReactNode {
   const isNarrow = useIsNarrow();
   return (
     <Card testID={testID} accessible onPress={onPress} style={[layout.row, styles.row]}>
       {!isNarrow && picture}
-      <View style={layout.fill}>
-        <Text variant="label">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowLabel title={title} detail={detail} />
       {onPress && !isNarrow && <Icon icon="chevron-right" color="muted" size={18} directional />}
     </Card>
   );

@@ -18,7 +18,7 @@ import { withOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
 
-import { playHref } from '../level-links';
+import { getPlayHref } from '../level-links';
 import { StarScore } from '../star-score';
 
 type LevelStatus = 'passed' | 'open' | 'locked';
@@ -63,7 +63,7 @@ export function LevelRow({
   const isNext = isHighestPlayable && !isPassed;
   const unpassedStatus = access === 'open' ? 'open' : 'locked';
   const openLevel = (): void =>
-    router.navigate(access === 'open' ? playHref({ categoryId, level }) : '/paywall');
+    router.navigate(access === 'open' ? getPlayHref({ categoryId, level }) : '/paywall');
 
   return (
     <Card

@@ -19,7 +19,7 @@ import { useAppSelector } from '@/state/hooks';
 import { GAME_COLORS, radius, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle, playHref } from '../level-links';
+import { formatLevelTitle, getPlayHref } from '../level-links';
 import { getRoleName } from './role-name';
 import { StepCover } from './step-cover';
 import { useCircuit } from './use-circuit';
@@ -35,14 +35,14 @@ function StepButton({ step }: { step: CircuitStep }): ReactNode {
   const isOpen = useAppSelector((state) => selectAccess(state, step) === 'open');
   const isPlayed = isStepPlayed(step);
   const roleName = getRoleName(t, step);
-  const labelParts = [roleName, levelTitle(t, step), ...(isPlayed ? [t('circuit.played')] : [])];
+  const labelParts = [roleName, formatLevelTitle(t, step), ...(isPlayed ? [t('circuit.played')] : [])];
   return (
     <View style={!isNarrow && layout.fill}>
       <Touchable
         testID="circuit-step"
         aria-label={labelParts.join(t('common.listSeparator'))}
         style={(isPressed) => [styles.step, getLipStyle(GAME_COLORS[step.categoryId].lip, isPressed, 3)]}
-        onPress={isOpen && !isPlayed ? () => router.navigate(playHref(step, 'circuit')) : openCircuit}
+        onPress={isOpen && !isPlayed ? () => router.navigate(getPlayHref(step, 'circuit')) : openCircuit}
       >
         <StepCover step={step} size={{ height: isWide ? 88 : 52 }} />
       </Touchable>

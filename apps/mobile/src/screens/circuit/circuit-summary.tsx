@@ -19,7 +19,7 @@ import { selectStreak } from '@/state/records';
 import { GOLD, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle, playHref } from '../level-links';
+import { formatLevelTitle, getPlayHref } from '../level-links';
 import { MarginConfetti } from '../result/confetti';
 import { useToday } from '../use-today';
 import { StepRow } from './step-row';
@@ -105,8 +105,8 @@ export function CircuitSummary(): ReactNode {
   const footer = offeredStep ? (
     <Button
       testID="onward"
-      label={t('circuit.next', { level: levelTitle(t, offeredStep) })}
-      onPress={() => router.replace(playHref(offeredStep, 'circuit'))}
+      label={t('circuit.next', { level: formatLevelTitle(t, offeredStep) })}
+      onPress={() => router.replace(getPlayHref(offeredStep, 'circuit'))}
     />
   ) : (
     <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />

@@ -8,7 +8,7 @@ import { findNextStep, getCircuitDate, type Circuit } from '@/rules/circuit';
 import type { DayKey } from '@/rules/dates';
 import type { Session } from '@/rules/session';
 
-import { levelTitle, playHref } from '../level-links';
+import { formatLevelTitle, getPlayHref } from '../level-links';
 import { useToday } from '../use-today';
 import { useCircuit } from './use-circuit';
 
@@ -17,8 +17,8 @@ function getNextLink(t: TFunction, circuit: Circuit, today: DayKey): { label: st
   if (!nextStep) return { label: t('circuit.finish'), href: `/circuit?date=${circuit.date}` };
   if (circuit.date !== today) return { label: t('circuit.details'), href: '/circuit' };
   return {
-    label: t('circuit.next', { level: levelTitle(t, nextStep) }),
-    href: playHref(nextStep, 'circuit'),
+    label: t('circuit.next', { level: formatLevelTitle(t, nextStep) }),
+    href: getPlayHref(nextStep, 'circuit'),
   };
 }
 

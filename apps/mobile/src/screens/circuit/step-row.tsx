@@ -17,7 +17,7 @@ import { useAppSelector } from '@/state/hooks';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle, playHref } from '../level-links';
+import { formatLevelTitle, getPlayHref } from '../level-links';
 import { StarScore } from '../star-score';
 import { getRoleName } from './role-name';
 import { StepCover } from './step-cover';
@@ -35,14 +35,14 @@ export function StepRow({ step, onSwap }: { step: CircuitStep; onSwap?(): void }
   const { isWide, isCompact } = useWindowClass();
   const isOpen = useAppSelector((state) => selectAccess(state, step) === 'open');
   const { accuracy, previousBest } = step;
-  const title = levelTitle(t, step);
+  const title = formatLevelTitle(t, step);
   return (
     <View style={[layout.row, styles.row]}>
       <Card
         testID="circuit-step"
         accessible
         style={[layout.fill, !isNarrow && layout.row, styles.card]}
-        onPress={isOpen && accuracy === null ? () => router.replace(playHref(step, 'circuit')) : undefined}
+        onPress={isOpen && accuracy === null ? () => router.replace(getPlayHref(step, 'circuit')) : undefined}
       >
         {!isNarrow && (
           <StepCover step={step} size={isWide && !isCompact ? styles.largeCover : styles.cover} />

@@ -21,7 +21,7 @@ import { mixColors } from '@/theme/colors';
 import { GAME_COLORS, space, TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle, playHref } from '../level-links';
+import { formatLevelTitle, getPlayHref } from '../level-links';
 import { useToday } from '../use-today';
 
 function NextLevelLink(target: LevelRef): ReactNode {
@@ -33,7 +33,7 @@ function NextLevelLink(target: LevelRef): ReactNode {
       testID="continue-next"
       lipColor={lip}
       style={[layout.row, styles.next, { backgroundColor: mixColors(dark, lip, 0.35) }]}
-      onPress={() => router.navigate(isOpen ? playHref(target) : '/paywall')}
+      onPress={() => router.navigate(isOpen ? getPlayHref(target) : '/paywall')}
     >
       <Text variant="label" color="onCover" style={layout.fill}>
         {t('home.nextLevel', { level: target.level })}
@@ -61,14 +61,14 @@ export function ContinueCard(): ReactNode {
         testID="continue"
         lipColor={GAME_COLORS[categoryId].lip}
         style={[styles.card, getCoverBackground(categoryId), hasNextLevel && styles.aboveNext]}
-        onPress={() => router.navigate(playHref(target))}
+        onPress={() => router.navigate(getPlayHref(target))}
       >
         <View style={styles.text}>
           <Text variant="caption" color="onCover">
             {t(lastPlayed ? 'home.continue' : 'home.firstSession')}
           </Text>
           <Text variant={isCompact ? 'label' : 'heading'} color="onCover">
-            {lastPlayed ? levelTitle(t, target) : t('home.startWithMemory')}
+            {lastPlayed ? formatLevelTitle(t, target) : t('home.startWithMemory')}
           </Text>
           {lastPlayed && (
             <StarRow

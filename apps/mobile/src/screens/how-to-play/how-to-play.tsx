@@ -6,7 +6,7 @@ import { selectHighestPlayable } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
 
 import { categoryRoute, type InCategory } from '../category-route';
-import { playHref } from '../level-links';
+import { getPlayHref } from '../level-links';
 import { Lesson } from './lesson';
 
 function HowToPlayScreen({ categoryId }: InCategory): ReactNode {
@@ -20,7 +20,7 @@ function HowToPlayScreen({ categoryId }: InCategory): ReactNode {
   }
 
   function startLevel(): void {
-    const href = playHref({ categoryId, level }, 'lesson');
+    const href = getPlayHref({ categoryId, level }, 'lesson');
     if (!isAbovePaywall) return router.replace(href);
     // iOS would present a screen above the Paywall as a sheet.
     router.dismissAll();

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { finishSession } from '@/state/progress-actions';
 import { selectSettings } from '@/state/settings';
 
-import { levelTitle } from '../level-links';
+import { formatLevelTitle } from '../level-links';
 import { useGameRun } from '../use-game-run';
 import { listLevelFacts } from './level-facts';
 import { TrialProgress } from './trial-progress';
@@ -45,7 +45,7 @@ export function ScoredSession({ categoryId, level, onRestart }: LevelRef & { onR
     <SessionLayout
       categoryId={categoryId}
       run={run}
-      title={levelTitle(t, { categoryId, level })}
+      title={formatLevelTitle(t, { categoryId, level })}
       facts={listLevelFacts({ categoryId, level }, relaxed, t)}
       progress={<TrialProgress run={run} total={total} hue={categoryId} />}
       isPassSecured={({ attempts }) => isPassSecured(attempts, total)}

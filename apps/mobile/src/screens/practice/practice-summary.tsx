@@ -14,7 +14,7 @@ import { selectHighestPlayable } from '@/state/access';
 import { useAppSelector } from '@/state/hooks';
 
 import { formatAnswerTime } from '../answer-time';
-import { playHref } from '../level-links';
+import { getPlayHref } from '../level-links';
 import { RunSummary } from '../run-summary';
 
 export interface PracticeOutcome extends LevelRef {
@@ -46,7 +46,7 @@ export function PracticeSummary({
       mainAction={{
         testID: 'play-level',
         label: t('practice.playLevel', { level: offeredLevel }),
-        onPress: () => router.replace(playHref({ categoryId, level: offeredLevel }, 'lesson')),
+        onPress: () => router.replace(getPlayHref({ categoryId, level: offeredLevel }, 'lesson')),
       }}
     >
       <MetricRow>

@@ -17,7 +17,7 @@ import { selectLevels } from '@/state/records';
 import { space } from '@/theme/tokens';
 
 import { NextStepButton } from '../circuit/next-step-button';
-import { playHref } from '../level-links';
+import { getPlayHref } from '../level-links';
 
 function dependsOnPace({ categoryId, level }: LevelRef): boolean {
   const { levels, getSteps } = CHALLENGES[categoryId];
@@ -44,13 +44,13 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
 
   const next =
     accessTo(levels, isPremium, nextLevel) === 'open'
-      ? { label: t('result.nextLevel'), onPress: () => router.replace(playHref(nextLevel, from)) }
+      ? { label: t('result.nextLevel'), onPress: () => router.replace(getPlayHref(nextLevel, from)) }
       : { label: t('result.goPremium'), onPress: () => router.navigate('/paywall') };
   const endless = { label: t('endless.start'), onPress: () => router.replace(`/endless/${categoryId}`) };
-  const retry = { label: t('result.retry'), onPress: () => router.replace(playHref(session, from)) };
+  const retry = { label: t('result.retry'), onPress: () => router.replace(getPlayHref(session, from)) };
   const retryRelaxed = {
     label: t('result.retryRelaxed'),
-    onPress: () => router.replace(playHref(session, from, 'relaxed')),
+    onPress: () => router.replace(getPlayHref(session, from, 'relaxed')),
   };
   const back = {
     label: t('result.backToCategory'),

@@ -16,7 +16,7 @@ import type { LastResult } from '@/state/last-result';
 import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
-import { levelTitle } from '../level-links';
+import { formatLevelTitle } from '../level-links';
 import { MarginConfetti } from './confetti';
 
 export const STAR_INTERVAL_MS = 220;
@@ -71,7 +71,7 @@ export function ScoreHeader({ result }: { result: LastResult }): ReactNode {
     <View style={isCompact ? styles.compactHeader : isPassed && styles.header}>
       {isPassed && <MarginConfetti />}
       <Text variant="caption" color={secondaryColor} align="center">
-        {levelTitle(t, result.session)}
+        {formatLevelTitle(t, result.session)}
         {result.session.relaxed && ` · ${t('settings.relaxed')}`}
       </Text>
       <ResultStars count={countStars(accuracy)} size={starSize * sizeScale} />

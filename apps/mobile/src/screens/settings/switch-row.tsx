@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Flow } from '@/components/flow';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { IconTile, type IconSource } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { RowLabel } from '@/components/ui/row-card';
 import { useIsNarrow } from '@/components/use-is-narrow';
 import { useTranslation } from '@/i18n/use-translation';
 import { useAppSelector, useAppDispatch } from '@/state/hooks';
@@ -37,14 +37,7 @@ export function SwitchRow({ setting, icon, color, detail }: SwitchRowProps): Rea
       onPress={toggleSetting}
     >
       {!isNarrow && <IconTile icon={icon} color={color} />}
-      <View style={layout.fill}>
-        <Text variant="label">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowLabel title={title} detail={detail} />
       <Flow direction="ltr" style={styles.switch}>
         <PaperTheme>
           {/* The native Switch ignores aria-label. */}
