@@ -35,7 +35,10 @@ export function CountdownScene({ categoryId, run, title, facts }: CountdownProps
   const size = (isCompact ? 88 : 136) * sizeScale;
   const discStyle = { width: size, height: size, borderRadius: radius.pill };
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[layout.grow, layout.centered, layout.column, styles.content]}>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[layout.grow, layout.centered, layout.column, styles.content]}
+    >
       <Announced testID="countdown" message={String(seconds)}>
         <Appear
           key={seconds}

@@ -19,7 +19,10 @@ const EFFECTS = {
     android: AndroidHaptics.Context_Click,
     playOnIos: () => notificationAsync(NotificationFeedbackType.Success),
   },
-  error: { android: AndroidHaptics.Long_Press, playOnIos: () => notificationAsync(NotificationFeedbackType.Error) },
+  error: {
+    android: AndroidHaptics.Long_Press,
+    playOnIos: () => notificationAsync(NotificationFeedbackType.Error),
+  },
 };
 
 const CUE_EFFECTS: Partial<Record<Cue, keyof typeof EFFECTS>> = {

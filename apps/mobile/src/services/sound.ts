@@ -13,7 +13,8 @@ export function loadSounds(cues: ReadonlySet<Cue>): SoundSet {
     interruptionMode: 'mixWithOthers',
   });
   const players = new Map<Cue, AudioPlayer>();
-  for (const cue of cues) players.set(cue, createAudioPlayer(SOUND_FILES[cue], { keepAudioSessionActive: true }));
+  for (const cue of cues)
+    players.set(cue, createAudioPlayer(SOUND_FILES[cue], { keepAudioSessionActive: true }));
 
   return {
     async play(cue) {

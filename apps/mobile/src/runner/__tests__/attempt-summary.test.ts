@@ -8,7 +8,12 @@ const ATTEMPTS = [
 ];
 
 test('averages the reaction times of the correct, timed attempts', () => {
-  expect(summarizeAttempts({}, ATTEMPTS)).toEqual({ correct: 3, total: 4, avgReactionMs: 376, measure: null });
+  expect(summarizeAttempts({}, ATTEMPTS)).toEqual({
+    correct: 3,
+    total: 4,
+    avgReactionMs: 376,
+    measure: null,
+  });
 });
 
 test('has no average without a correct, timed attempt', () => {

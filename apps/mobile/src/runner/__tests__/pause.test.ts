@@ -63,14 +63,17 @@ test('an untimed trial resumes without a lead-in', () => {
   expect(run.getState().status).toBe('running');
 });
 
-test.each([undefined, 'replace', 'reshuffle'])('a paused trial is scored without a reaction time (onResume: %s)', (onResume) => {
-  const run = startLevel({ ...ECHO_RULES, onResume });
-  advanceToAnswerPhase(run);
-  pauseAndResume(run);
-  advanceTime(400);
-  answerEchoTrial(run);
-  expect(run.getState().attempts).toMatchObject([{ correct: true, reactionMs: null }]);
-});
+test.each([undefined, 'replace', 'reshuffle'])(
+  'a paused trial is scored without a reaction time (onResume: %s)',
+  (onResume) => {
+    const run = startLevel({ ...ECHO_RULES, onResume });
+    advanceToAnswerPhase(run);
+    pauseAndResume(run);
+    advanceTime(400);
+    answerEchoTrial(run);
+    expect(run.getState().attempts).toMatchObject([{ correct: true, reactionMs: null }]);
+  },
+);
 
 test('the trial after a paused one is timed', () => {
   const run = startLevel();

@@ -6,7 +6,6 @@ import { useLocale } from '@/i18n/use-locale';
 import { useTranslation } from '@/i18n/use-translation';
 import { PERFECT_BONUS, type Session } from '@/rules/session';
 import type { LastResult } from '@/state/last-result';
-import { space } from '@/theme/tokens';
 
 import { formatAnswerTime } from '../answer-time';
 import { useCountUp } from './use-count-up';

@@ -19,7 +19,15 @@ const VERDICT_ICONS = {
   inactive: { icon: Hourglass, color: 'muted' },
 } as const;
 
-export function VerdictLine({ verdict, text, testID }: { verdict: TrendVerdict; text: string; testID: string }): ReactNode {
+export function VerdictLine({
+  verdict,
+  text,
+  testID,
+}: {
+  verdict: TrendVerdict;
+  text: string;
+  testID: string;
+}): ReactNode {
   const isNarrow = useIsNarrow();
   return (
     <View style={layout.row}>

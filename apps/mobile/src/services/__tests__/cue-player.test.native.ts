@@ -26,12 +26,15 @@ beforeEach(() => {
 });
 
 function renderCuePlayer(settings) {
-  const { result, unmount } = renderHook(() => useCuePlayer(CUES, { sound: true, haptics: true, ...settings }));
+  const { result, unmount } = renderHook(() =>
+    useCuePlayer(CUES, { sound: true, haptics: true, ...settings }),
+  );
   return { playCue: result.current, unmount };
 }
 
 const countCalls = (method) => players.map((player) => player[method].mock.calls.length);
-const listHapticEffects = () => [...notificationAsync.mock.calls, ...performAndroidHapticsAsync.mock.calls].flat();
+const listHapticEffects = () =>
+  [...notificationAsync.mock.calls, ...performAndroidHapticsAsync.mock.calls].flat();
 
 describe('sound', () => {
   test('loads only the listed cues, after the render', () => {
@@ -39,7 +42,10 @@ describe('sound', () => {
       useCuePlayer(CUES, { sound: true, haptics: true });
       return players.length;
     });
-    expect({ duringRender: result.current, afterRender: players.length }).toEqual({ duringRender: 0, afterRender: 2 });
+    expect({ duringRender: result.current, afterRender: players.length }).toEqual({
+      duringRender: 0,
+      afterRender: 2,
+    });
   });
 
   test('plays a cue from its start', async () => {
