@@ -53,9 +53,23 @@ function createNativeProject(platform) {
     moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/jest/lucide-icon.ts' },
     resolver: 'react-native-worklets/jest/resolver',
     transform: { [SOURCE_PATTERN]: transformer, '\\.(mjs|jsonc)$': transformer },
-    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/lib/commonjs/.*\\.js$',
+    ],
     setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/jest/native-setup.ts'],
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    sandboxInjectedGlobals: [
+      'Array',
+      'Boolean',
+      'Error',
+      'JSON',
+      'Map',
+      'Math',
+      'Number',
+      'Object',
+      'Set',
+      'String',
+    ],
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
   };
 }

@@ -1,6 +1,6 @@
 import { act, cleanup, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
@@ -16,6 +16,11 @@ import { TouchScreen } from './touch-screen';
 
 const DEFAULT_TIME = '2026-06-10T10:00:00+02:00';
 const DOUBLE_TAP_INTERVAL_MS = 130;
+const ROUTE_DIRECTORY = 'src/app';
+
+// Loads every route now, so that compiling it doesn't count toward the timeout of the first test that opens it.
+const routeModules = getMockContext(ROUTE_DIRECTORY);
+routeModules.keys().forEach((path) => routeModules(path));
 
 interface LaunchOptions extends PlayerData {
   route?: string;
@@ -123,7 +128,7 @@ export async function launchApp(options: LaunchOptions = {}) {
   const billing = new BillingStandIn(options.billing);
   const store = await createPlayerStore({ storage, billing, nextSeed: () => seed++ }, options);
   jest.setSystemTime(new Date(now));
-  renderRouter('src/app', { initialUrl: route, wrapper: createAppWrapper(store) });
+  renderRouter(ROUTE_DIRECTORY, { initialUrl: route, wrapper: createAppWrapper(store) });
 
   const app = new AppDriver(store, storage, billing);
   await app.advanceTime(0);

@@ -1,3 +1,5 @@
+import { Profiler } from 'react';
+
 import type { Session } from '@/rules/session';
 import { AppRoot } from '@/screens/shell/app-root';
 import type { Services } from '@/services/services';
@@ -8,6 +10,7 @@ import type { AppStore, RootState } from '@/state/store';
 
 import { sampleSessions } from '../../dev/sample-player';
 import { openTestStore } from '../open-test-store';
+import { clearHostCache } from './host-tree';
 
 export interface PlayerData {
   premium?: boolean;
@@ -32,6 +35,10 @@ export async function createPlayerStore(
 
 export function createAppWrapper(store: AppStore) {
   return function AppWrapper({ children }) {
-    return <AppRoot store={store}>{children}</AppRoot>;
+    return (
+      <Profiler id="app" onRender={clearHostCache}>
+        <AppRoot store={store}>{children}</AppRoot>
+      </Profiler>
+    );
   };
 }

@@ -48,10 +48,16 @@ function describeHost(node: ReactTestRendererJSON): ScreenElement {
   };
 }
 
+let cachedHosts: ReactTestRendererJSON[] | null = null;
+
+/** Call after each commit. Most polls see no commit since the last one. */
+export function clearHostCache() {
+  cachedHosts = null;
+}
+
 export function readHosts(query: ElementQuery) {
-  return flattenTree([screen.toJSON() ?? []].flat(), isHidden)
-    .filter((node) => isHost(node) && matchesQuery(node, query))
-    .map(describeHost);
+  cachedHosts ??= flattenTree([screen.toJSON() ?? []].flat(), isHidden).filter(isHost);
+  return cachedHosts.filter((node) => matchesQuery(node, query)).map(describeHost);
 }
 
 export function listVisibleHosts(): ReactTestInstance[] {

@@ -1,4 +1,5 @@
-// Compiles with esbuild, which is many times faster than Babel, except where only Babel can.
+// Compiles with esbuild, which is many times faster than Babel. Babel runs only the steps that esbuild lacks.
+const babel = require('@babel/core');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 const { createHash } = require('node:crypto');
@@ -10,31 +11,53 @@ const APP_COMPONENT_PATTERN = /mobile[\\/]src[\\/](?!.*__tests__).*(\.tsx|use-[\
 const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.jsx': 'jsx', '.mjs': 'js', '.jsonc': 'json' };
 const TRANSFORMER_VERSION = readFileSync(module.filename, 'utf8') + esbuild.version;
 
-/** Babel strips Flow types, and hoists `jest.mock` calls above imports. */
-function needsBabel(source, path) {
-  return FLOW_PACKAGE_PATTERN.test(path) || source.includes('jest.mock(');
+// The React Compiler constructs thousands of errors that it never throws, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
+function stripFlowTypes(source, path) {
+  return babel.transformSync(source, {
+    filename: path,
+    configFile: false,
+    comments: false,
+    plugins: [
+      require('babel-plugin-syntax-hermes-parser'),
+      require('@babel/plugin-transform-flow-strip-types'),
+      require('babel-plugin-transform-flow-enums'),
+    ],
+  }).code;
+}
+
+function runReactCompiler(source, path) {
+  return babel.transformSync(source, {
+    filename: path,
+    configFile: false,
+    sourceMaps: 'inline',
+    parserOpts: { plugins: path.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript'] },
+    plugins: [require('babel-plugin-react-compiler')],
+  }).code;
 }
 
 exports.createTransformer = ({ platform = 'ios', usesReactCompiler = false } = {}) => {
-  const babel = babelJest.createTransformer({
-    caller: {
-      name: 'metro',
-      bundler: 'jest',
-      engine: 'hermes',
-      platform,
-      supportsReactCompiler: usesReactCompiler,
-    },
+  const babelTransformer = babelJest.createTransformer({
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   });
+
+  function preprocessSource(source, path) {
+    if (FLOW_PACKAGE_PATTERN.test(path) && !source.includes('@noflow')) return stripFlowTypes(source, path);
+    if (usesReactCompiler && APP_COMPONENT_PATTERN.test(path)) return runReactCompiler(source, path);
+    return source;
+  }
+
   return {
     getCacheKey: (source, path, { instrument }) =>
       createHash('sha1')
         .update([TRANSFORMER_VERSION, platform, instrument, path, source].join())
         .digest('hex'),
     process(source, path, options) {
-      const isCompiled = usesReactCompiler && APP_COMPONENT_PATTERN.test(path);
-      if (isCompiled || needsBabel(source, path))
-        return babel.process(source, path, { ...options, instrument: false });
-      return esbuild.transformSync(source, {
+      // Only babel-jest hoists `jest.mock` calls above imports.
+      if (source.includes('jest.mock('))
+        return babelTransformer.process(source, path, { ...options, instrument: false });
+      return esbuild.transformSync(preprocessSource(source, path), {
         loader: LOADERS[extname(path)],
         format: 'cjs',
         jsx: 'automatic',

@@ -39,11 +39,21 @@ function listFeatures(word: string): string[] {
   return [...new Set(features)];
 }
 
+const featureCache = new Map<string, string[]>();
+
+function getCachedFeatures(word: string): string[] {
+  const features = featureCache.get(word) ?? listFeatures(word);
+  featureCache.set(word, features);
+  return features;
+}
+
 /** For each feature of each word, returns how many of `words` have it. */
 function countFeatureHolders(words: string[]): number[][] {
-  const featuresByWord = words.map(listFeatures);
+  const featuresByWord = words.map(getCachedFeatures);
   const counts = new Map<string, number>();
-  for (const feature of featuresByWord.flat()) counts.set(feature, (counts.get(feature) ?? 0) + 1);
+  for (const features of featuresByWord) {
+    for (const feature of features) counts.set(feature, (counts.get(feature) ?? 0) + 1);
+  }
   return featuresByWord.map((features) => features.map((feature) => counts.get(feature) ?? 0));
 }
 

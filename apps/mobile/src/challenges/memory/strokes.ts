@@ -28,6 +28,10 @@ function listStrokes(length: number, side: number): number[][] {
   }));
 }
 
+function countSharedTiles(stroke: number[], tiles: number[]): number {
+  return stroke.reduce((count, tile) => (tiles.includes(tile) ? count + 1 : count), 0);
+}
+
 /**
  * Returns one straight stroke for each of `strokeLengths`, in random order. No tile lights twice in a row, and
  * each stroke crosses recent lights as little as it can, so that the path stays readable.
@@ -36,10 +40,9 @@ export function generateStrokes(strokeLengths: number[], side: number, random: R
   const strokes: number[][] = [];
   let recentLights: number[] = [];
   for (const length of random.shuffle(strokeLengths)) {
-    const candidates = listStrokes(length, side).filter((candidate) => candidate[0] !== recentLights.at(-1));
-    const overlaps = candidates.map(
-      (candidate) => candidate.filter((tile) => recentLights.includes(tile)).length,
-    );
+    const lastLight = recentLights.at(-1);
+    const candidates = listStrokes(length, side).filter((candidate) => candidate[0] !== lastLight);
+    const overlaps = candidates.map((candidate) => countSharedTiles(candidate, recentLights));
     const minOverlap = Math.min(...overlaps);
     const stroke = random.pick(candidates.filter((_, index) => overlaps[index] === minOverlap));
     strokes.push(stroke);

@@ -31,10 +31,11 @@ describe.each(LANGUAGE_CODES)('strings %s:', (language) => {
   });
 
   test('every placeholder is there, and no text is empty', () => {
+    const sampleForms = SAMPLE_COUNTS.map((count) => plurals.select(count));
     const faulty = Object.entries(strings).filter(([key, text]) => {
       const form = key.match(PLURAL_SUFFIX)?.[1];
       // A form for one number alone may say it in a word, as Arabic's dual does.
-      const mayOmitCount = SAMPLE_COUNTS.filter((count) => plurals.select(count) === form).length === 1;
+      const mayOmitCount = sampleForms.filter((sampleForm) => sampleForm === form).length === 1;
       const needed = (some) =>
         String(placeholdersIn(some).filter((name) => !(mayOmitCount && name.startsWith('{{count'))));
       return text === '' || needed(text) !== needed(english[key.replace(PLURAL_SUFFIX, '_other')]);

@@ -42,7 +42,7 @@ test.each([
 test.each([
   ['3 of your 5 misses ran out of time.', 'row by row', [null, null, null, 6, 0], [null, null, null, 900, 4000]],
   ['4 of your 5 misses came in under 2 seconds.', 'You have time', [0, 1, 6, 3, null], [800, 1999, 700, 1200, null]],
-  ['3 of your 5 misses were right beside the turned shape.', 'a third shape', [3, 6, 11, 8, 2], [2000, 3000, null, 5000, 900]],
+  ['3 of your 5 misses were right beside the turned shape.', 'a third shows', [3, 6, 11, 8, 2], [2000, 3000, null, 5000, 900]],
   ['3 of your 5 misses were in another part of the grid.', 'Only the angle', [8, 0, 15, 6, null], [3000, 3000, 3000, 3000, null]],
 ])('gives the tip "%s"', (finding, advice, answers, reactionTimes) => {
   const misses = answers.map((answer, index) => ({ trial, answer, reactionMs: reactionTimes[index] }));
