@@ -1,9 +1,8 @@
-import { startRun } from '../test/players/session';
 import { expect, test } from './fixtures';
 
 test("Mental flexibility's card flies to the chosen pile", async ({ driver, page }) => {
   await driver.loadUrl('/play/flexibility/1?sample=80&seed=1');
-  await startRun(driver);
+  await driver.run('startRun');
   await driver.waitForElements('dealt-card');
   await driver.tap('option-3');
   await driver.advanceTime(300);

@@ -1,11 +1,9 @@
-import { PLAYERS } from '../test/players';
-import { playSession, playTrial, startRun } from '../test/players/session';
 import { expect, test } from './fixtures';
 
 test('a new player passes a level, buys Premium, and keeps both after a reload', async ({ driver, page }) => {
   await driver.loadUrl('/?seed=1');
   await driver.pressControl('continue');
-  await playSession(driver, PLAYERS.memory, 3);
+  await driver.run('playSession', 'memory', 3);
   await expect(page.getByText('Level 2 unlocked')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back to category' }).click();
@@ -17,6 +15,6 @@ test('a new player passes a level, buys Premium, and keeps both after a reload',
   await driver.loadUrl('/?seed=1&store=offline');
   await expect(driver.getByTestId('points-today')).toHaveText('70');
   for (const testId of ['tile-speed', 'level-1']) await driver.pressControl(testId);
-  await startRun(driver);
-  expect(await playTrial(driver, PLAYERS.speed)).toBe('Correct');
+  await driver.run('startRun');
+  expect(await driver.run('playTrial', 'speed')).toBe('Correct');
 });

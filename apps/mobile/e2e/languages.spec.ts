@@ -1,4 +1,3 @@
-import { startRun } from '../test/players/session';
 import { expect, test } from './fixtures';
 
 /** Returns the non-space characters of `locator` in screen order: top to bottom, then left to right. */
@@ -44,7 +43,7 @@ test.describe('in Arabic', () => {
   for (const levelPath of ['numeric/2', 'numeric/8', 'patterns/6']) {
     test(`the prompt of ${levelPath} keeps its order`, async ({ driver }) => {
       await driver.loadUrl(`/play/${levelPath}?sample=80`);
-      await startRun(driver);
+      await driver.run('startRun');
       const logicalText = await driver.getByTestId('prompt').textContent();
       expect(await getVisualText(driver.getByTestId('prompt'))).toBe(logicalText.replace(/\s/g, ''));
     });
@@ -53,7 +52,7 @@ test.describe('in Arabic', () => {
   for (const categoryId of ['memory', 'attention', 'flexibility']) {
     test(`the ${categoryId} board is not mirrored`, async ({ driver }) => {
       await driver.loadUrl(`/play/${categoryId}/1?sample=80`);
-      await startRun(driver);
+      await driver.run('startRun');
       expect(await getLayoutDirection(driver.getByTestId(/^(cell|option)-/))).toBe('ltr');
     });
   }

@@ -1,5 +1,4 @@
 import { watchSequence } from '../test/players/memory';
-import { startRun, waitForVerdict } from '../test/players/session';
 import { expect, test } from './fixtures';
 
 test.use({ hasTouch: true });
@@ -7,7 +6,7 @@ test.use({ hasTouch: true });
 /** Starts level 1, and returns a function that sends a touch event through Chromium's input pipeline. */
 async function startWithTouches(driver, categoryId: string) {
   await driver.loadUrl(`/play/${categoryId}/1?sample=8&seed=1`);
-  await startRun(driver);
+  await driver.run('startRun');
   const devtools = await driver.page.context().newCDPSession(driver.page);
   // `touchStart` lists every finger that is down, and `touchEnd` those that lift.
   return (type: string, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -25,7 +24,7 @@ test('Memory counts overlapping touches in touch-down order', async ({ driver })
   await sendTouches('touchStart', first, third);
   await sendTouches('touchEnd', first);
   await sendTouches('touchEnd', third);
-  expect(await waitForVerdict(driver)).toBe('Correct');
+  expect(await driver.run('waitForVerdict')).toBe('Correct');
 });
 
 test('Speed counts a second finger while the first is held', async ({ driver }) => {
@@ -34,5 +33,5 @@ test('Speed counts a second finger while the first is held', async ({ driver }) 
   await sendTouches('touchStart', restingFinger);
   await driver.waitForElements('signal-cyan');
   await sendTouches('touchStart', restingFinger, { id: 1, x: 300, y: 700 });
-  expect(await waitForVerdict(driver)).toBe('Correct');
+  expect(await driver.run('waitForVerdict')).toBe('Correct');
 });

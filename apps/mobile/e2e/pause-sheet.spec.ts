@@ -1,4 +1,3 @@
-import { startRun } from '../test/players/session';
 import { expect, test } from './fixtures';
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
@@ -13,7 +12,7 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
 
 test('the pause sheet hides the puzzle from view and from screen readers until Resume', async ({ driver, page }) => {
   await driver.loadUrl('/play/language/1?sample=8&seed=1');
-  await startRun(driver);
+  await driver.run('startRun');
   const [{ text: word }] = await driver.readElements('option-0');
   await driver.pauseRun();
   await expect(driver.getByTestId(/^option-/)).toHaveCount(0);

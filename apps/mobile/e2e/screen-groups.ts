@@ -1,48 +1,19 @@
-import { PLAYERS } from '../test/players';
-import { playSession, playTrial, startRun, waitForVerdict } from '../test/players/session';
-import type { BrowserDriver } from './browser-driver';
+import { CATEGORY_IDS, type CategoryId } from '../src/rules/categories';
+import type { ScreenWalker } from './screen-walker';
 
-const TAB_NAMES = ['home', 'progress', 'achievements', 'settings'];
 const EXPORT_PATH = `${__dirname}/../test/fixtures/export-v1.json`;
-
-/** Navigates by test id, so it works in any language, and calls `onScreen` with the name of each screen. */
-export class ScreenWalker {
-  constructor(
-    readonly driver: BrowserDriver,
-    private readonly onScreen: (screenName: string) => Promise<void>,
-  ) {}
-
-  async inspectScreen(screenName: string, animationMs = 0) {
-    await this.driver.advanceTime(animationMs);
-    await this.onScreen(screenName);
-  }
-
-  async pressAndInspect(testId: string, screenName: string, animationMs = 0) {
-    await this.driver.pressControl(testId);
-    await this.inspectScreen(screenName, animationMs);
-  }
-
-  async inspectLinkedScreen(testId: string) {
-    await this.pressAndInspect(testId, testId);
-    await this.driver.pressControl('back');
-  }
-
-  async inspectTabs() {
-    for (const [index, tabName] of TAB_NAMES.entries()) {
-      await this.driver.selectTab(index);
-      await this.inspectScreen(tabName, 300);
-    }
-  }
-}
+const RESULT_OPTIONS = { animationMs: 1500, inView: ['review', 'main-action'] };
 
 async function visitNewPlayerScreens(walker: ScreenWalker) {
   const { driver } = walker;
-  for (const url of ['/nowhere', '/result', '/play/speed/1', '/trend/speed', '/paywall?store=offline']) {
-    await driver.loadUrl(url);
-    await walker.inspectScreen(url, 300);
+  await driver.loadUrl('/?store=offline&seed=1');
+  for (const path of ['/nowhere', '/result', '/play/speed/1', '/trend/speed', '/paywall']) {
+    await walker.inspectRoute(path);
   }
+  await driver.pressControl('try-patterns');
+  await walker.inspectScreen('locked example', { inView: ['example', 'unlock'] });
 
-  await driver.loadUrl('/');
+  await driver.run('openRoute', '/');
   await walker.inspectLinkedScreen('tile-logic');
   await walker.inspectLinkedScreen('tile-speed');
   await walker.inspectTabs();
@@ -58,87 +29,136 @@ async function visitNewPlayerScreens(walker: ScreenWalker) {
 
   await driver.selectImportFile(EXPORT_PATH);
   await driver.waitForElements('cancel');
-  await walker.inspectScreen('import dialog', 300);
+  await walker.inspectScreen('import dialog');
   await driver.pressControl('cancel');
 
-  await walker.pressAndInspect('premium', 'paywall', 700);
-  await walker.pressAndInspect('buy', 'pending purchase', 700);
+  await walker.pressAndInspect('premium', 'paywall');
+  await walker.pressAndInspect('buy', 'pending purchase');
 }
 
 async function visitHistoryScreens(walker: ScreenWalker) {
   const { driver } = walker;
-  await driver.loadUrl('/?sample=200');
-  await walker.inspectTabs();
-  await driver.loadUrl('/progress');
-  for (const categoryId of ['memory', 'speed', 'flexibility']) {
-    await walker.inspectLinkedScreen(`best-${categoryId}`);
+  await driver.loadUrl('/?sample=200&seed=1');
+  for (const path of ['/trend/memory', '/trend/speed', '/trend/flexibility', '/circuit']) {
+    await walker.inspectRoute(path);
   }
-  await driver.loadUrl('/circuit');
-  await walker.inspectScreen('circuit', 300);
+  await driver.run('openRoute', '/');
+  await walker.inspectTabs();
+}
+
+/** Plays the open level in English, which the simulated players read. */
+async function playLevel({ driver }: ScreenWalker, missCount: number) {
+  await driver.run('setDeviceLanguage', 'en');
+  const categoryId = await driver.page.evaluate(() => location.pathname.split('/')[2]);
+  await driver.run('playSession', categoryId, missCount);
 }
 
 async function visitSessionScreens(walker: ScreenWalker) {
   const { driver } = walker;
   await driver.loadUrl('/play/logic/10?from=circuit&sample=200&seed=1');
-  await walker.inspectScreen('countdown', 300);
+  await walker.inspectScreen('countdown', { inView: ['countdown'] });
+  await driver.run('setDeviceLanguage', 'en');
+  await driver.run('answerTrial', 'logic', false);
+  await driver.waitForElements('solution');
+  await walker.inspectScreen('explanation', { inView: ['next'] });
   await driver.pauseRun();
-  await walker.inspectScreen('pause');
-  await driver.pressControl('resume');
-  await playSession(driver, { answerTrial: PLAYERS.logic.guessAnswer });
-  await walker.inspectScreen('failed result');
+  await walker.inspectScreen('pause', { inView: ['resume', 'restart', 'quit'] });
+  await driver.pressControl('restart');
+  await playLevel(walker, 5);
+  await walker.inspectScreen('failed circuit step', { inView: ['review', 'onward'] });
   await walker.inspectLinkedScreen('review');
 
-  // Attention's player reads no text, so it can pass in any language.
-  await driver.loadUrl('/play/attention/1?seed=1');
-  await playSession(driver, PLAYERS.attention, 1);
-  await walker.inspectScreen('passed result');
+  // Time-outs on a passed level give Result the most buttons.
+  await driver.run('openRoute', '/play/numeric/9');
+  await driver.advanceTime(600_000);
+  await driver.waitForElements('tip');
+  await walker.inspectScreen('timed-out result', RESULT_OPTIONS);
 
-  await driver.loadUrl('/endless/attention?seed=1');
-  await startRun(driver);
-  await playTrial(driver, PLAYERS.attention);
-  await walker.inspectScreen('endless', 200);
-  for (let missCount = 0; missCount < 3; missCount += 1) await playTrial(driver, PLAYERS.attention, false);
-  await walker.inspectScreen('endless summary', 1500);
+  await walker.inspectRoute('/endless/attention');
+  await driver.run('startRun');
+  await driver.run('playTrial', 'attention');
+  await walker.inspectScreen('endless', { inView: ['lives'] });
+  for (let missCount = 0; missCount < 3; missCount += 1) await driver.run('playTrial', 'attention', false);
+  await driver.waitForElements('to-category');
+  await walker.inspectScreen('endless summary', { animationMs: 1500 });
+
+  await driver.run('openRoute', '/circuit');
+  for (const testId of ['circuit-step', 'onward', 'onward']) {
+    await driver.pressControl(testId);
+    await playLevel(walker, 0);
+  }
+  await walker.inspectScreen('perfect result', { inView: ['onward'] });
+  await driver.pressControl('onward');
+  await walker.inspectScreen('finished circuit', { animationMs: 1500, inView: ['trophy'] });
+  await walker.inspectRoute('/');
 }
 
-/** Starts and ends on the game's Category screen. */
-export async function visitStages(walker: ScreenWalker, categoryId: string) {
+async function visitPassedResults(walker: ScreenWalker) {
   const { driver } = walker;
-  const player = PLAYERS[categoryId];
-  await walker.pressAndInspect('how-to-play', `${categoryId} example`);
-  if (await driver.isVisible('begin-example')) await driver.pressControl('begin-example');
-  await player.guessAnswer(driver);
-  await waitForVerdict(driver);
-  await walker.inspectScreen(`${categoryId} example explanation`, 300);
-  await driver.pressControl('back');
+  await driver.loadUrl('/play/attention/1?seed=1');
+  await playLevel(walker, 1);
+  await walker.inspectScreen('passed result', RESULT_OPTIONS);
 
-  await driver.pressControl('practice');
-  await startRun(driver);
-  await walker.inspectScreen(`${categoryId} stage`, categoryId === 'flexibility' ? 1100 : 200);
-  await player.guessAnswer(driver);
-  await driver.waitForElements('verdict');
-  await walker.inspectScreen(`${categoryId} verdict`, 100);
-  await waitForVerdict(driver);
-  if (await driver.isVisible('solution')) await walker.inspectScreen(`${categoryId} explanation`, 300);
-  await driver.pressControl('finish');
-  if (categoryId === 'memory') await walker.inspectScreen('practice summary');
-  await driver.pressControl('to-category');
-}
-
-async function visitGames(walker: ScreenWalker, categoryIds: string[]) {
-  await walker.driver.loadUrl('/?sample=200&seed=1');
-  for (const categoryId of categoryIds) {
-    await walker.pressAndInspect(`tile-${categoryId}`, `${categoryId} levels`);
-    await visitStages(walker, categoryId);
-    await walker.driver.pressControl('back');
+  const milestoneUrls = {
+    'new rank and finished game': '/play/attention/10?sample=74&seed=1',
+    '80th level': '/play/flexibility/10?sample=79&seed=1',
+  };
+  for (const [milestoneName, url] of Object.entries(milestoneUrls)) {
+    await driver.page.evaluate(() => localStorage.clear());
+    await driver.loadUrl(url);
+    await playLevel(walker, 1);
+    await driver.waitForElements('milestone');
+    await walker.inspectScreen(milestoneName, RESULT_OPTIONS);
   }
 }
 
-/** Together, the groups cover every screen and stage. They take about equally long, to balance the workers. */
+export async function visitStages(walker: ScreenWalker, categoryId: CategoryId) {
+  const { driver } = walker;
+  const dealingMs = categoryId === 'flexibility' ? 1100 : 200;
+  await driver.run('openRoute', `/how-to-play/${categoryId}`);
+  await driver.waitForElements('start');
+  if (await driver.isVisible('begin-example')) {
+    await walker.inspectScreen(`${categoryId} rule`, { inView: ['begin-example', 'start'] });
+    await driver.pressControl('begin-example');
+  }
+  await walker.inspectScreen(`${categoryId} example`, { animationMs: dealingMs, inView: ['example', 'start'] });
+  await driver.run('guessAnswer', categoryId);
+  await driver.run('waitForVerdict');
+  await walker.inspectScreen(`${categoryId} example explanation`, { inView: ['next', 'start'] });
+
+  await driver.run('openRoute', `/practice/${categoryId}`);
+  if (categoryId === 'memory') await walker.inspectScreen('practice countdown', { inView: ['countdown'] });
+  await driver.run('startRun');
+  await walker.inspectScreen(`${categoryId} stage`, { animationMs: dealingMs });
+  if (await driver.isVisible('hint')) {
+    await driver.waitUntil(async () => !(await driver.readElements('hint'))[0].isDisabled, 500);
+    await driver.tap('hint');
+    await walker.inspectScreen(`${categoryId} hint`);
+  }
+  await driver.run('guessAnswer', categoryId);
+  await driver.waitForElements('verdict');
+  await walker.inspectScreen(`${categoryId} verdict`, { animationMs: 100 });
+  await driver.run('waitForVerdict');
+  if (await driver.isVisible('solution')) await walker.inspectScreen(`${categoryId} explanation`);
+  await driver.pressControl('finish');
+  await driver.waitForElements('to-category');
+  if (categoryId === 'memory') await walker.inspectScreen('practice summary');
+}
+
+async function visitGames(walker: ScreenWalker, categoryIds: CategoryId[]) {
+  await walker.driver.loadUrl('/?sample=200&seed=1');
+  for (const categoryId of categoryIds) {
+    await walker.inspectRoute(`/category/${categoryId}`);
+    await visitStages(walker, categoryId);
+  }
+}
+
+/** Together, the groups cover every screen and stage. The longest come first, to balance the workers. */
 export const SCREEN_GROUPS = {
-  'the first four games': (walker: ScreenWalker) => visitGames(walker, Object.keys(PLAYERS).slice(0, 4)),
-  'the last four games': (walker: ScreenWalker) => visitGames(walker, Object.keys(PLAYERS).slice(4)),
+  'the first four games': (walker: ScreenWalker) => visitGames(walker, CATEGORY_IDS.slice(0, 4)),
+  'the last four games': (walker: ScreenWalker) => visitGames(walker, CATEGORY_IDS.slice(4)),
+  'new player screens': visitNewPlayerScreens,
   'session screens': visitSessionScreens,
   'screens with history': visitHistoryScreens,
-  'new player screens': visitNewPlayerScreens,
+  'passed results': visitPassedResults,
 };

@@ -1,7 +1,5 @@
-import { PLAYERS } from '../test/players';
-import { playTrial, startRun } from '../test/players/session';
+import { CATEGORY_IDS } from '../src/rules/categories';
 import { expect, test } from './fixtures';
-import { findLayoutFaults } from './layout-faults';
 
 const WINDOW_SIZES = {
   'split screen': [412, 430],
@@ -25,16 +23,16 @@ function findBoardFaults() {
   });
 }
 
-for (const [categoryId, player] of Object.entries(PLAYERS)) {
+for (const categoryId of CATEGORY_IDS) {
   test(`${categoryId} level 10 fits each window after a resize during a trial`, async ({ driver, page }) => {
     await driver.loadUrl(`/play/${categoryId}/10?sample=80&seed=1`);
-    await startRun(driver);
+    await driver.run('startRun');
     for (const [windowName, [width, height]] of Object.entries(WINDOW_SIZES)) {
       await driver.advanceTime(200);
       await driver.resize(width, height);
       expect.soft(await page.evaluate(findBoardFaults), windowName).toEqual([]);
-      expect.soft(await page.evaluate(findLayoutFaults), windowName).toEqual([]);
-      expect(await playTrial(driver, player), windowName).toBe('Correct');
+      expect.soft(await driver.run('findLayoutFaults'), windowName).toEqual([]);
+      expect(await driver.run('playTrial', categoryId), windowName).toBe('Correct');
     }
   });
 }

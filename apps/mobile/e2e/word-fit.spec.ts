@@ -1,8 +1,7 @@
 import { LANGUAGE_CODES } from '../src/i18n/languages';
+import '../test/all-language-packs';
 import { getVocabulary } from '../test/vocabulary';
 import { expect, test } from './fixtures';
-
-const LARGE_FONT_SIZE = 32;
 
 /** Runs in the page. Returns the words that are wider than `label`, in its font. */
 async function listOverflowingWords(label: HTMLElement, words: string[]) {
@@ -21,15 +20,14 @@ for (const viewport of [
     driver,
     page,
   }) => {
-    const devtools = await page.context().newCDPSession(page);
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: LARGE_FONT_SIZE } });
+    await driver.setFontScale(2);
     await page.setViewportSize(viewport);
     await driver.loadUrl('/play/language/10?sample=80&seed=1');
     await driver.waitForElements('option-0');
     // Shows that the measurement can fail.
     const controlWord = 'W'.repeat(16);
     for (const languageCode of LANGUAGE_CODES) {
-      await driver.setDeviceLanguage(languageCode);
+      await driver.run('setDeviceLanguage', languageCode);
       const words = [...getVocabulary(languageCode).sensesByText.keys(), controlWord];
       const label = driver.getByTestId('option-0').getByText(/./);
       expect.soft(await label.evaluate(listOverflowingWords, words), languageCode).toEqual([controlWord]);

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 
-import { BrowserDriver } from '../e2e/browser-driver';
+import { StoppedClockDriver } from '../e2e/stopped-clock-driver';
 import { memoryPlayer } from '../test/players/memory';
 import { playSession, startRun } from '../test/players/session';
 import { chromiumPath } from './chromium';
@@ -11,14 +11,14 @@ import { WORKSPACE_ROOT } from './production-bundles';
 const OUTPUT_DIRECTORY = join(WORKSPACE_ROOT, 'docs/screenshots');
 const ANIMATION_MS = 1500;
 
-async function saveScreenshot(driver: BrowserDriver, name: string): Promise<void> {
+async function saveScreenshot(driver: StoppedClockDriver, name: string): Promise<void> {
   await driver.page.mouse.move(0, 0);
   await driver.advanceTime(ANIMATION_MS);
   await driver.page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.png`), animations: 'disabled' });
 }
 
-async function captureScreens(driver: BrowserDriver): Promise<void> {
-  await driver.stopClock('2026-06-10T18:00:00');
+async function captureScreens(driver: StoppedClockDriver): Promise<void> {
+  await driver.install('2026-06-10T18:00:00');
   await driver.loadUrl('/?sample=34&seed=1');
   await saveScreenshot(driver, 'home');
 
@@ -41,7 +41,7 @@ async function writeScreenshots(): Promise<void> {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
     const page = await browser.newPage({ baseURL, locale: 'en-US', viewport: { width: 390, height: 844 } });
-    await captureScreens(new BrowserDriver(page));
+    await captureScreens(new StoppedClockDriver(page));
   } finally {
     await browser.close();
   }

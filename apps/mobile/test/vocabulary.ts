@@ -4,8 +4,6 @@ import type { LanguageCode } from '@/i18n/languages';
 import type { Facts, WordSet } from '@/i18n/word-sets';
 import factsFile from '@/i18n/words/facts.json';
 
-import './all-language-packs';
-
 interface Sense {
   text: string;
   groupId: string;

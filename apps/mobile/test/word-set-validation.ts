@@ -5,6 +5,7 @@ import type { LanguageCode } from '@/i18n/languages';
 import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
+import './all-language-packs';
 import { FACTS, getVocabulary, parseList, type Vocabulary } from './vocabulary';
 
 const MIN_WORD_COUNT = 500;

@@ -1,6 +1,6 @@
 import { readJsonAsset } from '@/services/json-asset';
 
-import { addLanguagePack, type LanguagePack } from './language-packs';
+import { addLanguagePack, hasLanguagePack, type LanguagePack } from './language-packs';
 import type { LanguageCode } from './languages';
 
 // Metro compiles a `.json` file into the bytecode, so the packs use `.jsonc`, which is in its `assetExts`.
@@ -23,7 +23,7 @@ const PACK_ASSETS: Record<Exclude<LanguageCode, 'en'>, () => Record<keyof Langua
 
 /** Reads the pack of `language` from the app's assets, for `getLanguagePack`. */
 export async function loadLanguagePack(language: LanguageCode): Promise<void> {
-  if (language === 'en') return;
+  if (language === 'en' || hasLanguagePack(language)) return;
   const assets = PACK_ASSETS[language]();
   const [strings, words] = await Promise.all([
     readJsonAsset<LanguagePack['strings']>(assets.strings),

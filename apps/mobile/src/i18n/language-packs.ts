@@ -25,6 +25,10 @@ export function addLanguagePack(language: LanguageCode, pack: LanguagePack): voi
   loadedPacks[language] = pack;
 }
 
+export function hasLanguagePack(language: LanguageCode): boolean {
+  return language in loadedPacks;
+}
+
 export function getLanguagePack(language: LanguageCode): LanguagePack {
   const pack = loadedPacks[language];
   if (!pack) throw new Error(`The pack of language "${language}" is not loaded`);

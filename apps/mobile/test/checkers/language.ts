@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import type { LanguageTrial } from '@/challenges/language/generator';
 
+import '../all-language-packs';
 import { getVocabulary, listArguableAnswers, type Vocabulary } from '../vocabulary';
 import type { Checker } from './checker';
 

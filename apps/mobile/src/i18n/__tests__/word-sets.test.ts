@@ -1,4 +1,5 @@
 import { listWordSetErrors, measureRepeatRate } from '../../../test/word-set-validation';
+import '../../../test/all-language-packs';
 import { getVocabulary } from '../../../test/vocabulary';
 import { LANGUAGE_CODES } from '../languages';
 

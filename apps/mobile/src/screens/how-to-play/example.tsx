@@ -28,7 +28,7 @@ export function Example({ categoryId, showsRule }: InCategory & { showsRule: boo
 
   if (isExplaining) return <ExplanationScene challenge={challenge} run={run} isSecondary />;
   return (
-    <View style={layout.fill}>
+    <View testID="example" style={layout.fill}>
       {showsRule && (
         <ScrollView tabIndex={0} style={styles.rule}>
           <Text variant={isCompact ? 'caption' : 'body'}>{t(`categories.${categoryId}.rule`)}</Text>

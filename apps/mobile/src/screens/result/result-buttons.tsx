@@ -67,7 +67,7 @@ export function ResultButtons({ session, misses }: { session: Session; misses: A
   const fitsOneRow = !isNarrow && secondaryActions.length <= 2;
   return (
     <>
-      {from ? <NextStepButton session={session} /> : <Button {...actions[0]} />}
+      {from ? <NextStepButton session={session} /> : <Button testID="main-action" {...actions[0]} />}
       <View style={styles.row}>
         {secondaryActions.map((action) => (
           <Button

@@ -1,6 +1,7 @@
 import { LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
+import '../../../../test/all-language-packs';
 import { findOutsider, getVocabulary } from '../../../../test/vocabulary';
 import { languageRules } from '../rules';
 

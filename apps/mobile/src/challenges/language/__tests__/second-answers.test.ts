@@ -2,6 +2,7 @@ import { range } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
 import { checkMeaning } from '../../../../test/checkers/language';
+import '../../../../test/all-language-packs';
 import { getVocabulary, listArguableAnswers } from '../../../../test/vocabulary';
 import { hasSecondAnswer } from '../generator';
 import { listTopics } from '../lexicon';

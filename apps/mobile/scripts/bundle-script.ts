@@ -1,8 +1,10 @@
 import { buildSync } from 'esbuild';
 import { join } from 'node:path';
 
-/** Returns the minified bundle of `entryPath`, which is relative to bench/. */
+import { APP_ROOT } from './production-bundles';
+
+/** Returns the file at `entryPath`, which is relative to the app's root, and its imports as one script. */
 export function bundleScript(entryPath: string): string {
-  const entryPoints = [join(__dirname, entryPath)];
+  const entryPoints = [join(APP_ROOT, entryPath)];
   return buildSync({ entryPoints, bundle: true, minify: true, write: false }).outputFiles[0].text;
 }

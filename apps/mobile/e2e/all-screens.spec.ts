@@ -1,0 +1,69 @@
+import axe from 'axe-core';
+
+import { LANGUAGE_CODES } from '../src/i18n/languages';
+import { expect, test } from './fixtures';
+import { SCREEN_GROUPS, visitStages } from './screen-groups';
+import { ScreenWalker } from './screen-walker';
+
+const LARGE_TEXT_LANGUAGES = ['de', 'ru'];
+/** Both themes render the same elements, so the second needs only the rules that depend on colour. */
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
+async function checkLayout(driver, screenName: string, languageCodes: string[], inView: string[] = []) {
+  const faults = await driver.run('findFaultsByLanguage', languageCodes, inView);
+  // Logic's verdict covers the slots, so that the judged order cannot change.
+  const isExpected = (fault: string) => screenName === 'logic verdict' && fault.includes('out of reach');
+  expect.soft(faults.filter((fault) => !isExpected(fault)), screenName).toEqual([]);
+}
+
+/** Starts in the current theme and ends in the other, which saves a render. */
+async function checkAccessibility(driver, screenName: string) {
+  const currentScheme = await driver.page.evaluate(() => document.documentElement.style.colorScheme);
+  const otherScheme = currentScheme === 'light' ? 'dark' : 'light';
+  const faults = { [currentScheme]: await driver.run('findAccessibilityFaults', currentScheme, {}) };
+  await driver.page.emulateMedia({ colorScheme: otherScheme });
+  faults[otherScheme] = await driver.run('findAccessibilityFaults', otherScheme, { runOnly: COLOR_RULES });
+  expect.soft(faults, screenName).toEqual({ light: [], dark: [] });
+}
+
+/** A run keeps the word set that it started with, so each language needs its own run. */
+async function visitWordSets(driver, languageCodes: readonly string[], checksFold: boolean) {
+  await driver.loadUrl('/?sample=200&seed=1');
+  for (const languageCode of languageCodes) {
+    await driver.run('setDeviceLanguage', languageCode);
+    const walker = new ScreenWalker(driver, (screenName, inView) =>
+      checkLayout(driver, screenName, [languageCode], checksFold ? inView : []),
+    );
+    await visitStages(walker, 'language');
+  }
+}
+
+test.use({ viewport: { width: 320, height: 568 } });
+test.slow();
+
+test.describe('in all 15 languages', () => {
+  for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
+    test(`${groupName} fit the window, and pass axe in both themes`, async ({ driver, page }) => {
+      await page.addInitScript(axe.source);
+      const walker = new ScreenWalker(driver, async (screenName, inView) => {
+        // The reversed list ends with English, for axe.
+        await checkLayout(driver, screenName, LANGUAGE_CODES.toReversed(), inView);
+        await checkAccessibility(driver, screenName);
+      });
+      await visitScreens(walker);
+    });
+  }
+
+  test('the word sets fit the window', ({ driver }) => visitWordSets(driver, LANGUAGE_CODES, true));
+});
+
+test.describe('with 200% text in German and Russian', () => {
+  test.beforeEach(({ driver }) => driver.setFontScale(2));
+
+  for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
+    test(`${groupName} fit the window`, ({ driver }) =>
+      visitScreens(new ScreenWalker(driver, (screenName) => checkLayout(driver, screenName, LARGE_TEXT_LANGUAGES))));
+  }
+
+  test('the word sets fit the window', ({ driver }) => visitWordSets(driver, LARGE_TEXT_LANGUAGES, false));
+});

@@ -1,0 +1,54 @@
+import { bundleScript } from '../scripts/bundle-script';
+import { BrowserDriver } from './browser-driver';
+import type { PageCommands } from './page/commands';
+
+const COMMANDS_SCRIPT = bundleScript('e2e/page/commands.ts');
+const STANDARD_FONT_SIZE = 16;
+const SHEET_ANIMATION_MS = 1000;
+
+/** Drives the preview with a stopped clock, so that the machine's speed changes no result. */
+export class StoppedClockDriver extends BrowserDriver {
+  /** Call it before the first page load. */
+  async install(initialTime: string) {
+    await this.page.exposeFunction('clickMouse', ({ x, y }: { x: number; y: number }) => this.page.mouse.click(x, y));
+    await this.page.addInitScript(`${COMMANDS_SCRIPT}; pageCommands.stopClock('${initialTime}');`);
+  }
+
+  /** Runs one of `page/commands.ts` in the page. */
+  run<Name extends keyof PageCommands>(name: Name, ...args: Parameters<PageCommands[Name]>) {
+    return this.page.evaluate<Awaited<ReturnType<PageCommands[Name]>>>(`pageCommands.${name}(...${JSON.stringify(args)})`);
+  }
+
+  advanceTime(durationMs: number) {
+    return this.run('advanceTime', durationMs);
+  }
+
+  pressControl(testId: string) {
+    return this.run('pressControl', testId);
+  }
+
+  /** Pauses a run, and waits until the sheet is fully open. */
+  async pauseRun() {
+    await this.pressControl('pause');
+    const resumeButton = this.getByTestId('resume');
+    await this.waitUntil(() => resumeButton.evaluate((button) => button.getBoundingClientRect().top < innerHeight));
+    await this.advanceTime(SHEET_ANIMATION_MS);
+  }
+
+  /** Taps Import progress in Settings, and selects the file at `path`. */
+  async selectImportFile(path: string) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressControl('import')]);
+    await chooser.setFiles(path);
+  }
+
+  /** Scales the browser's default font size. Call it before a page load. */
+  async setFontScale(fontScale: number) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: STANDARD_FONT_SIZE * fontScale } });
+  }
+
+  async resize(width: number, height: number) {
+    await this.page.setViewportSize({ width, height });
+    await this.run('waitForLayout');
+  }
+}
