@@ -18,10 +18,10 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // Test pages are short-lived, so V8's optimizing compilers cost more CPU time than they save.
+    // Test pages are short-lived, so V8's top-tier compiler costs more CPU time than it saves.
     launchOptions: {
       executablePath: chromiumPath(),
-      args: ['--disable-gpu', '--js-flags=--no-turbofan --no-maglev'],
+      args: ['--disable-gpu', '--disable-audio-output', '--js-flags=--no-turbofan'],
     },
   },
 });

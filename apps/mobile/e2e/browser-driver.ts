@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { ScreenDriver, type ElementQuery, type ScreenElement } from '../test/driver/screen-driver';
-import { describeElements, scrollToElement } from './page/elements';
+import { describeElements, scrollToElement, waitForFirstControl } from './page/elements';
 
 /** Drives the preview in a page. A subclass decides how time passes. */
 export abstract class BrowserDriver extends ScreenDriver {
@@ -25,7 +25,7 @@ export abstract class BrowserDriver extends ScreenDriver {
 
   async loadUrl(url: string) {
     await this.page.goto(url);
-    await this.page.waitForSelector('button, [role="tab"]', { state: 'attached' });
+    await this.page.evaluate(waitForFirstControl);
   }
 
   getByTestId(testId: string | RegExp): Locator {

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import type { LevelRef } from '../src/rules/categories';
 import { StoppedClockDriver } from './stopped-clock-driver';
 
 export { expect };
@@ -15,7 +16,8 @@ export const test = base.extend<{ driver: StoppedClockDriver }>({
     page.on('request', (request) => {
       const requestLine = `${request.method()} ${request.url().replace(baseURL, '')}`;
       const isPageLoad = request.isNavigationRequest() && requestLine.startsWith('GET /');
-      if (!isPageLoad && !OWN_FILE_PATTERN.test(requestLine)) errors.push(`Unexpected request: ${requestLine}`);
+      if (!isPageLoad && !OWN_FILE_PATTERN.test(requestLine))
+        errors.push(`Unexpected request: ${requestLine}`);
     });
 
     const driver = new StoppedClockDriver(page);
@@ -24,3 +26,19 @@ export const test = base.extend<{ driver: StoppedClockDriver }>({
     expect(errors).toEqual([]);
   },
 });
+
+/** Runs `checkLevel` as a step for each of `levels`. They share one page load, which costs more than a session. */
+export async function forEachLevel(
+  driver: StoppedClockDriver,
+  levels: LevelRef[],
+  checkLevel: (level: LevelRef) => Promise<void>,
+) {
+  await driver.loadUrl('/privacy?sample=80&seed=1');
+  for (const { categoryId, level } of levels) {
+    await test.step(`${categoryId} level ${level}`, async () => {
+      await driver.run('openRoute', `/play/${categoryId}/${level}`);
+      await driver.run('startRun');
+      await checkLevel({ categoryId, level });
+    });
+  }
+}

@@ -1,10 +1,10 @@
 import { CATEGORY_IDS } from '../src/rules/categories';
-import { expect, test } from './fixtures';
+import { expect, forEachLevel, test } from './fixtures';
 
-for (const categoryId of CATEGORY_IDS) {
-  test(`a player who only reads the screen scores 100% in ${categoryId}`, async ({ driver }) => {
-    await driver.loadUrl(`/play/${categoryId}/2?sample=80&seed=2`);
+test('a player who only reads the screen scores 100% in each game', async ({ driver }) => {
+  const levels = CATEGORY_IDS.map((categoryId) => ({ categoryId, level: 2 }));
+  await forEachLevel(driver, levels, async ({ categoryId }) => {
     await driver.run('playSession', categoryId);
     await expect(driver.getByTestId('accuracy')).toHaveText('100%');
   });
-}
+});

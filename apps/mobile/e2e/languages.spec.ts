@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, forEachLevel, test } from './fixtures';
 
 /** Returns the non-space characters of `locator` in screen order: top to bottom, then left to right. */
 function getVisualText(locator) {
@@ -40,29 +40,27 @@ test('selecting Arabic switches to right-to-left without a restart', async ({ dr
 test.describe('in Arabic', () => {
   test.use({ locale: 'ar' });
 
-  for (const levelPath of ['numeric/2', 'numeric/8', 'patterns/6']) {
-    test(`the prompt of ${levelPath} keeps its order`, async ({ driver }) => {
-      await driver.loadUrl(`/play/${levelPath}?sample=80`);
-      await driver.run('startRun');
+  test('equations and series keep their order', async ({ driver }) => {
+    const levels = [
+      { categoryId: 'numeric', level: 2 },
+      { categoryId: 'numeric', level: 8 },
+      { categoryId: 'patterns', level: 6 },
+    ];
+    await forEachLevel(driver, levels, async () => {
       const logicalText = await driver.getByTestId('prompt').textContent();
       expect(await getVisualText(driver.getByTestId('prompt'))).toBe(logicalText.replace(/\s/g, ''));
     });
-  }
+  });
 
-  for (const categoryId of ['memory', 'attention', 'flexibility']) {
-    test(`the ${categoryId} board is not mirrored`, async ({ driver }) => {
-      await driver.loadUrl(`/play/${categoryId}/1?sample=80`);
-      await driver.run('startRun');
+  test('boards are not mirrored', async ({ driver }) => {
+    const levels = ['memory', 'attention', 'flexibility'].map((categoryId) => ({ categoryId, level: 1 }));
+    await forEachLevel(driver, levels, async () => {
       expect(await getLayoutDirection(driver.getByTestId(/^(cell|option)-/))).toBe('ltr');
     });
-  }
+  });
 });
 
-test('Japanese on an English device renders in a Japanese font', async ({
-  driver,
-  page,
-  context,
-}) => {
+test('Japanese on an English device renders in a Japanese font', async ({ driver, page, context }) => {
   await selectLanguage(driver, '日本語');
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
 

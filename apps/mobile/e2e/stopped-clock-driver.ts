@@ -10,17 +10,27 @@ const SHEET_ANIMATION_MS = 1000;
 export class StoppedClockDriver extends BrowserDriver {
   /** Call it before the first page load. */
   async install(initialTime: string) {
-    await this.page.exposeFunction('clickMouse', ({ x, y }: { x: number; y: number }) => this.page.mouse.click(x, y));
+    await this.page.exposeFunction('clickMouse', ({ x, y }: { x: number; y: number }) =>
+      this.page.mouse.click(x, y),
+    );
     await this.page.addInitScript(`${COMMANDS_SCRIPT}; pageCommands.stopClock('${initialTime}');`);
   }
 
   /** Runs one of `page/commands.ts` in the page. */
   run<Name extends keyof PageCommands>(name: Name, ...args: Parameters<PageCommands[Name]>) {
-    return this.page.evaluate<Awaited<ReturnType<PageCommands[Name]>>>(`pageCommands.${name}(...${JSON.stringify(args)})`);
+    return this.page.evaluate<Awaited<ReturnType<PageCommands[Name]>>>(
+      `pageCommands.${name}(...${JSON.stringify(args)})`,
+    );
   }
 
   advanceTime(durationMs: number) {
     return this.run('advanceTime', durationMs);
+  }
+
+  /** Also runs the idle tasks, which mount the rest of the first screen. */
+  async loadUrl(url: string) {
+    await super.loadUrl(url);
+    await this.advanceTime(0);
   }
 
   pressControl(testId: string) {
@@ -31,7 +41,9 @@ export class StoppedClockDriver extends BrowserDriver {
   async pauseRun() {
     await this.pressControl('pause');
     const resumeButton = this.getByTestId('resume');
-    await this.waitUntil(() => resumeButton.evaluate((button) => button.getBoundingClientRect().top < innerHeight));
+    await this.waitUntil(() =>
+      resumeButton.evaluate((button) => button.getBoundingClientRect().top < innerHeight),
+    );
     await this.advanceTime(SHEET_ANIMATION_MS);
   }
 

@@ -1,5 +1,5 @@
 import { CATEGORY_IDS } from '../src/rules/categories';
-import { expect, test } from './fixtures';
+import { expect, forEachLevel, test } from './fixtures';
 
 const WINDOW_SIZES = {
   'split screen': [412, 430],
@@ -15,18 +15,23 @@ function findBoardFaults() {
     .filter((element) => /^(cell-|option-|slot-|check$|touch-area$)/.test(element.dataset.testid))
     .map((element) => ({ testId: element.dataset.testid, ...element.getBoundingClientRect().toJSON() }));
   return targets.flatMap(({ testId, left, right, top, bottom }, index) => {
-    if (Math.max(-left, -top, right - innerWidth, bottom - innerHeight) > TOLERANCE_PX) return `outside: ${testId}`;
+    if (Math.max(-left, -top, right - innerWidth, bottom - innerHeight) > TOLERANCE_PX)
+      return `outside: ${testId}`;
     return targets
       .slice(index + 1)
-      .filter((other) => Math.min(other.right - left, right - other.left, other.bottom - top, bottom - other.top) > TOLERANCE_PX)
+      .filter(
+        (other) =>
+          Math.min(other.right - left, right - other.left, other.bottom - top, bottom - other.top) >
+          TOLERANCE_PX,
+      )
       .map((other) => `overlap: ${testId} and ${other.testId}`);
   });
 }
 
-for (const categoryId of CATEGORY_IDS) {
-  test(`${categoryId} level 10 fits each window after a resize during a trial`, async ({ driver, page }) => {
-    await driver.loadUrl(`/play/${categoryId}/10?sample=80&seed=1`);
-    await driver.run('startRun');
+test('level 10 of each game fits each window after a resize during a trial', async ({ driver, page }) => {
+  const levels = CATEGORY_IDS.map((categoryId) => ({ categoryId, level: 10 }));
+  const phoneSize = page.viewportSize();
+  await forEachLevel(driver, levels, async ({ categoryId }) => {
     for (const [windowName, [width, height]] of Object.entries(WINDOW_SIZES)) {
       await driver.advanceTime(200);
       await driver.resize(width, height);
@@ -34,5 +39,6 @@ for (const categoryId of CATEGORY_IDS) {
       expect.soft(await driver.run('findLayoutFaults'), windowName).toEqual([]);
       expect(await driver.run('playTrial', categoryId), windowName).toBe('Correct');
     }
+    await page.setViewportSize(phoneSize);
   });
-}
+});
