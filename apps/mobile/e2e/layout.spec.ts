@@ -9,8 +9,14 @@ async function loadHtml(page, html: string) {
   await page.goto('/');
 }
 
-for (const [playerName, url] of [['new', '/'], ['returning', '/?sample=200']]) {
-  test(`a ${playerName} player's game tiles begin on Home's first screen at 360×640`, async ({ driver, page }) => {
+for (const [playerName, url] of [
+  ['new', '/'],
+  ['returning', '/?sample=200'],
+]) {
+  test(`a ${playerName} player's game tiles begin on Home's first screen at 360×640`, async ({
+    driver,
+    page,
+  }) => {
     const MIN_VISIBLE_HEIGHT = 24;
     await page.setViewportSize({ width: 360, height: 640 });
     await driver.loadUrl(url);
@@ -25,6 +31,13 @@ for (const [playerName, url] of [['new', '/'], ['returning', '/?sample=200']]) {
   });
 }
 
+test("all of Logic 10's clues show at 390×844 in every language", async ({ driver }) => {
+  await driver.loadUrl('/play/logic/10?sample=80&seed=1');
+  await driver.run('startRun');
+  const clueIds = (await driver.waitForElements(/^clue-/)).map(({ testId }) => testId);
+  expect(await driver.run('findFaultsByLanguage', LANGUAGE_CODES, clueIds)).toEqual([]);
+});
+
 test("text follows the device's font size", async ({ driver, page }) => {
   await driver.setFontScale(2);
   await driver.loadUrl('/');
@@ -32,11 +45,14 @@ test("text follows the device's font size", async ({ driver, page }) => {
 });
 
 test('the layout check finds each kind of fault', async ({ driver, page }) => {
-  await loadHtml(page, `
+  await loadHtml(
+    page,
+    `
     <div style="width: 30px; overflow: hidden">Clipped</div>
     <div style="width: 30px; overflow-wrap: anywhere">Snapped</div>
     <div>Under</div><div style="margin-top: -1em">Over</div>
-    <button role="button" style="position: fixed; top: 200vh" aria-label="Lost"></button>`);
+    <button role="button" style="position: fixed; top: 200vh" aria-label="Lost"></button>`,
+  );
   expect(await driver.run('findLayoutFaults')).toEqual([
     'cut off: Clipped',
     'broken: Snapped',
@@ -47,11 +63,14 @@ test('the layout check finds each kind of fault', async ({ driver, page }) => {
 });
 
 test('the fold check finds each kind of fault', async ({ driver, page }) => {
-  await loadHtml(page, `
+  await loadHtml(
+    page,
+    `
     <div data-testid="list" style="height: 50px; overflow: auto">
       <div data-testid="first" style="height: 40px"></div>
       <div data-testid="second" style="height: 40px"></div>
-    </div>`);
+    </div>`,
+  );
   expect(await driver.run('findFoldFaults', ['list', 'first', 'second', 'third'])).toEqual([
     'needs scrolling: list',
     'needs scrolling: second',
@@ -61,6 +80,11 @@ test('the fold check finds each kind of fault', async ({ driver, page }) => {
 
 test('the accessibility check finds low contrast', async ({ driver, page }) => {
   await page.addInitScript(axe.source);
-  await loadHtml(page, '<html lang="en" style="color-scheme: light"><title>Page</title><p style="color: #999">Faint</p>');
-  expect(await driver.run('findAccessibilityFaults', 'light', {})).toEqual([expect.stringMatching(/^color-contrast/)]);
+  await loadHtml(
+    page,
+    '<html lang="en" style="color-scheme: light"><title>Page</title><p style="color: #999">Faint</p>',
+  );
+  expect(await driver.run('findAccessibilityFaults', 'light', {})).toEqual([
+    expect.stringMatching(/^color-contrast/),
+  ]);
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -7,7 +7,10 @@ import { layout } from '@/components/layout';
 /** Hides an inactive tab, because in a browser a covered view still receives keyboard focus. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  return <View style={isFocused ? layout.fill : layout.hidden}>{children}</View>;
+  // A deep link puts Home under its screen, where it need not mount until the player goes back.
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused && <View style={isFocused ? layout.fill : layout.hidden}>{children}</View>;
 }
 
 export function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
