@@ -16,7 +16,8 @@ async function runScript(command: string, stdout: IOType = 'inherit'): Promise<b
 
 /** Each further Metro worker warms Babel up again, and Metro's minifier is much slower than esbuild's. */
 async function exportPreview(): Promise<boolean> {
-  if (!(await runScript('build:preview -- --max-workers 1 --no-minify', 'ignore'))) return false;
+  const command = 'expo -- export -p web --max-workers 1 --no-minify --output-dir dist dev';
+  if (!(await runScript(command, 'ignore'))) return false;
   buildSync({
     absWorkingDir: BUNDLE_DIRECTORY,
     entryPoints: ['./*.js'],
