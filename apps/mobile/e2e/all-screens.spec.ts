@@ -13,7 +13,12 @@ async function checkLayout(driver, screenName: string, languageCodes: string[], 
   const faults = await driver.run('findFaultsByLanguage', languageCodes, inView);
   // Logic's verdict covers the slots, so that the judged order cannot change.
   const isExpected = (fault: string) => screenName === 'logic verdict' && fault.includes('out of reach');
-  expect.soft(faults.filter((fault) => !isExpected(fault)), screenName).toEqual([]);
+  expect
+    .soft(
+      faults.filter((fault) => !isExpected(fault)),
+      screenName,
+    )
+    .toEqual([]);
 }
 
 /** Starts in the current theme and ends in the other, which saves a render. */
@@ -61,8 +66,13 @@ test.describe('with 200% text in German and Russian', () => {
   test.beforeEach(({ driver }) => driver.setFontScale(2));
 
   for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
-    test(`${groupName} fit the window`, ({ driver }) =>
-      visitScreens(new ScreenWalker(driver, (screenName) => checkLayout(driver, screenName, LARGE_TEXT_LANGUAGES))));
+    test(`${groupName} fit the window`, async ({ driver }) => {
+      // Each screen starts in the language that the last one ended in, which saves a render.
+      const languageCodes = [...LARGE_TEXT_LANGUAGES];
+      await visitScreens(
+        new ScreenWalker(driver, (screenName) => checkLayout(driver, screenName, languageCodes.reverse())),
+      );
+    });
   }
 
   test('the word sets fit the window', ({ driver }) => visitWordSets(driver, LARGE_TEXT_LANGUAGES, false));
