@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { chromiumPath } from './scripts/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/global-setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -19,9 +20,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // Test pages are short-lived, so V8's top-tier compiler costs more CPU time than it saves.
+    // A large young generation saves garbage collections.
     launchOptions: {
       executablePath: chromiumPath(),
-      args: ['--disable-gpu', '--disable-audio-output', '--js-flags=--no-turbofan'],
+      args: ['--disable-gpu', '--disable-audio-output', '--js-flags=--no-turbofan --min-semi-space-size=128'],
     },
   },
 });

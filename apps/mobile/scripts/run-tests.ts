@@ -6,10 +6,19 @@ import { join } from 'node:path';
 import { APP_ROOT } from './production-bundles';
 
 const BUNDLE_DIRECTORY = join(APP_ROOT, 'dev/dist/_expo/static/js/web');
+// Jest and Babel allocate many short-lived objects, so a large young generation saves garbage collections.
+const CHILD_ENV = {
+  ...process.env,
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`,
+};
 
 /** Runs an npm script, and resolves to whether it succeeded. */
 async function runScript(command: string, stdout: IOType = 'inherit'): Promise<boolean> {
-  const child = spawn(`npm run ${command}`, { shell: true, stdio: ['ignore', stdout, 'inherit'] });
+  const child = spawn(`npm run ${command}`, {
+    shell: true,
+    env: CHILD_ENV,
+    stdio: ['ignore', stdout, 'inherit'],
+  });
   const [exitCode] = await once(child, 'exit');
   return exitCode === 0;
 }

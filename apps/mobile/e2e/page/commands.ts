@@ -29,7 +29,9 @@ async function findFaultsByLanguage(languageCodes: readonly string[], inView: st
   const faults = [];
   for (const languageCode of languageCodes) {
     await setDeviceLanguage(languageCode);
-    faults.push(...[...findFoldFaults(inView), ...findLayoutFaults()].map((fault) => `${languageCode}, ${fault}`));
+    faults.push(
+      ...[...findFoldFaults(inView), ...findLayoutFaults()].map((fault) => `${languageCode}, ${fault}`),
+    );
   }
   return faults;
 }
@@ -47,10 +49,13 @@ const pageCommands = {
   pressControl: (testId: string) => driver.pressControl(testId),
   startRun: () => startRun(driver),
   waitForVerdict: () => waitForVerdict(driver),
-  answerTrial: (categoryId: CategoryId, isCorrect: boolean) => PLAYERS[categoryId].answerTrial(driver, isCorrect),
+  answerTrial: (categoryId: CategoryId, isCorrect: boolean) =>
+    PLAYERS[categoryId].answerTrial(driver, isCorrect),
   guessAnswer: (categoryId: CategoryId) => PLAYERS[categoryId].guessAnswer(driver),
-  playTrial: (categoryId: CategoryId, isCorrect?: boolean) => playTrial(driver, PLAYERS[categoryId], isCorrect),
-  playSession: (categoryId: CategoryId, missCount?: number) => playSession(driver, PLAYERS[categoryId], missCount),
+  playTrial: (categoryId: CategoryId, isCorrect?: boolean) =>
+    playTrial(driver, PLAYERS[categoryId], isCorrect),
+  playSession: (categoryId: CategoryId, missCount?: number) =>
+    playSession(driver, PLAYERS[categoryId], missCount),
 };
 
 export type PageCommands = typeof pageCommands;

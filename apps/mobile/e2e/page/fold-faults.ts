@@ -11,7 +11,9 @@ function isInView(element: Element): boolean {
 /** Lists each of `testIds` that is missing, or of which a part needs scrolling to be seen. */
 export function findFoldFaults(testIds: string[]): string[] {
   return testIds.flatMap((testId) => {
-    const element = [...document.querySelectorAll(`[data-testid="${testId}"]`)].find((match) => match.checkVisibility());
+    const element = [...document.querySelectorAll(`[data-testid="${testId}"]`)].find((match) =>
+      match.checkVisibility(),
+    );
     if (!element) return `missing: ${testId}`;
     const hasOverflow = [element, ...element.querySelectorAll('div')].some(
       (part) => part.scrollHeight - part.clientHeight > TOLERANCE_PX && isScrollable(part),

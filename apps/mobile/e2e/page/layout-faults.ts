@@ -24,11 +24,21 @@ function getLineBoxes(range: Range): Box[] {
 }
 
 function isOverflowing(inner: Box, outer: Box): boolean {
-  return Math.max(outer.left - inner.left, inner.right - outer.right, outer.top - inner.top, inner.bottom - outer.bottom) > TOLERANCE_PX;
+  return (
+    Math.max(
+      outer.left - inner.left,
+      inner.right - outer.right,
+      outer.top - inner.top,
+      inner.bottom - outer.bottom,
+    ) > TOLERANCE_PX
+  );
 }
 
 function areOverlapping(a: Box, b: Box): boolean {
-  return a.bottom - b.top > TOLERANCE_PX && Math.min(a.right - b.left, b.right - a.left, b.bottom - a.top) > TOLERANCE_PX;
+  return (
+    a.bottom - b.top > TOLERANCE_PX &&
+    Math.min(a.right - b.left, b.right - a.left, b.bottom - a.top) > TOLERANCE_PX
+  );
 }
 
 /** The nearest scrolling ancestor, and the boxes inside it that clip or paint behind an element's content. */
@@ -42,9 +52,13 @@ function getEnclosure(element: Element | null, cache: Map<Element, Enclosure>): 
   if (!cache.has(element)) {
     const { scroller, boxes } = getEnclosure(element.parentElement, cache);
     const { overflow, backgroundColor } = getComputedStyle(element);
-    const isContainer = overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || element.parentElement === scroller;
+    const isContainer =
+      overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || element.parentElement === scroller;
     const ownBoxes = isContainer ? [...boxes, element.getBoundingClientRect()] : boxes;
-    cache.set(element, isScrollable(element) ? { scroller: element, boxes: [] } : { scroller, boxes: ownBoxes });
+    cache.set(
+      element,
+      isScrollable(element) ? { scroller: element, boxes: [] } : { scroller, boxes: ownBoxes },
+    );
   }
   return cache.get(element)!;
 }

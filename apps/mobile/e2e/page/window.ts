@@ -14,7 +14,9 @@ export async function waitForRoot(isReady: (root: HTMLElement) => boolean): Prom
   const root = document.documentElement;
   while (!isReady(root)) {
     await new Promise((resolve) => {
-      new MutationObserver((_records, observer) => resolve(observer.disconnect())).observe(root, { attributes: true });
+      new MutationObserver((_records, observer) => resolve(observer.disconnect())).observe(root, {
+        attributes: true,
+      });
     });
   }
 }

@@ -118,7 +118,8 @@ describe("Home's tiles", () => {
 
 test('the app opens in English if the language pack is unreadable', async () => {
   jest.mocked(readJsonAsset).mockRejectedValueOnce(new Error('No space left on device'));
-  await launchApp({ settings: { language: 'de' } });
+  // A loaded pack is not read again, so this is a language that no other flow selects.
+  await launchApp({ settings: { language: 'tr' } });
   expect(screen.getByText("Today's points")).toBeOnTheScreen();
 });
 
