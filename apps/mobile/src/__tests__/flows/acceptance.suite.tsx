@@ -7,7 +7,6 @@ import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
 import { playSession, startRun } from '../../../test/players/session';
 import { waitForSignal } from '../../../test/players/speed';
-import '../../../test/all-language-packs';
 import { getVocabulary } from '../../../test/vocabulary';
 
 function getBarHeight(day: string) {
