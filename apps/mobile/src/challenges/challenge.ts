@@ -126,8 +126,10 @@ export interface Challenge<Params = unknown, Trial = unknown, Answer = unknown> 
   Trial,
   Answer
 > {
-  /** Remounted for each trial, except in quick-fire games. It fills its parent, owns no timer and never saves. */
+  /** It fills its parent, owns no timer and never saves. */
   Stage(props: StageProps<Trial, Answer>): ReactNode;
+  /** Set it if the stage holds state, such as a partial answer. */
+  remountsEachTrial?: boolean;
   /** The puzzle with its solution, for an explanation. It sets its own height. */
   Picture(props: PictureProps<Trial, Answer>): ReactNode;
   /** The stage is dark in both themes, has no time limit bar, and extends to the window's edges. */

@@ -89,7 +89,7 @@ export function NumberStage({
       <Flow direction="ltr" style={layout.wrap}>
         {trial.options.map((value, index) => (
           <Option
-            key={value}
+            key={index}
             index={index}
             value={value}
             categoryId={categoryId}

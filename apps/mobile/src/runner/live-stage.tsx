@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '@/challenges/challenge';
-import { Appear } from '@/components/appear';
 
 import type { Run } from './run';
 import { useDeferredRunState, useRunState } from './use-run';
@@ -31,15 +30,14 @@ function ConnectedStage({ challenge: { Stage }, run }: LiveStageProps): ReactNod
   );
 }
 
-/** A game's stage, driven by `run`. Each puzzle fades in, so that a change between similar ones is visible. */
+/** A game's stage, driven by `run`. */
 export function LiveStage({ challenge, run }: LiveStageProps): ReactNode {
-  // Android drops all touches while a finger rests on an unmounted view, and quick-fire taps often overlap.
-  const stageKey = useRunState(run, (state) => (challenge.quickFire ? 0 : state.stageKey));
-  const fromOpacity = challenge.quickFire ? 1 : 0.35;
+  // A remount costs a frame, and Android drops all touches while a finger rests on an unmounted view.
+  const stageKey = useRunState(run, (state) => (challenge.remountsEachTrial ? state.stageKey : 0));
   return (
-    <Appear key={stageKey} fromScale={1} fromOpacity={fromOpacity} durationMs={160} style={styles.stage}>
-      <ConnectedStage challenge={challenge} run={run} />
-    </Appear>
+    <View style={styles.stage}>
+      <ConnectedStage key={stageKey} challenge={challenge} run={run} />
+    </View>
   );
 }
 

@@ -1,5 +1,3 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -69,7 +67,7 @@ export function TimeLimitBar({ run, limitMs, hue }: TimeLimitBarProps): ReactNod
   const trackColor = withOpacity(isNearEnd ? palette.bad : palette.muted, 0.22);
   return (
     <View accessible role="timer" style={[StyleSheet.absoluteFill, layout.row, styles.row]}>
-      <Icon icon={isNearEnd ? AlarmClock : Timer} color={color} size={20} />
+      <Icon icon={isNearEnd ? 'alarm-clock' : 'timer'} color={color} size={20} />
       <View style={[styles.track, { backgroundColor: trackColor }]}>
         <Animated.View
           style={[layout.fill, { backgroundColor: palette[color], transformOrigin }, scaleStyle]}

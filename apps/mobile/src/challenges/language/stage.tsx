@@ -108,7 +108,7 @@ export function LanguageStage({
       >
         {words.map((word, index) => (
           <WordButton
-            key={word}
+            key={index}
             word={word}
             index={index}
             mark={getChoiceMark(moment, word, outsider)}

@@ -8,5 +8,6 @@ export const memory: Challenge<MemoryParams, MemoryTrial, number[]> = {
   ...memoryRules,
   ...memoryWording,
   Stage: MemoryStage,
+  remountsEachTrial: true,
   Picture: MemoryPicture,
 };

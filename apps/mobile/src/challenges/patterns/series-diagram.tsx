@@ -118,7 +118,7 @@ export function SeriesDiagram({ trial, detail, width, maxFontSize, testID }: Ser
         style={[StyleSheet.absoluteFill, styles.layer]}
       >
         {terms.map((term, index) => (
-          <Tile key={term} {...tiles[index]} text={String(term)} em={em} />
+          <Tile key={index} {...tiles[index]} text={String(term)} em={em} />
         ))}
       </View>
     </View>

@@ -3,6 +3,7 @@
  * An image mounts several times faster than an SVG, but it is an outline only, and sharp only up to 30 pt.
  */
 export const ICON_IMAGES = {
+  'alarm-clock': () => require('../../../assets/images/icons/alarm-clock.png'),
   'arrow-left': () => require('../../../assets/images/icons/arrow-left.png'),
   award: () => require('../../../assets/images/icons/award.png'),
   'chart-column': () => require('../../../assets/images/icons/chart-column.png'),
@@ -20,6 +21,7 @@ export const ICON_IMAGES = {
   'lock-open': () => require('../../../assets/images/icons/lock-open.png'),
   settings: () => require('../../../assets/images/icons/settings.png'),
   snail: () => require('../../../assets/images/icons/snail.png'),
+  timer: () => require('../../../assets/images/icons/timer.png'),
   trash: () => require('../../../assets/images/icons/trash.png'),
   upload: () => require('../../../assets/images/icons/upload.png'),
   vibrate: () => require('../../../assets/images/icons/vibrate.png'),
