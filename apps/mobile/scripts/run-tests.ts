@@ -25,7 +25,7 @@ async function runScript(command: string, stdout: IOType = 'inherit'): Promise<b
 
 /** Each further Metro worker warms Babel up again, and Metro's minifier is much slower than esbuild's. */
 async function exportPreview(): Promise<boolean> {
-  const command = 'expo -- export -p web --max-workers 1 --no-minify --output-dir dist dev';
+  const command = 'export:web -- --no-minify --max-workers 1 dev';
   if (!(await runScript(command, 'ignore'))) return false;
   buildSync({
     absWorkingDir: BUNDLE_DIRECTORY,
