@@ -34,8 +34,18 @@ export function fillDisk(storage: StandInStorage) {
   storage.capacity = storage.byteCount;
 }
 
+/** Fails the reads of both copies of the record at `key`, or of every record. */
 export function failReads(storage: StandInStorage, key?: string) {
-  storage.getFault = (call) => call.method === 'getItem' && (!key || call.key === key) && 'refuse';
+  storage.getFault = (call) =>
+    call.method === 'getItem' && (!key || [key, `${key}:copy`].includes(call.key!)) && 'refuse';
+}
+
+/** Like a file with invalid UTF-8 on iOS, the value at `key` is unreadable until it is overwritten. */
+export function makeUnreadable(storage: StandInStorage, key: string) {
+  const unreadableValue = '\uFFFD';
+  storage.values.set(key, unreadableValue);
+  storage.getFault = (call) =>
+    call.method === 'getItem' && storage.values.get(call.key!) === unreadableValue && 'refuse';
 }
 
 /** Leaves the storage as the next launch would find it. */

@@ -19,16 +19,6 @@ export function sortSessions(sessions: readonly Session[]): Session[] {
   return [...entries.values()].sort((a, b) => a.orderMs - b.orderMs).map(({ session }) => session);
 }
 
-/** Sets `orderOffsetMs` where needed, so that `sessions` sort as given and after `latestOrderMs`. */
-export function orderSessionsAfter(latestOrderMs: number, sessions: readonly Session[]): Session[] {
-  let orderMs = latestOrderMs;
-  return sessions.map((session) => {
-    const endMs = Date.parse(session.endedAt);
-    orderMs = Math.max(endMs, orderMs + 1);
-    return orderMs === endMs ? session : { ...session, orderOffsetMs: orderMs - endMs };
-  });
-}
-
 export function replayHistory({ sessions, carryover }: History): PlayerRecords {
   return applySessions({ ...NO_RECORDS, ...carryover }, sessions);
 }

@@ -1,144 +1,127 @@
-import {
-  createListenerMiddleware,
-  type Middleware,
-  type MiddlewareAPI,
-  type Dispatch,
-} from '@reduxjs/toolkit';
+import { createListenerMiddleware, type Middleware, type Store } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { applySessions, type PlayerRecords } from '@/rules/records';
+import type { Session } from '@/rules/session';
+import type { KeyValueStore } from '@/services/services';
 import { SessionLog } from '@/storage/session-log';
-import { catchStorageError } from '@/storage/storage-error';
-import { StoredRecord } from '@/storage/stored-record';
-import type { TextStorage } from '@/storage/text-storage';
+import { findErrorKind, type StorageErrorKind } from '@/storage/storage-error';
+import { keepDamagedTexts, readRecord, writeRecord } from '@/storage/stored-record';
+import { TextStorage } from '@/storage/text-storage';
 
 import { progressReset, recordsLoaded, sessionFinished } from './events';
 import { wordsShown } from './recent-words';
 import type { RootState } from './root-reducer';
-import {
-  damageFound,
-  flushSettled,
-  loadSettled,
-  selectIsLoaded,
-  selectUnsavedSessions,
-  sessionsSaved,
-} from './storage-status';
-import { STORED_SLICES, type StoredSlice } from './stored-slices';
+import { damageFound, flushSettled, loadSettled, selectIsLoaded } from './storage-status';
+import { DEVICE_SLICES, hasStoredSliceChanged, PROGRESS_SLICES, type StoredSlice } from './stored-slices';
 
 /** Loads each record into the store once, and from then on writes what changes. One task runs at a time. */
 export class Persistence {
+  /** Finished sessions that are not in the log yet. */
+  newSessions: Session[] = [];
   private log: SessionLog | undefined;
-  private readonly sliceRecords = new Map<StoredSlice, StoredRecord<unknown>>();
-  /** Whether `state.records` counts exactly the sessions in the log and the unsaved ones. */
+  /** Whether `state.records` counts exactly the sessions in the log and `newSessions`. */
   private areRecordsLoaded = false;
-  private queue: Promise<unknown> = Promise.resolve();
+  /** The value last read or written, for each slice that has been read. */
+  private readonly storedValues = new Map<StoredSlice, unknown>();
+  // Two write queues, so that the history can't block the purchase or the settings.
+  private readonly progressStorage: TextStorage;
+  private readonly deviceStorage: TextStorage;
+  private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly storage: TextStorage,
-    private readonly store: MiddlewareAPI<Dispatch, RootState>,
-  ) {}
+    keyValueStore: KeyValueStore,
+    private readonly store: Pick<Store<RootState>, 'dispatch' | 'getState'>,
+  ) {
+    this.progressStorage = new TextStorage(keyValueStore);
+    this.deviceStorage = new TextStorage(keyValueStore);
+  }
 
-  /** A record whose read fails stays at its defaults, and each flush retries it. */
+  /** It writes nothing before the app can start, so that a full disk or a migration doesn't delay launch. */
   async load(): Promise<void> {
-    await this.enqueue(async () => {
-      await catchStorageError(this.loadRecords());
-      for (const slice of STORED_SLICES) await catchStorageError(this.loadSlice(slice));
-      this.store.dispatch(loadSettled());
-    });
+    await this.enqueueTask(() => this.syncAll());
+    this.store.dispatch(loadSettled());
     await this.flush();
   }
 
-  /** Writes all that is unsaved. A failure is reported in the state, and doesn't block other records. */
+  /** Retries failed reads, and writes all that is unsaved. A failure is reported in the state. */
   flush({ isUserChange = false } = {}): Promise<void> {
-    return this.enqueue(async () => {
-      const errors = [
-        await catchStorageError(this.loadRecords()),
-        await catchStorageError(this.saveHistory()),
-      ];
-      for (const slice of STORED_SLICES) errors.push(await catchStorageError(this.saveSlice(slice)));
-      this.store.dispatch(flushSettled({ kind: errors.find(Boolean)?.kind, isUserChange }));
+    return this.enqueueTask(async () => {
+      const readErrorKind = await this.syncAll();
+      const writeErrorKind = await findErrorKind([this.progressStorage.flush(), this.deviceStorage.flush()]);
+      this.store.dispatch(flushSettled({ kind: readErrorKind ?? writeErrorKind, isUserChange }));
     });
   }
 
-  /** Gives `task` exclusive use of the log, then flushes any repair or rollback that it made necessary. */
+  /** Gives `task` exclusive use of the log, then flushes. Rejects with a `StorageError` if a read fails. */
   runTask<Result>(task: (log: SessionLog) => Promise<Result>): Promise<Result> {
-    return this.enqueue(async () => task(await this.getLog())).finally(() => this.flush());
+    return this.enqueueTask(async () => task(await this.syncLog())).finally(() => this.flush());
   }
 
-  /** Rejects with a `StorageError` if the slice is still unreadable. */
-  async ensureLoaded(slice: StoredSlice): Promise<void> {
-    await this.enqueue(() => this.loadSlice(slice));
+  /** Rejects with a `StorageError` if this one of `PROGRESS_SLICES` is still unreadable. */
+  ensureLoaded(slice: StoredSlice): Promise<void> {
+    return this.runTask(() => this.syncSlice(slice, this.progressStorage));
   }
 
   reset(): Promise<void> {
-    const slices = STORED_SLICES.filter(({ survivesReset }) => !survivesReset);
     return this.runTask(async (log) => {
-      await log.reset(slices.map(({ name }) => name));
-      for (const slice of slices) this.sliceRecords.set(slice, new StoredRecord(this.storage, slice));
+      await log.reset(PROGRESS_SLICES.map(({ name }) => name));
+      for (const slice of PROGRESS_SLICES) this.storedValues.set(slice, slice.getInitialState());
+      this.newSessions = [];
       this.store.dispatch(progressReset());
     });
   }
 
-  /** Replaces `state.records` with those of the whole log, and counts the unsaved sessions again. */
+  /** Replaces `state.records` with those of the whole log, and counts the new sessions again. */
   setRecords(logRecords: PlayerRecords): void {
-    const records = applySessions(logRecords, selectUnsavedSessions(this.store.getState()));
     this.areRecordsLoaded = true;
-    this.store.dispatch(recordsLoaded({ records }));
+    this.store.dispatch(recordsLoaded({ records: applySessions(logRecords, this.newSessions) }));
   }
 
-  private async getLog(): Promise<SessionLog> {
-    this.log ??= await SessionLog.open(this.storage, (lostSessionCount) => {
+  /** Reads what is still unread, and queues what has changed. An unreadable record stays at its defaults. */
+  private syncAll(): Promise<StorageErrorKind | undefined> {
+    const logSync = this.syncLog();
+    return findErrorKind([
+      logSync.then((log) => this.syncRecords(log)),
+      // An interrupted reset must remove these records before they are read or written again.
+      ...PROGRESS_SLICES.map((slice) => logSync.then(() => this.syncSlice(slice, this.progressStorage))),
+      ...DEVICE_SLICES.map((slice) => this.syncSlice(slice, this.deviceStorage)),
+    ]);
+  }
+
+  private async syncLog(): Promise<SessionLog> {
+    this.log ??= await new SessionLog(this.progressStorage, (lostSessionCount) => {
       this.areRecordsLoaded = false;
       this.store.dispatch(damageFound(lostSessionCount));
-    });
+    }).open();
+    await this.log.removeDiscarded();
+    for (const session of this.newSessions.splice(0)) this.log.addSession(session);
     return this.log;
   }
 
-  private async loadRecords(): Promise<void> {
-    const log = await this.getLog();
+  private async syncRecords(log: SessionLog): Promise<void> {
     if (!this.areRecordsLoaded) this.setRecords(await log.readRecords());
+    // A session that has just finished is in the records, but not in the log until the next flush.
+    if (this.newSessions.length === 0) await log.cacheRecords(this.store.getState().records);
   }
 
-  private async saveHistory(): Promise<void> {
-    const log = await this.getLog();
-    // One snapshot, so that a session that finishes during the write is in neither the log nor the cache.
-    const state = this.store.getState();
-    const sessions = selectUnsavedSessions(state);
-    if (sessions.length > 0) {
-      await log.append(log.orderLast(sessions));
-      this.store.dispatch(sessionsSaved(sessions.length));
+  private async syncSlice(slice: StoredSlice, storage: TextStorage): Promise<void> {
+    if (!this.storedValues.has(slice)) {
+      const { data, damagedTexts } = await readRecord(storage, slice);
+      if (data !== undefined) this.store.dispatch(slice.actions.loaded(data));
+      // A damaged record gets no stored value, so it is overwritten below.
+      if (damagedTexts.length > 0) this.store.dispatch(damageFound(0));
+      else this.storedValues.set(slice, data ?? slice.getInitialState());
+      keepDamagedTexts(storage, slice.name, damagedTexts);
     }
-    await log.flush();
-    if (this.areRecordsLoaded) await log.cacheRecords(state.records);
-  }
-
-  private async loadSlice(slice: StoredSlice): Promise<StoredRecord<unknown>> {
-    const loadedRecord = this.sliceRecords.get(slice);
-    if (loadedRecord) return loadedRecord;
-    await this.completeReset(slice);
-    const record = await StoredRecord.read(this.storage, slice);
-    this.sliceRecords.set(slice, record);
-    if (record.damagedTexts.length > 0) this.store.dispatch(damageFound(0));
-    if (record.data !== undefined) this.store.dispatch(slice.actions.loaded(record.data));
-    return record;
-  }
-
-  private async saveSlice(slice: StoredSlice): Promise<void> {
-    const record = await this.loadSlice(slice);
     const value = slice.selectSlice(this.store.getState());
-    if (!record.isDirty && shallowEqual(value, record.data ?? slice.getInitialState())) return;
-    await this.completeReset(slice);
-    await record.write(value);
+    if (!shallowEqual(value, this.storedValues.get(slice))) writeRecord(storage, slice, value);
+    this.storedValues.set(slice, value);
   }
 
-  /** An interrupted reset must remove the slice's record before it is read or written again. */
-  private async completeReset({ survivesReset }: StoredSlice): Promise<void> {
-    if (!survivesReset) await (await this.getLog()).completeReset();
-  }
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => {});
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => {});
     return result;
   }
 }
@@ -147,11 +130,12 @@ export function createPersistenceMiddleware(persistence: Persistence): Middlewar
   const listener = createListenerMiddleware<RootState>();
   listener.startListening({
     predicate: (action, state, previous) =>
-      selectIsLoaded(state) &&
-      (sessionFinished.match(action) ||
-        STORED_SLICES.some((slice) => slice.selectSlice(state) !== slice.selectSlice(previous))),
-    // A repeated warning must not interrupt play.
-    effect: (action) => persistence.flush({ isUserChange: !wordsShown.match(action) }),
+      sessionFinished.match(action) || (selectIsLoaded(state) && hasStoredSliceChanged(state, previous)),
+    effect(action) {
+      if (sessionFinished.match(action)) persistence.newSessions.push(action.payload.session);
+      // A repeated warning must not interrupt play.
+      return persistence.flush({ isUserChange: !wordsShown.match(action) });
+    },
   });
   return listener.middleware;
 }

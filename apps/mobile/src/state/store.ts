@@ -8,7 +8,6 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
-import { TextStorage } from '@/storage/text-storage';
 
 import { createPersistenceMiddleware, Persistence } from './persistence';
 import { rootReducer, type RootState } from './root-reducer';
@@ -24,7 +23,7 @@ export const createAppAsyncThunk = createAsyncThunk.withTypes<{ state: RootState
 
 /** Returns a store with the default state, and starts to load it. See `selectIsLoaded`. */
 export function openStore(services: Services): AppStore {
-  const persistence: Persistence = new Persistence(new TextStorage(services.storage), {
+  const persistence: Persistence = new Persistence(services.storage, {
     dispatch: (action) => store.dispatch(action),
     getState: () => store.getState(),
   });

@@ -1,12 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import {
-  circuitSchema,
-  endlessBestsSchema,
-  entitlementSchema,
-  recentWordsSchema,
-  settingsSchema,
-} from '@/storage/schemas';
+import * as schemas from '@/storage/schemas';
 import type { RecordType } from '@/storage/stored-record';
 
 import { circuitSlice } from './circuit';
@@ -22,8 +16,6 @@ export interface StoredSlice<Data = unknown> extends RecordType<Data> {
   selectSlice(state: RootState): NoInfer<Data>;
   /** `loaded` merges the stored value with any change that was made while it was unreadable. */
   actions: { loaded(stored: NoInfer<Data>): UnknownAction };
-  /** Otherwise a reset removes the record, and the slice must handle `progressReset`. */
-  survivesReset?: boolean;
 }
 
 /** Type-checks the slice against its schema. */
@@ -33,14 +25,24 @@ function defineSlice<Data>(slice: StoredSlice<Data>): StoredSlice {
 
 export const STORED_BESTS = defineSlice({
   ...endlessBestsSlice,
-  schema: endlessBestsSchema,
-  kind: 'mirrored',
+  schema: schemas.endlessBestsSchema,
+  isMirrored: true,
 });
 
-export const STORED_SLICES = [
-  defineSlice({ ...entitlementSlice, schema: entitlementSchema, kind: 'mirrored', survivesReset: true }),
-  defineSlice({ ...settingsSlice, schema: settingsSchema, kind: 'single', survivesReset: true }),
+/** A reset removes these records, so each slice must handle `progressReset`. */
+export const PROGRESS_SLICES = [
   STORED_BESTS,
-  defineSlice({ ...recentWordsSlice, schema: recentWordsSchema, kind: 'single' }),
-  defineSlice({ ...circuitSlice, schema: circuitSchema, kind: 'single' }),
+  defineSlice({ ...recentWordsSlice, schema: schemas.recentWordsSchema }),
+  defineSlice({ ...circuitSlice, schema: schemas.circuitSchema }),
 ];
+
+export const DEVICE_SLICES = [
+  defineSlice({ ...entitlementSlice, schema: schemas.entitlementSchema, isMirrored: true }),
+  defineSlice({ ...settingsSlice, schema: schemas.settingsSchema }),
+];
+
+export function hasStoredSliceChanged(state: RootState, previous: RootState): boolean {
+  return [...PROGRESS_SLICES, ...DEVICE_SLICES].some(
+    (slice) => slice.selectSlice(state) !== slice.selectSlice(previous),
+  );
+}

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 
 import { carryoverSchema } from './schemas';
 import { rowSchema } from './session-rows';
-import type { RecordType } from './stored-record';
 
 const headSchema = v.object({
   /** Identifies the content of the history. A summary is valid for one revision. */
@@ -18,7 +17,7 @@ const headSchema = v.object({
 /** The record whose write commits a session, an import or a reset. */
 export type HistoryHead = v.InferOutput<typeof headSchema>;
 
-export const HEAD_TYPE: RecordType<HistoryHead> = { name: 'sessions', schema: headSchema, kind: 'mirrored' };
+export const HEAD_TYPE = { name: 'sessions', schema: headSchema, isMirrored: true };
 
 export const EMPTY_HEAD: HistoryHead = {
   revision: '',

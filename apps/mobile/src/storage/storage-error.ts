@@ -11,12 +11,9 @@ export class StorageError extends Error {
   }
 }
 
-/** Resolves to the operation's result or its `StorageError`. Any other error is a bug, and still rejects. */
-export async function catchStorageError<Result>(operation: Promise<Result>): Promise<Result | StorageError> {
-  try {
-    return await operation;
-  } catch (error) {
-    if (error instanceof StorageError) return error;
-    throw error;
-  }
+/** Waits for all `operations`, and returns why the first failed. Any other error is a bug, and still rejects. */
+export async function findErrorKind(operations: Promise<void>[]): Promise<StorageErrorKind | undefined> {
+  const failure = (await Promise.allSettled(operations)).find((result) => result.status === 'rejected');
+  if (!failure || failure.reason instanceof StorageError) return failure?.reason.kind;
+  throw failure.reason;
 }

@@ -107,6 +107,12 @@ describe('an import', () => {
     expect(plan).toMatchObject({ newSessionCount: 0, hasChanges: false });
   });
 
+  test('of known sessions writes nothing', async () => {
+    const storage = await storageOf(sessions);
+    expect(await importText(await openTestStore({ storage }), createFileText({ sessions }))).toBe(0);
+    expect(storage.calls.filter(({ method }) => method !== 'getItem')).toEqual([]);
+  });
+
   test('with no new session keeps the higher of each Endless best', async () => {
     const store = await openTestStore();
     store.dispatch(finishRun('logic', 12));

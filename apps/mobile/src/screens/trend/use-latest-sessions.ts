@@ -32,7 +32,7 @@ export function useLatestSessions({ categoryId, level, limit, today }: SessionQu
     if (hasFailed) return;
     const isMatch = (session: Session): boolean =>
       session.date <= today && (level === undefined || session.level === level);
-    dispatch(loadLatestSessions(categoryId, limit, isMatch)).then(setSessions, () => setHasFailed(true));
+    dispatch(loadLatestSessions({ categoryId, limit, isMatch })).then(setSessions, () => setHasFailed(true));
   }, [dispatch, categoryId, level, limit, today, records, hasFailed]);
   return { sessions, hasFailed, retry: () => setHasFailed(false) };
 }

@@ -12,6 +12,7 @@ import {
   HEAD_KEY,
   listKeys,
   listPageKeys,
+  makeUnreadable,
   truncateBothCopies,
   truncateValue,
 } from '../../../test/storage-faults';
@@ -43,12 +44,23 @@ function listStoredSessions() {
 }
 
 describe('one damaged copy', () => {
-  test('is repaired from the other', async () => {
+  test.each([
+    ['truncated', truncateValue],
+    ['unreadable', makeUnreadable],
+  ])('that is %s is repaired from the other', async (_, damageValue) => {
     const values = new Map(storage.values);
-    [HEAD_KEY, ...listPageKeys(storage), 'eightwits.entitlement'].forEach((key) =>
-      truncateValue(storage, key),
-    );
+    for (const key of [HEAD_KEY, ...listPageKeys(storage), 'eightwits.entitlement'])
+      damageValue(storage, key);
     expect(await loadSessions(await openTestStore({ storage }))).toEqual(sessions);
+    expect(storage.values).toEqual(values);
+  });
+
+  test('is not taken for a loss while the other is unreadable', async () => {
+    truncateValue(storage, HEAD_KEY);
+    makeUnreadable(storage, `${HEAD_KEY}:copy`);
+    const values = new Map(storage.values);
+    const { storageStatus } = (await openTestStore({ storage })).getState();
+    expect(storageStatus).toMatchObject({ error: { kind: 'unread' }, damage: null });
     expect(storage.values).toEqual(values);
   });
 
@@ -99,7 +111,7 @@ describe.each([
 
   async function openAndReadHistory() {
     const store = await openTestStore({ storage });
-    await store.dispatch(loadLatestSessions('logic', 100));
+    await store.dispatch(loadLatestSessions({ categoryId: 'logic', limit: 100, isMatch: () => true }));
     return store;
   }
 
@@ -124,6 +136,14 @@ describe.each([
     ['progress', 'achievements'].forEach((name) => storage.values.delete(`eightwits.${name}`));
     const { levels, achievements } = (await loadPersistentState(storage)).records;
     expect(achievements).toEqual(records.achievements);
+    expect(CATEGORY_IDS.map((id) => highestUnlocked(levels, id))).toEqual(Array(8).fill(10));
+  });
+
+  test('cost no unlock or achievement in an import of other sessions', async () => {
+    const store = await openTestStore({ storage });
+    await store.dispatch(mergeSessions([played()]));
+    const { levels, achievements } = store.getState().records;
+    expect(achievements).toMatchObject(records.achievements);
     expect(CATEGORY_IDS.map((id) => highestUnlocked(levels, id))).toEqual(Array(8).fill(10));
   });
 
@@ -157,6 +177,49 @@ describe.each([
   });
 });
 
+// Version 1 has no checksum, so only the schema can reject these.
+describe.each(['{"version":1,"data":{"premium":7}}', 'null'])('the invalid value %s', (invalidValue) => {
+  test.each(['sessions', 'progress', 'dailyPoints', 'achievements', 'entitlement'])(
+    'in one copy of %s changes no state',
+    async (name) => {
+      const expected = await loadPersistentState(storage);
+      storage.values.set(`eightwits.${name}`, invalidValue);
+      expect(await loadPersistentState(storage)).toEqual(expected);
+    },
+  );
+
+  test('in one copy of a page loses no session', async () => {
+    storage.values.set(listPageKeys(storage)[0], invalidValue);
+    expect(await loadSessions(await openTestStore({ storage }))).toEqual(sessions);
+  });
+
+  test('in the settings resets only the settings', async () => {
+    const { settings } = await loadPersistentState(new StandInStorage());
+    const expected = { ...(await loadPersistentState(storage)), settings };
+    storage.values.set('eightwits.settings', invalidValue);
+    expect(await loadPersistentState(storage)).toEqual(expected);
+  });
+});
+
+describe('two damaged copies of the entitlement', () => {
+  beforeEach(() => truncateBothCopies(storage, 'eightwits.entitlement'));
+
+  test('reset only the entitlement, and are reported', async () => {
+    expect((await openTestStore({ storage })).getState()).toMatchObject({
+      records,
+      settings: { language: 'de' },
+      entitlement: { premium: false },
+      storageStatus: { damage: { lostSessionCount: 0 }, error: null },
+    });
+  });
+
+  test('are kept as they were found', async () => {
+    const damagedValue = storage.values.get('eightwits.entitlement');
+    await openTestStore({ storage });
+    expect(storage.values.get(listKeys(storage, /damaged\.entitlement/)[0])).toBe(damagedValue);
+  });
+});
+
 describe('damaged settings', () => {
   beforeEach(() => void storage.values.set('eightwits.settings', '{"version":2,"che'));
 
@@ -165,6 +228,14 @@ describe('damaged settings', () => {
       settings: { language: 'system' },
       storageStatus: { damage: { lostSessionCount: 0 }, error: null },
     });
+  });
+
+  test('do not overwrite those that were set aside earlier', async () => {
+    await openTestStore({ storage });
+    storage.values.set('eightwits.settings', 'null');
+    await openTestStore({ storage });
+    const damagedValues = listKeys(storage, /damaged\.settings/).map((key) => storage.values.get(key));
+    expect(damagedValues).toEqual(['{"version":2,"che', 'null']);
   });
 
   test('stay in place until there is room to set them aside', async () => {

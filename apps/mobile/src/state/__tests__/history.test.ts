@@ -5,10 +5,13 @@ import type { StandInStorage } from '../../../test/stand-in-storage';
 import { fillDisk, listPageKeys } from '../../../test/storage-faults';
 import { pastSessions, play, storageOf } from '../../../test/stored-player';
 import { loadLatestSessions, mergeSessions } from '../history';
-import { selectUnsavedSessions } from '../storage-status';
+import { selectStorageError } from '../storage-status';
 
 const sessions = pastSessions(999);
 const logicSessions = sessions.filter(({ categoryId }) => categoryId === 'logic');
+
+const loadLogicSessions = (limit: number) =>
+  loadLatestSessions({ categoryId: 'logic', limit, isMatch: () => true });
 
 function countPageReads(storage: StandInStorage) {
   const pageKeys = listPageKeys(storage);
@@ -30,7 +33,7 @@ describe("a category's latest sessions", () => {
     const store = await openTestStore({ storage });
     await store.dispatch(mergeSessions(sessions));
     storage.calls = [];
-    expect(await store.dispatch(loadLatestSessions('logic', 20))).toEqual(logicSessions.slice(-20));
+    expect(await store.dispatch(loadLogicSessions(20))).toEqual(logicSessions.slice(-20));
     expect(countPageReads(storage)).toBe(2);
   });
 
@@ -39,7 +42,7 @@ describe("a category's latest sessions", () => {
     const store = await openTestStore({ storage });
     fillDisk(storage);
     const unsaved = await play(store);
-    expect(selectUnsavedSessions(store.getState())).toEqual([unsaved]);
-    expect(await store.dispatch(loadLatestSessions('logic', 500))).toEqual([...logicSessions, unsaved]);
+    expect(selectStorageError(store.getState())).toEqual({ kind: 'unwritten' });
+    expect(await store.dispatch(loadLogicSessions(500))).toEqual([...logicSessions, unsaved]);
   });
 });

@@ -17,7 +17,7 @@ import {
 } from '../../../test/storage-faults';
 import { exportText, getPersistentState, importText, loadSessions, play } from '../../../test/stored-player';
 import { selectTotalPoints } from '../records';
-import { selectDamage } from '../storage-status';
+import { selectDamage, selectStorageError } from '../storage-status';
 
 // The fixtures are data that players already have. Never regenerate them; add new ones beside them.
 const exportedText = readFileSync(require.resolve('../../../test/fixtures/export-v1.json'), 'utf8');
@@ -88,6 +88,10 @@ describe('storage of version 1', () => {
       entitlement: { premium: true },
       damage: null,
     });
+  });
+
+  test('opens without a storage error', async () => {
+    expect(selectStorageError((await openTestStore({ storage })).getState())).toBeNull();
   });
 
   test('gets its second copies at the first launch', async () => {

@@ -3,7 +3,14 @@ import { applySessions, NO_RECORDS } from '@/rules/records';
 
 import { openTestStore } from '../../../test/open-test-store';
 import { StandInStorage } from '../../../test/stand-in-storage';
-import { clearFaults, failReads, fillDisk, listKeys, listPageKeys } from '../../../test/storage-faults';
+import {
+  clearFaults,
+  failReads,
+  fillDisk,
+  HEAD_KEY,
+  listKeys,
+  listPageKeys,
+} from '../../../test/storage-faults';
 import {
   getPersistentState,
   loadPersistentState,
@@ -15,6 +22,7 @@ import {
 } from '../../../test/stored-player';
 import { finishEndlessRun, selectEndlessBest } from '../endless';
 import { premiumConfirmed } from '../entitlement';
+import { mergeSessions } from '../history';
 import { resetProgress } from '../progress-actions';
 import { selectRecentWords, wordsShown } from '../recent-words';
 import { selectReview } from '../review';
@@ -25,6 +33,7 @@ import { flushStorage } from '../store';
 const KEYS = ['sessions', 'progress', 'dailyPoints', 'achievements', 'entitlement', 'settings'].map(
   (name) => `eightwits.${name}`,
 );
+const NEWER_VALUE = '{"version":3,"data":"of another shape"}';
 const VERIFIED_AT = '2026-01-01T00:00:00.000Z';
 const sessions = pastSessions(150);
 
@@ -90,13 +99,21 @@ describe.each(KEYS)('%s', (key) => {
   });
 
   test('is left alone if it is from a newer version', async () => {
-    const newerValue = '{"version":3,"data":"of another shape"}';
-    storage.values.set(key, newerValue);
+    storage.values.set(key, NEWER_VALUE);
     const store = await openTestStore({ storage });
     await changeEveryRecord(store);
-    expect(storage.values.get(key)).toBe(newerValue);
+    expect(storage.values.get(key)).toBe(NEWER_VALUE);
     expect(selectStorageError(store.getState())).toEqual({ kind: 'newer' });
   });
+});
+
+test('a page from a newer version blocks an import, and is left alone', async () => {
+  const [pageKey] = listPageKeys(storage);
+  storage.values.set(pageKey, NEWER_VALUE);
+  const store = await openTestStore({ storage });
+  await changeEveryRecord(store);
+  await expect(store.dispatch(mergeSessions(pastSessions(5, 2)))).rejects.toMatchObject({ kind: 'newer' });
+  expect(storage.values.get(pageKey)).toBe(NEWER_VALUE);
 });
 
 test('with nothing readable, the app runs on defaults and writes nothing', async () => {
@@ -129,6 +146,30 @@ test.each(['refuse', 'cacheOnly', 'misreport'] as const)('a failed write (%s) is
   expect(await loadPersistentState(storage)).toEqual(getPersistentState(store));
 });
 
+test('changes stay in the state while their write fails', async () => {
+  storage = new StandInStorage();
+  const store = await openTestStore({ storage });
+  fillDisk(storage);
+  const session = await changeEveryRecord(store);
+  expect(store.getState()).toMatchObject({
+    records: applySessions(NO_RECORDS, [session]),
+    settings: { sound: false },
+    entitlement: { premium: true },
+    storageStatus: { error: { kind: 'unwritten' } },
+  });
+});
+
+test('a failing write of the history blocks neither the purchase nor the settings', async () => {
+  const store = await openTestStore({ storage });
+  storage.getFault = ({ method, key }) => method === 'setItem' && key === HEAD_KEY && 'refuse';
+  await play(store);
+  await changeEveryRecord(store);
+  expect(await loadPersistentState(new StandInStorage(storage.values))).toMatchObject({
+    settings: { sound: false },
+    entitlement: { lastVerifiedAt: VERIFIED_AT },
+  });
+});
+
 describe('a reset', () => {
   let store;
   beforeEach(async () => {
@@ -147,6 +188,16 @@ describe('a reset', () => {
       entitlement: expect.objectContaining({ premium: true }),
     });
     expect(await loadPersistentState(storage)).toEqual(getPersistentState(store));
+  });
+
+  test('that is refused keeps a session that was waiting to be saved', async () => {
+    storage.getFault = ({ method }) => method === 'setItem' && 'refuse';
+    const session = await play(store);
+    await expect(store.dispatch(resetProgress())).rejects.toMatchObject({ kind: 'unwritten' });
+    clearFaults(storage);
+    await store.dispatch(flushStorage());
+    const { records } = await loadPersistentState(storage);
+    expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, session]));
   });
 
   test('that is killed after its commit is completed at the next launch', async () => {

@@ -2,15 +2,16 @@ import * as v from 'valibot';
 
 import { getCarryover, type Carryover } from '@/rules/carryover';
 import { listNewSessions, sortSessions } from '@/rules/history';
+import { countPlays } from '@/rules/levels';
 import { NO_RECORDS } from '@/rules/records';
 import type { Session } from '@/rules/session';
 
 import { decodeRecord } from '../envelope';
 import { EMPTY_HEAD, type HistoryHead } from '../history-head';
-import { HistoryPages, ROWS_PER_PAGE } from '../history-pages';
+import { listPageNames, readPages, ROWS_PER_PAGE } from '../history-pages';
 import { carryoverSchema, countSchema, levelsSchema } from '../schemas';
 import { decodeRows, encodeRow, rowSchema } from '../session-rows';
-import { StoredRecord } from '../stored-record';
+import { keepDamagedTexts, readRecord } from '../stored-record';
 import type { TextStorage } from '../text-storage';
 
 const HEAD_NAME = 'sessions';
@@ -41,7 +42,7 @@ async function locateHistory(
   head: Version1Head | undefined,
   summaries: Version1Summary[],
 ): Promise<{ resetAt: number; pageNames: string[] }> {
-  const pages = (await new HistoryPages(storage).listNames())
+  const pages = (await listPageNames(storage))
     .map((name) => {
       const [, resetAt, index] = name.split('.').map(Number);
       return { name, resetAt, index };
@@ -63,7 +64,7 @@ async function locateHistory(
 /** A reset in version 1 left the damaged records in place, so those from before the last one are skipped. */
 async function listSetAsideNames(storage: TextStorage, resetAt: number): Promise<string[]> {
   const records = [];
-  for (const name of await storage.listNames([`damaged.${HEAD_NAME}.`])) {
+  for (const name of await storage.listStoredNames([`damaged.${HEAD_NAME}.`])) {
     const match =
       /\.(\d+)\.\d+\.\d+$/.exec(name) ?? /"resetAt":(\d+),/.exec((await storage.readText(name)) ?? '');
     records.push({ name, resetAt: Number(match?.[1] ?? 0) });
@@ -83,25 +84,24 @@ async function extractSessions(storage: TextStorage, names: string[], known: Ses
 }
 
 /**
- * Returns a version 2 head for a version 1 history, or null if there is none. It writes nothing: the pages keep
- * their names and rows, and get their checksum and second copy from the ordinary repair.
+ * Returns a version 2 head for a version 1 history, or null if there is none. The pages keep their names and rows,
+ * and get their checksum and second copy from the ordinary repair.
  */
 export async function migrateVersion1(
   storage: TextStorage,
-  headRecord: StoredRecord<HistoryHead>,
+  headTexts: string[],
+  onLoss: (lostSessionCount: number) => void,
 ): Promise<HistoryHead | null> {
   const summaryRecords = await Promise.all(
-    SUMMARY_NAMES.map((name) => StoredRecord.read(storage, { name, schema: summarySchema, kind: 'cache' })),
+    SUMMARY_NAMES.map((name) => readRecord(storage, { name, schema: summarySchema })),
   );
   const summaries = summaryRecords.flatMap(({ data }) => data ?? []);
   const headText = await storage.readText(HEAD_NAME);
   if (summaries.length === 0 && !headText?.startsWith('{"version":1,"data":{"stamp"')) return null;
 
   const head = decodeRecord(headText ?? '', headSchema);
-  // A valid version 1 head fails the version 2 schema, but is not damaged.
-  if (head) headRecord.damagedTexts = [];
   const { resetAt, pageNames } = await locateHistory(storage, head, summaries);
-  const { pages, sessions } = await new HistoryPages(storage).readSessions(pageNames);
+  const { pages, sessions } = await readPages(storage, pageNames);
   const damagedNames = pageNames.filter((name) => !pages.some((page) => page.name === name));
   const setAsideNames = await listSetAsideNames(storage, resetAt);
   const recent = await extractSessions(storage, [...setAsideNames, ...damagedNames, HEAD_NAME], sessions);
@@ -111,5 +111,8 @@ export async function migrateVersion1(
     .filter(({ stamp }) => stamp.resetAt >= resetAt)
     .reduce<Carryover>((merged, part) => ({ ...merged, ...part }), NO_RECORDS);
   const carryover = getCarryover([summary], sortSessions(sessions.concat(recent)));
+  const lostSessionCount = countPlays(carryover?.levels ?? {});
+  if (lostSessionCount > 0) onLoss(lostSessionCount);
+  if (!head) keepDamagedTexts(storage, HEAD_NAME, headTexts);
   return { ...EMPTY_HEAD, pages, recent: recent.map(encodeRow), carryover };
 }
