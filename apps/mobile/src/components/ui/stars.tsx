@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTranslation } from '@/i18n/use-translation';
 import { range } from '@/rules/arithmetic';
@@ -39,20 +39,25 @@ export function Star({ size = 16, isEarned = true, outlineColor = 'muted' }: Sta
   );
 }
 
+interface StarGroupProps extends Pick<ViewProps, 'style' | 'children'> {
+  earned: number;
+  total?: number;
+}
+
+/** Screen readers say the count in place of the children. */
+export function StarGroup({ earned, total = STARS_PER_LEVEL, ...viewProps }: StarGroupProps): ReactNode {
+  const { t } = useTranslation();
+  return <View accessible role="img" aria-label={t('stars.earned', { earned, total })} {...viewProps} />;
+}
+
 /** A level's three stars. */
 export function StarRow({ count, ...starProps }: Omit<StarProps, 'isEarned'> & { count: number }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('stars.earned', { earned: count, total: STARS_PER_LEVEL })}
-      style={styles.row}
-    >
+    <StarGroup earned={count} style={styles.row}>
       {range(STARS_PER_LEVEL).map((index) => (
         <Star key={index} isEarned={index < count} {...starProps} />
       ))}
-    </View>
+    </StarGroup>
   );
 }
 
@@ -67,12 +72,12 @@ interface StarCountProps {
 export function StarCount({ earned, total, showsTotal, color = 'muted' }: StarCountProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('stars.earned', { earned, total })} style={layout.tightRow}>
+    <StarGroup earned={earned} total={total} style={layout.tightRow}>
       <Star size={showsTotal ? 20 : 15} />
       <Text variant={showsTotal ? 'label' : 'caption'} color={color} style={layout.shrink}>
         {showsTotal ? t('stars.ofTotal', { earned, total }) : earned}
       </Text>
-    </View>
+    </StarGroup>
   );
 }
 

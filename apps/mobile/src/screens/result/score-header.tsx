@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/announced';
 import { Appear } from '@/components/appear';
-import { Star } from '@/components/ui/stars';
+import { Star, StarGroup } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/i18n/use-locale';
 import { useTranslation } from '@/i18n/use-translation';
@@ -30,14 +30,8 @@ function getHeadline({ session, gains: { previousBest } }: LastResult, t: TFunct
 }
 
 function ResultStars({ count, size }: { count: number; size: number }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('stars.earned', { earned: count, total: STARS_PER_LEVEL })}
-      style={styles.stars}
-    >
+    <StarGroup earned={count} style={styles.stars}>
       {range(STARS_PER_LEVEL).map((index) => {
         const starSize = index === 1 ? 1.3 * size : size;
         return index < count ? (
@@ -53,7 +47,7 @@ function ResultStars({ count, size }: { count: number; size: number }): ReactNod
           <Star key={index} size={starSize} isEarned={false} outlineColor={count > 0 ? 'onCover' : 'muted'} />
         );
       })}
-    </View>
+    </StarGroup>
   );
 }
 
