@@ -21,23 +21,41 @@ const VIEW_SIZE = 100;
 const OFF_SCREEN = { x: -VIEW_SIZE, y: -VIEW_SIZE };
 const SWITCH_TYPES = ['RCTSwitch', 'AndroidSwitch'];
 
-const centers = new WeakMap<object, Position>();
+/** Each touched view with its centre, by the view's ref. */
+const placements = new WeakMap<object, { view: ReactTestInstance; center: Position }>();
+/** The refs of the views under the latest finger, all of which contain it. */
+let latestHit = { refs: new WeakSet<object>(), position: OFF_SCREEN };
 let positionCount = 0;
 
+/** A ref to the mocked View holds the class instance above the host element. */
+function getRef(view: ReactTestInstance) {
+  return view.parent?.instance ?? view;
+}
+
+function getCenter(ref: object) {
+  if (latestHit.refs.has(ref)) return latestHit.position;
+  const placement = placements.get(ref);
+  return placement && isDisplayed(placement.view) ? placement.center : OFF_SCREEN;
+}
+
 View.prototype.getBoundingClientRect = function () {
-  const { x, y } = centers.get(this) ?? OFF_SCREEN;
+  const { x, y } = getCenter(this);
   const margin = VIEW_SIZE / 2;
   return { left: x - margin, right: x + margin, top: y - margin, bottom: y + margin };
 };
 
 /** Moves `view` to `position`. By default it keeps its position, or gets an unused one. */
 function positionView(view: ReactTestInstance, position?: Position) {
-  // A ref to the mocked View holds the class instance above the host element.
-  const key = view.parent.instance ?? view;
+  const ref = getRef(view);
   positionCount += 1;
-  const { x, y } = position ?? centers.get(key) ?? { x: VIEW_SIZE, y: VIEW_SIZE * positionCount };
-  centers.set(key, { x, y });
+  const { x, y } = position ?? placements.get(ref)?.center ?? { x: VIEW_SIZE, y: VIEW_SIZE * positionCount };
+  placements.set(ref, { view, center: { x, y } });
   return { x, y };
+}
+
+/** A view under `display: none` has no layout. One that is only covered keeps it. */
+function isDisplayed(view: ReactTestInstance) {
+  return listHostAncestors(view).every(({ props }) => StyleSheet.flatten(props.style)?.display !== 'none');
 }
 
 function getPointerEvents({ props }: ReactTestInstance) {
@@ -64,10 +82,11 @@ export class TouchScreen {
   /** With `position`, `element` is taken to be there. */
   async putFingerDown(element: ReactTestInstance, position?: Position) {
     const hitPath = getHitPath(element);
-    // Android sends every later finger to the first finger's view.
+    // Android sends every later finger to the first finger's view, even an unmounted one, until all have lifted.
     const path = Platform.OS === 'android' ? (this.fingers[0]?.path ?? hitPath) : hitPath;
     const id = Math.max(-1, ...this.fingers.map((other) => other.id)) + 1;
-    const finger = { id, path, ...positionView(hitPath[0], position) };
+    latestHit = { refs: new WeakSet(hitPath.map(getRef)), position: positionView(hitPath[0], position) };
+    const finger = { id, path, ...latestHit.position };
     this.fingers.push(finger);
     await this.dispatchEvent(finger, 'onTouchStart', (event) => {
       const view = !this.responder && path.find(({ props }) => props.onStartShouldSetResponder?.(event));
@@ -125,6 +144,10 @@ export class TouchScreen {
         measure: (callback) => callback(0, 0, VIEW_SIZE, VIEW_SIZE, x - VIEW_SIZE / 2, y - VIEW_SIZE / 2),
       },
       persist() {},
+      isStopped: false,
+      stopPropagation() {
+        this.isStopped = true;
+      },
     };
   }
 
@@ -133,7 +156,7 @@ export class TouchScreen {
     const event = this.createEvent(finger);
     await act(async () => {
       notifyResponder(event);
-      for (const { props } of finger.path) props[handlerName]?.(event);
+      for (const { props } of finger.path) if (!event.isStopped) props[handlerName]?.(event);
     });
   }
 }

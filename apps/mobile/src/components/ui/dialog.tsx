@@ -46,7 +46,11 @@ export function DialogOverlay({
         style={styles.wrapper}
         contentContainerStyle={styles.container}
       >
-        <View style={[layout.fill, layout.centered, padding]}>
+        {/* `TouchSurface` would hit-test a second finger against the targets under the dialog. */}
+        <View
+          style={[layout.fill, layout.centered, padding]}
+          onTouchStart={(event) => event.stopPropagation()}
+        >
           {/* Covers Paper's backdrop, which has no double-tap guard and plays Android's touch click. */}
           {onDismiss && (
             <Touchable
