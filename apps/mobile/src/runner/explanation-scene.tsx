@@ -30,6 +30,7 @@ export function ExplanationScene({ challenge, run, isSecondary }: ExplanationSce
       </ScrollView>
       <Button
         testID="next"
+        multiTouch
         tone={isSecondary ? 'soft' : 'primary'}
         compact={isSecondary}
         label={t('common.next')}

@@ -79,18 +79,26 @@ export function PauseSheet({
           <Text variant="caption" color="muted" align="center">
             {note}
           </Text>
-          <Button testID="resume" label={t('play.resume')} onPress={onResume} />
+          <Button testID="resume" multiTouch label={t('play.resume')} onPress={onResume} />
           <View style={layout.wrap}>
             {onRestart && (
               <Button
                 testID="restart"
+                multiTouch
                 tone="soft"
                 label={t('play.restart')}
                 onPress={onRestart}
                 style={styles.half}
               />
             )}
-            <Button testID="quit" tone="soft" label={quitLabel} onPress={onQuit} style={styles.half} />
+            <Button
+              testID="quit"
+              multiTouch
+              tone="soft"
+              label={quitLabel}
+              onPress={onQuit}
+              style={styles.half}
+            />
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -53,6 +53,12 @@ export function useRun({ rules, cueSettings, createMode, onTrialShown, onFinish 
     if (status === 'running') run.markCommitted(phaseKey);
   }, [run, status, phaseKey]);
 
+  const stageKey = useRunState(run, (state) => state.stageKey);
+  useLayoutEffect(() => tracker.resetBoard(), [tracker, stageKey]);
+  useLayoutEffect(() => {
+    if (status === 'paused') tracker.cancelTouches();
+  }, [tracker, status]);
+
   const shownRound = useRunState(run, ({ scene, round }) => (scene === 'countdown' ? null : round));
   const reportTrial = useEffectEvent(onTrialShown);
   useEffect(() => {

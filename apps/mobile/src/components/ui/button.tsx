@@ -26,6 +26,7 @@ interface ButtonProps {
   icon?: LucideIcon;
   compact?: boolean;
   busy?: boolean;
+  multiTouch?: boolean;
   disabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;

@@ -25,6 +25,7 @@ interface IconButtonProps {
   /** Whether it stands on a card, where the default fill would not show. */
   isOnCard?: boolean;
   repeatable?: boolean;
+  multiTouch?: boolean;
   disabled?: boolean;
   testID?: string;
 }

@@ -3,6 +3,9 @@ import type { GestureResponderEvent, ViewProps } from 'react-native';
 import { toTouchPoint, type TouchPoint } from './touch-point';
 import type { TouchHandler, TouchTracker } from './touch-tracker';
 
+/** Whether the app finds the target of a later finger itself. */
+export const HAS_OWN_HIT_TEST = true;
+
 function listChangedPoints({ nativeEvent }: GestureResponderEvent): TouchPoint[] {
   return nativeEvent.changedTouches.map(toTouchPoint);
 }

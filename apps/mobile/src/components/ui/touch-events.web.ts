@@ -4,6 +4,8 @@ import type { PointerEvent, ViewProps } from 'react-native';
 import type { TouchPoint } from './touch-point';
 import type { TouchHandler, TouchTracker } from './touch-tracker';
 
+export const HAS_OWN_HIT_TEST = false;
+
 function getPoint({ nativeEvent, timeStamp }: PointerEvent): TouchPoint {
   return { id: nativeEvent.pointerId, x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp };
 }

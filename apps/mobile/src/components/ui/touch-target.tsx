@@ -1,7 +1,9 @@
-import { startTransition, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
+import type { TargetKind } from './tap-guard';
 import { getTargetEventProps } from './touch-events';
+import type { TouchPoint } from './touch-point';
 import { useTouchTracker } from './touch-surface';
 import type { TouchHandler } from './touch-tracker';
 
@@ -12,8 +14,16 @@ export interface TouchTargetProps extends Omit<ViewProps, 'style'> {
   onTouchDown?(): void;
   /** Calls `onTap` when a finger lands and not when it lifts. */
   tapsOnTouchDown?: boolean;
+  kind?: TargetKind;
+  /** The frame of the list that the target scrolls in. Outside it, the target takes no touch. */
+  viewportRef?: RefObject<View | null>;
   disabled?: boolean;
   style?: StyleProp<ViewStyle> | ((isPressed: boolean) => StyleProp<ViewStyle>);
+}
+
+function isInView(view: View | null, { x, y }: TouchPoint): boolean {
+  const rect = view?.getBoundingClientRect();
+  return rect !== undefined && x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
 }
 
 /** A tappable part of a game. Unlike a `Pressable`, it works while other fingers are on the screen. */
@@ -21,6 +31,8 @@ export function TouchTarget({
   onTap,
   onTouchDown,
   tapsOnTouchDown = false,
+  kind = 'board',
+  viewportRef,
   disabled = false,
   style,
   ...viewProps
@@ -35,11 +47,10 @@ export function TouchTarget({
   });
 
   const [handler] = useState<TouchHandler>(() => ({
+    kind,
     tapsOnTouchDown,
-    containsPoint({ x, y }) {
-      const rect = viewRef.current?.getBoundingClientRect();
-      return rect !== undefined && x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
-    },
+    containsPoint: (point) =>
+      isInView(viewRef.current, point) && (!viewportRef || isInView(viewportRef.current, point)),
     setPressed(isDown) {
       // A release renders together with the stage's verdict, so a pressed answer turns straight into a marked one.
       if (!isDown) return startTransition(() => setIsPressed(false));

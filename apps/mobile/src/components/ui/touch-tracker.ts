@@ -1,4 +1,4 @@
-import { TapGuard } from './tap-guard';
+import { TapGuard, type TargetKind } from './tap-guard';
 import { getDistance, type TouchPoint } from './touch-point';
 
 /** A finger that moves further than this is sliding off or scrolling. */
@@ -7,6 +7,7 @@ const MAX_TAP_DISTANCE = 20;
 const HOLD_MS = 400;
 
 export interface TouchHandler {
+  kind: TargetKind;
   /** Whether a tap completes on touch-down and not on release. */
   tapsOnTouchDown: boolean;
   containsPoint(point: TouchPoint): boolean;
@@ -27,6 +28,7 @@ export class TouchTracker {
   private readonly handlers = new Set<TouchHandler>();
   private readonly idleCallbacks = new Set<() => void>();
   private touches: TrackedTouch[] = [];
+  private boardResetAtMs = -Infinity;
 
   /** Makes `handler` available to `findHandler`. Returns a function that removes it. */
   addHandler(handler: TouchHandler): () => void {
@@ -34,14 +36,19 @@ export class TouchTracker {
     return () => this.handlers.delete(handler);
   }
 
+  /** Where a control and a board overlap, the control is on top. */
   findHandler(point: TouchPoint): TouchHandler | undefined {
-    return [...this.handlers].findLast((handler) => handler.containsPoint(point));
+    const matches = [...this.handlers].filter((handler) => handler.containsPoint(point));
+    return matches.find(({ kind }) => kind === 'control') ?? matches.at(-1);
   }
 
   startTouch(touchDown: TouchPoint, handler: TouchHandler): void {
     // A touch whose view was unmounted gets no end event, and the system reuses its id.
     this.cancelTouch(touchDown);
-    if (this.guard.isBlocked(touchDown, 'board')) return;
+    if (this.guard.isBlocked(touchDown, handler.kind)) return;
+    if (handler.kind === 'board' && touchDown.timeMs < this.boardResetAtMs) return;
+    // A control changes what is on screen, so only the latest finger on one counts.
+    if (handler.kind === 'control') this.cancelTouches('control');
     if (handler.tapsOnTouchDown) return this.deliverTap(touchDown, handler);
 
     const holdTimer = setTimeout(() => this.settleTouch(touch, 'held'), HOLD_MS);
@@ -65,11 +72,18 @@ export class TouchTracker {
 
   cancelTouch(point: TouchPoint): void {
     const touch = this.findActiveTouch(point);
-    if (!touch) return;
-    clearTimeout(touch.holdTimer);
-    touch.handler.setPressed(false);
-    this.touches = this.touches.filter((other) => other !== touch);
-    this.flushTaps();
+    if (touch) this.removeTouches([touch]);
+  }
+
+  /** Cancels the taps in progress on targets of `kind`, or on all targets. */
+  cancelTouches(kind?: TargetKind): void {
+    this.removeTouches(this.touches.filter(({ handler }) => !kind || handler.kind === kind));
+  }
+
+  /** Discards every tap on a board that began before now, even one whose events are still queued. */
+  resetBoard(): void {
+    this.boardResetAtMs = performance.now();
+    this.cancelTouches('board');
   }
 
   /**
@@ -84,6 +98,15 @@ export class TouchTracker {
 
   private findActiveTouch({ id }: TouchPoint): TrackedTouch | undefined {
     return this.touches.find(({ touchDown, status }) => touchDown.id === id && status !== 'released');
+  }
+
+  private removeTouches(touches: TrackedTouch[]): void {
+    for (const { holdTimer, handler } of touches) {
+      clearTimeout(holdTimer);
+      handler.setPressed(false);
+    }
+    this.touches = this.touches.filter((touch) => !touches.includes(touch));
+    this.flushTaps();
   }
 
   private settleTouch(touch: TrackedTouch, status: 'held' | 'released'): void {
@@ -107,7 +130,7 @@ export class TouchTracker {
   }
 
   private deliverTap(touchDown: TouchPoint, handler: TouchHandler): void {
-    this.guard.recordTap(touchDown, 'board');
+    this.guard.recordTap(touchDown, handler.kind);
     handler.onTap(touchDown.timeMs);
   }
 }

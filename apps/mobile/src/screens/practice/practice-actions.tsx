@@ -27,6 +27,7 @@ function ActionButton({ icon, color, label, ...props }: ActionButtonProps): Reac
   return (
     <Touchable
       {...props}
+      multiTouch
       style={(isPressed) => [
         layout.centered,
         styles.button,

@@ -10,9 +10,13 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-function startTouch(id, { x = 100 * id, tapsOnTouchDown = false } = {}) {
-  const point = { id, x, y: 0, timeMs: performance.now() };
+function startTouch(
+  id,
+  { x = 100 * id, timeMs = performance.now(), kind = 'board', tapsOnTouchDown = false } = {},
+) {
+  const point = { id, x, y: 0, timeMs };
   tracker.startTouch(point, {
+    kind,
     tapsOnTouchDown,
     setPressed() {},
     onTap: (timeMs) => taps.push({ id, timeMs }),
@@ -92,5 +96,34 @@ describe('waitForTaps', () => {
     tracker.waitForTaps(callback);
     jest.advanceTimersByTime(400);
     expect(callback).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('counts only the later of two overlapping taps on controls', () => {
+  const points = [1, 2].map((id) => startTouch(id, { kind: 'control' }));
+  points.forEach((point) => tracker.endTouch(point));
+  expect(listTapIds()).toEqual([2]);
+});
+
+describe('a reset of the board', () => {
+  test('discards a tap that waits for an earlier finger', () => {
+    startTouch(1);
+    tracker.endTouch(startTouch(2));
+    tracker.resetBoard();
+    jest.runAllTimers();
+    expect(taps).toEqual([]);
+  });
+
+  test('discards an earlier touch whose events arrive after it', () => {
+    tracker.resetBoard();
+    tracker.endTouch(startTouch(1, { timeMs: performance.now() - 10 }));
+    expect(taps).toEqual([]);
+  });
+
+  test('keeps a tap on a control', () => {
+    const point = startTouch(1, { kind: 'control' });
+    tracker.resetBoard();
+    tracker.endTouch(point);
+    expect(listTapIds()).toEqual([1]);
   });
 });
