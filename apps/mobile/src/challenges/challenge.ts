@@ -66,7 +66,7 @@ export interface ChallengeRules<Params = unknown, Trial = unknown, Answer = unkn
   explainsMisses?: boolean;
   /** Returns how many times Hint can be pressed on `trial` in Practice. */
   countHints?(trial: Trial): number;
-  /** Whether Hint plays the trial's steps again, on a newly mounted stage. */
+  /** Whether Hint plays the trial's steps again, as a restart of the trial. */
   replaysOnHint?: boolean;
   /** Selects the trials of How to play from a level 1 session. The default is its first trial. */
   selectExamples?(session: Trial[]): Trial[];
@@ -90,6 +90,8 @@ export type TrialPhase<Answer = unknown> =
 
 export interface StageProps<Trial = unknown, Answer = unknown> {
   trial: Trial;
+  /** Increments whenever a trial starts or restarts. A restart can keep the same `trial`. */
+  stageKey: number;
   moment: TrialPhase<Answer>;
   /** How many times Hint was pressed on this trial. The stage renders the hint. */
   hintCount: number;
@@ -126,10 +128,11 @@ export interface Challenge<Params = unknown, Trial = unknown, Answer = unknown> 
   Trial,
   Answer
 > {
-  /** It fills its parent, owns no timer and never saves. */
+  /**
+   * It fills its parent, owns no timer and never saves. It stays mounted between trials,
+   * so it keeps a partial answer in `useTrialState`.
+   */
   Stage(props: StageProps<Trial, Answer>): ReactNode;
-  /** Set it if the stage holds state, such as a partial answer. */
-  remountsEachTrial?: boolean;
   /** The puzzle with its solution, for an explanation. It sets its own height. */
   Picture(props: PictureProps<Trial, Answer>): ReactNode;
   /** The stage is dark in both themes, has no time limit bar, and extends to the window's edges. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Challenge } from '@/challenges/challenge';
+import { layout } from '@/components/layout';
 
 import type { Run } from './run';
 import { useDeferredRunState, useRunState } from './use-run';
@@ -13,6 +14,7 @@ interface LiveStageProps {
 
 function ConnectedStage({ challenge: { Stage }, run }: LiveStageProps): ReactNode {
   const trial = useRunState(run, (state) => state.round.trial);
+  const stageKey = useRunState(run, (state) => state.stageKey);
   const moment = useRunState(run, (state) => state.moment);
   const hintCount = useRunState(run, (state) => state.hintCount);
   const restartReason = useRunState(run, (state) => state.restartReason);
@@ -21,6 +23,7 @@ function ConnectedStage({ challenge: { Stage }, run }: LiveStageProps): ReactNod
   return (
     <Stage
       trial={trial}
+      stageKey={stageKey}
       moment={attempt && attempt.trial === trial ? { phase: 'verdict', ...attempt } : moment}
       hintCount={hintCount}
       restartReason={restartReason}
@@ -30,13 +33,15 @@ function ConnectedStage({ challenge: { Stage }, run }: LiveStageProps): ReactNod
   );
 }
 
-/** A game's stage, driven by `run`. */
+/**
+ * A game's stage, driven by `run`. It stays mounted through every trial and explanation,
+ * because Android drops all touches while a finger rests on an unmounted view.
+ */
 export function LiveStage({ challenge, run }: LiveStageProps): ReactNode {
-  // A remount costs a frame, and Android drops all touches while a finger rests on an unmounted view.
-  const stageKey = useRunState(run, (state) => (challenge.remountsEachTrial ? state.stageKey : 0));
+  const isExplaining = useRunState(run, ({ scene }) => scene === 'explanation');
   return (
-    <View style={styles.stage}>
-      <ConnectedStage key={stageKey} challenge={challenge} run={run} />
+    <View style={[styles.stage, isExplaining && layout.hidden]}>
+      <ConnectedStage challenge={challenge} run={run} />
     </View>
   );
 }

@@ -3,14 +3,12 @@ import type { Round, RunAttempt } from '@/modes/game-mode';
 
 type UnansweredPhase = Exclude<TrialPhase, { phase: 'verdict' }>;
 
-export interface RunState extends Pick<StageProps, 'hintCount' | 'restartReason'> {
+export interface RunState extends Pick<StageProps, 'stageKey' | 'hintCount' | 'restartReason'> {
   scene: 'countdown' | 'trial' | 'explanation';
   /** `resuming` is the lead-in after a pause, during which the scene stays hidden. */
   status: 'idle' | 'running' | 'paused' | 'resuming' | 'finished';
   countdownSeconds: number;
   round: Round;
-  /** Increments whenever a trial starts or restarts. */
-  stageKey: number;
   /** Increments with each second of the countdown, each step and each answer phase. */
   phaseKey: number;
   /** A verdict leaves this unchanged, so that the stage does not render with it. */

@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,6 +50,7 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
   const { categoryId, run } = headerProps;
   const challenge = CHALLENGES[categoryId];
   const { isCompact } = useWindowClass();
+  const isFocused = useIsFocused();
   const scene = useRunState(run, (state) => state.scene);
   const status = useRunState(run, (state) => state.status);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -72,11 +74,13 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
           {scene === 'countdown' && (
             <CountdownScene categoryId={categoryId} run={run} title={title} facts={facts} />
           )}
-          {scene === 'trial' && <LiveStage challenge={challenge} run={run} />}
+          {scene !== 'countdown' && <LiveStage challenge={challenge} run={run} />}
           {scene === 'explanation' && <ExplanationScene challenge={challenge} run={run} />}
         </View>
       </View>
-      {status === 'paused' && <PauseSheet {...pauseOptions} categoryId={categoryId} onResume={run.resume} />}
+      {status === 'paused' && isFocused && (
+        <PauseSheet {...pauseOptions} categoryId={categoryId} onResume={run.resume} />
+      )}
     </GameSurface>
   );
 }

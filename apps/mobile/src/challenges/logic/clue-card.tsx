@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { ChoiceButton } from '@/components/ui/choice-button';
@@ -12,38 +12,51 @@ import { usePalette } from '@/theme/scheme';
 import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
+import { useTrialState } from '../use-trial-state';
 import type { OrderClue } from './clues';
 import { formatItemToken, ItemSentence } from './item-sentence';
 import { formatClue } from './wording';
 
 interface ClueCardProps {
   index: number;
-  clue: OrderClue;
+  /** Without one, the card is hidden. */
+  clue?: OrderClue;
+  stageKey: number;
+  viewportRef: RefObject<View | null>;
   isDense: boolean;
   isHinted: boolean;
   onCue(cue: Cue): void;
 }
 
 /** A clue that the player can tick off. The tick has no effect on the answer. */
-export function ClueCard({ index, clue, isDense, isHinted, onCue }: ClueCardProps): ReactNode {
+export function ClueCard({
+  index,
+  clue,
+  stageKey,
+  viewportRef,
+  isDense,
+  isHinted,
+  onCue,
+}: ClueCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { sizeScale } = useWindowClass();
-  const [isChecked, setIsChecked] = useState(false);
+  const [isChecked, setIsChecked, getIsChecked] = useTrialState(stageKey, false);
 
   function toggleChecked(): void {
-    setIsChecked((wasChecked) => !wasChecked);
+    setIsChecked(!getIsChecked());
     onCue('tap');
   }
 
+  const buttonProps = { hue: 'logic', viewportRef, onTap: toggleChecked } as const;
+  if (!clue) return <ChoiceButton {...buttonProps} style={layout.hidden} />;
   return (
     <ChoiceButton
+      {...buttonProps}
       testID={`clue-${index}`}
       role="checkbox"
       aria-checked={isChecked}
       aria-label={formatClue(t, clue)}
-      hue="logic"
-      onTap={toggleChecked}
       style={[
         styles.card,
         { minHeight: (TOUCH_SIZE + (isDense ? 0 : space.xs)) * sizeScale },

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -10,18 +10,31 @@ import { Touchable } from '@/components/ui/touchable';
 import { useTranslation } from '@/i18n/use-translation';
 import { GAME_COLORS, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
+import { useTrialState } from '../use-trial-state';
+
 /** Less than a page, so that a partly hidden clue is fully visible after scrolling. */
 const SCROLL_FRACTION = 0.7;
 
+interface ClueListProps {
+  ref: Ref<View>;
+  stageKey: number;
+  gap: number;
+  children: ReactNode;
+}
+
 /** Centres the clue cards in the remaining height. If they overflow, it scrolls and shows a button that says so. */
-export function ClueList({ gap, children }: { gap: number; children: ReactNode }): ReactNode {
+export function ClueList({ ref, stageKey, gap, children }: ClueListProps): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const [offset, setOffset] = useState(0);
+  const [offset, setOffset] = useTrialState(stageKey, 0);
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stageKey]);
+  const hasMore = contentHeight - height - offset > space.sm;
   return (
-    <View style={layout.fill}>
+    <View ref={ref} style={layout.fill}>
       <ScrollView
         ref={scrollViewRef}
         role="group"
@@ -38,22 +51,21 @@ export function ClueList({ gap, children }: { gap: number; children: ReactNode }
       >
         {children}
       </ScrollView>
-      {contentHeight - height - offset > space.sm && (
-        <Touchable
-          testID="more-clues"
-          onPress={() =>
-            scrollViewRef.current?.scrollTo({ y: offset + height * SCROLL_FRACTION, animated: false })
-          }
-          style={(isPressed) => [styles.moreTarget, isPressed && styles.pressed]}
-        >
-          <View style={[layout.tightRow, styles.more, getLipStyle(GAME_COLORS.logic.lip, false, 3)]}>
-            <Text variant="micro" bold color="onCover" maxScale={1.3}>
-              {t('logic.moreClues')}
-            </Text>
-            <Icon icon={ChevronDown} color="onCover" size={16} />
-          </View>
-        </Touchable>
-      )}
+      <Touchable
+        testID="more-clues"
+        multiTouch
+        onPress={() =>
+          scrollViewRef.current?.scrollTo({ y: offset + height * SCROLL_FRACTION, animated: false })
+        }
+        style={(isPressed) => [styles.moreTarget, isPressed && styles.pressed, !hasMore && layout.hidden]}
+      >
+        <View style={[layout.tightRow, styles.more, getLipStyle(GAME_COLORS.logic.lip, false, 3)]}>
+          <Text variant="micro" bold color="onCover" maxScale={1.3}>
+            {t('logic.moreClues')}
+          </Text>
+          <Icon icon={ChevronDown} color="onCover" size={16} />
+        </View>
+      </Touchable>
     </View>
   );
 }

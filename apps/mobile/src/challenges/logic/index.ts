@@ -13,7 +13,6 @@ type ChangedLevel = 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10;
 export const logic: Challenge<LogicParams, LogicTrial, ItemId[]> = {
   ...logicRules,
   Stage: LogicStage,
-  remountsEachTrial: true,
   Picture: LogicPicture,
   summarize: ({ params }, t) =>
     t('logic.summary', { count: params.itemCount, clues: t(`logic.featured.${params.featured}`) }),

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout';
 import { MARK_LOOKS, MarkBadge, type Mark } from '@/components/ui/choice-button';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n/use-translation';
+import { range } from '@/rules/arithmetic';
 import { usePalette } from '@/theme/scheme';
 import { space } from '@/theme/tokens';
 
@@ -26,14 +27,14 @@ import { formatHint } from './wording';
 function VerdictOverlay({ mark }: { mark: Mark }): ReactNode {
   const borderColor = usePalette()[MARK_LOOKS[mark].color];
   return (
-    <View style={[styles.verdict, { borderColor }]}>
+    <View style={[styles.verdict, styles.transient, { borderColor }]}>
       <MarkBadge mark={mark} />
     </View>
   );
 }
 
 export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
-  const { trial, moment, hintCount, onCue } = props;
+  const { trial, stageKey, moment, hintCount, onCue } = props;
   const { t } = useTranslation();
   const { board, dispatch, submitOrder } = useBoard(props);
   const hint = useHint(trial, board, hintCount);
@@ -47,29 +48,39 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
     buttonHeight,
     rowGap,
   } = useStageLayout(trial);
+  const clueListRef = useRef<View>(null);
   const hintedClue = hint?.step?.rule === 'clue' ? hint.step.clue : null;
 
   return (
     <View style={[layout.fill, { gap: rowGap }, hasTwoColumns && styles.row]}>
-      <ClueList gap={hasDenseClues ? space.xs : space.sm}>
+      <ClueList ref={clueListRef} stageKey={stageKey} gap={hasDenseClues ? space.xs : space.sm}>
         {showsHeading && !hint && (
-          <Text role="heading" variant="heading" color="logic" align="center">
-            {t('logic.task')}
-          </Text>
+          <View style={styles.transient}>
+            <Text role="heading" variant="heading" color="logic" align="center">
+              {t('logic.task')}
+            </Text>
+          </View>
         )}
-        {trial.clues.map((clue, index) => (
+        {/* A puzzle has at most one clue for each item. Spare cards stay mounted. */}
+        {range(trial.tray.length).map((index) => (
           <ClueCard
             key={index}
             index={index}
-            clue={clue}
+            clue={trial.clues.at(index)}
+            stageKey={stageKey}
+            viewportRef={clueListRef}
             isDense={hasDenseClues}
-            isHinted={clue === hintedClue}
+            isHinted={trial.clues[index] === hintedClue}
             onCue={onCue}
           />
         ))}
       </ClueList>
       <View style={[{ gap: rowGap }, hasTwoColumns && styles.sideColumn]}>
-        {hint && <HintText text={formatHint(t, hint.step)} />}
+        {hint && (
+          <View style={styles.transient}>
+            <HintText text={formatHint(t, hint.step)} />
+          </View>
+        )}
         <View>
           <SlotRow board={board} size={tileSize} spacing={tileSpacing} dispatch={dispatch} />
           {moment.phase === 'verdict' && <VerdictOverlay mark={moment.correct ? 'right' : 'wrong'} />}
@@ -98,5 +109,7 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sideColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'center' },
+  // Android drops all touches while a finger rests on an unmounted view, so these take no touch.
+  transient: { pointerEvents: 'none' },
   verdict: { position: 'absolute', inset: -6, borderWidth: 3, borderRadius: SLOT_ROW_RADIUS + 6 },
 });

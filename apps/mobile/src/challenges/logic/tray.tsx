@@ -57,7 +57,7 @@ export function Tray({ items, slots, size, gap, dispatch }: TrayProps): ReactNod
     <View style={[styles.row, { gap }]}>
       {items.map((item, index) => (
         <TrayItem
-          key={item}
+          key={index}
           index={index}
           item={item}
           size={size}

@@ -1,6 +1,7 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import type { StageProps } from '../challenge';
+import { useTrialState } from '../use-trial-state';
 import { createBoard, getCompleteOrder, reduceBoard, type Board, type BoardAction } from './board';
 import type { ItemId } from './items';
 import type { LogicTrial } from './rules';
@@ -13,9 +14,7 @@ interface BoardControls {
 
 /** The callbacks keep their identity, so that a verdict does not render the slots and the tray again. */
 export function useBoard(props: StageProps<LogicTrial, ItemId[]>): BoardControls {
-  const [board, setBoard] = useState(() => createBoard(props.trial.tray.length));
-  // Overlapping taps arrive before the next render.
-  const boardRef = useRef(board);
+  const [board, setBoard, getBoard] = useTrialState(props.stageKey, createBoard(props.trial.tray.length));
   const propsRef = useRef(props);
   useLayoutEffect(() => {
     propsRef.current = props;
@@ -23,13 +22,12 @@ export function useBoard(props: StageProps<LogicTrial, ItemId[]>): BoardControls
 
   function dispatch(action: BoardAction): void {
     if (propsRef.current.moment.phase !== 'answer') return;
-    boardRef.current = reduceBoard(boardRef.current, action);
-    setBoard(boardRef.current);
+    setBoard(reduceBoard(getBoard(), action));
     propsRef.current.onCue('tap');
   }
 
   function submitOrder(touchTimeMs: number): void {
-    const order = getCompleteOrder(boardRef.current);
+    const order = getCompleteOrder(getBoard());
     if (order) propsRef.current.onAnswer(order, touchTimeMs);
   }
 

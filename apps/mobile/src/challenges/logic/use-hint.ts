@@ -28,6 +28,7 @@ function findNextHint({ clues, tray }: LogicTrial, board: Board, previous: Hint 
 /** Selects a hint each time `hintCount` changes, and keeps it while the player moves items. */
 export function useHint(trial: LogicTrial, board: Board, hintCount: number): Hint | null {
   const [state, setState] = useState({ hintCount: 0, hint: null as Hint | null });
-  if (hintCount !== state.hintCount) setState({ hintCount, hint: findNextHint(trial, board, state.hint) });
+  if (hintCount !== state.hintCount)
+    setState({ hintCount, hint: hintCount === 0 ? null : findNextHint(trial, board, state.hint) });
   return state.hint;
 }

@@ -12,8 +12,9 @@ interface LightBoardProps {
 }
 
 export function LightBoard({ side, litTiles, input }: LightBoardProps): ReactNode {
+  // Keyed by column, so that every tile stays mounted in its row when the board grows.
   const tiles = range(side * side).map((tile) => (
-    <LightTile key={tile} tile={tile} side={side} isLit={litTiles.includes(tile)} input={input} />
+    <LightTile key={tile % side} tile={tile} side={side} isLit={litTiles.includes(tile)} input={input} />
   ));
   return <SquareGrid side={side} cells={tiles} />;
 }

@@ -8,6 +8,5 @@ export const memory: Challenge<MemoryParams, MemoryTrial, number[]> = {
   ...memoryRules,
   ...memoryWording,
   Stage: MemoryStage,
-  remountsEachTrial: true,
   Picture: MemoryPicture,
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Appear } from '@/components/appear';
 import { useTranslation } from '@/i18n/use-translation';
@@ -15,6 +15,7 @@ import { useTileInput } from './use-tile-input';
 
 export function MemoryStage({
   trial,
+  stageKey,
   moment,
   hintCount,
   restartReason,
@@ -25,7 +26,7 @@ export function MemoryStage({
   const total = trial.strokes.flat().length;
   const playback = moment.phase === 'step' ? getPlayback(trial, moment.stepIndex) : null;
   const isWatching = playback !== null && playback.shownCount < total;
-  const [pendingTaps, input] = useTileInput({ trial, isEnabled: !isWatching, onAnswer, onCue });
+  const [pendingTaps, input] = useTileInput({ trial, stageKey, isEnabled: !isWatching, onAnswer, onCue });
   const answer = moment.phase === 'verdict' ? moment.answer : null;
   const isJudged = answer !== null;
   const taps = answer ?? pendingTaps;
@@ -51,7 +52,7 @@ export function MemoryStage({
       />
     );
   return (
-    <SquareStage heading={heading}>
+    <SquareStage heading={<View style={styles.heading}>{heading}</View>}>
       <LightBoard
         side={trial.side}
         litTiles={isJudged ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1)]}
@@ -67,5 +68,7 @@ export function MemoryStage({
 }
 
 const styles = StyleSheet.create({
+  // Its content unmounts during a run, so no finger may rest on it.
+  heading: { pointerEvents: 'none' },
   path: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -42,7 +42,7 @@ export const LightTile = memo(function LightTile({ tile, side, isLit, input }: L
     };
     return [
       input?.isEnabled && getLipStyle(palette.tintLip, isSunk),
-      isLit || isPressed ? litStyle : { backgroundColor: unlitColor },
+      isLit || (isPressed && input?.isEnabled) ? litStyle : { backgroundColor: unlitColor },
       getCellStyle(side),
     ];
   }

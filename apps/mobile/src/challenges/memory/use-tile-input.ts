@@ -1,10 +1,12 @@
-import { useRef, useState } from 'react';
-
 import type { StageProps } from '../challenge';
+import { useTrialState } from '../use-trial-state';
 import { countCorrectTaps, type MemoryTrial } from './rules';
 import type { TileInput } from './tile';
 
-type TileInputOptions = Pick<StageProps<MemoryTrial, number[]>, 'trial' | 'onAnswer' | 'onCue'> & {
+type TileInputOptions = Pick<
+  StageProps<MemoryTrial, number[]>,
+  'trial' | 'stageKey' | 'onAnswer' | 'onCue'
+> & {
   isEnabled: boolean;
 };
 
@@ -14,13 +16,17 @@ function isAnswerComplete(trial: MemoryTrial, taps: number[]): boolean {
 }
 
 /** Collects taps into an answer. Returns the taps so far, and the tiles' handlers. */
-export function useTileInput({ trial, isEnabled, onAnswer, onCue }: TileInputOptions): [number[], TileInput] {
-  const [taps, setTaps] = useState<number[]>([]);
-  // Overlapping taps can arrive before the next render.
-  const tapsRef = useRef<number[]>([]);
+export function useTileInput({
+  trial,
+  stageKey,
+  isEnabled,
+  onAnswer,
+  onCue,
+}: TileInputOptions): [number[], TileInput] {
+  const [taps, setTaps, getTaps] = useTrialState<number[]>(stageKey, []);
 
   // No tile lights twice in a row, so a second tap on one is always accidental.
-  const isRepeat = (tile: number): boolean => tile === tapsRef.current.at(-1);
+  const isRepeat = (tile: number): boolean => tile === getTaps().at(-1);
 
   const onTouchDown = (tile: number): void => {
     if (!isRepeat(tile)) onCue(tile);
@@ -28,10 +34,9 @@ export function useTileInput({ trial, isEnabled, onAnswer, onCue }: TileInputOpt
 
   const onTap = (tile: number, touchTimeMs: number): void => {
     if (isRepeat(tile)) return;
-    const nextTaps = [...tapsRef.current, tile];
+    const nextTaps = [...getTaps(), tile];
     // The last tap isn't stored, so the player can repeat it if the runner rejects it as early.
     if (isAnswerComplete(trial, nextTaps)) return onAnswer(nextTaps, touchTimeMs);
-    tapsRef.current = nextTaps;
     setTaps(nextTaps);
   };
 

@@ -26,29 +26,31 @@ export function Example({ categoryId, showsRule }: InCategory & { showsRule: boo
   const run = useGameRun({ categoryId, createMode: createTutorialMode });
   const isExplaining = useRunState(run, ({ scene }) => scene === 'explanation');
 
-  if (isExplaining) return <ExplanationScene challenge={challenge} run={run} isSecondary />;
   return (
-    <View testID="example" style={layout.fill}>
-      {showsRule && (
-        <ScrollView tabIndex={0} style={styles.rule}>
-          <Text variant={isCompact ? 'caption' : 'body'}>{t(`categories.${categoryId}.rule`)}</Text>
-        </ScrollView>
-      )}
-      <View
-        style={[layout.centered, { height: VERDICT_HEIGHT * sizeScale }, !isCompact && styles.spacedStatus]}
-      >
-        <VerdictBadge run={run}>
-          <Text variant={isCompact ? 'micro' : 'caption'} color="muted" align="center" maxScale={1}>
-            {t('howTo.example')}
-          </Text>
-        </VerdictBadge>
-      </View>
-      <View style={showsRule ? styles.stageBelowRule : layout.fill}>
-        <View style={StyleSheet.absoluteFill}>
-          <LiveStage challenge={challenge} run={run} />
+    <>
+      <View testID="example" style={[layout.fill, isExplaining && layout.hidden]}>
+        {showsRule && (
+          <ScrollView tabIndex={0} style={styles.rule}>
+            <Text variant={isCompact ? 'caption' : 'body'}>{t(`categories.${categoryId}.rule`)}</Text>
+          </ScrollView>
+        )}
+        <View
+          style={[layout.centered, { height: VERDICT_HEIGHT * sizeScale }, !isCompact && styles.spacedStatus]}
+        >
+          <VerdictBadge run={run}>
+            <Text variant={isCompact ? 'micro' : 'caption'} color="muted" align="center" maxScale={1}>
+              {t('howTo.example')}
+            </Text>
+          </VerdictBadge>
+        </View>
+        <View style={showsRule ? styles.stageBelowRule : layout.fill}>
+          <View style={StyleSheet.absoluteFill}>
+            <LiveStage challenge={challenge} run={run} />
+          </View>
         </View>
       </View>
-    </View>
+      {isExplaining && <ExplanationScene challenge={challenge} run={run} isSecondary />}
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/flow';
 import { TouchSurface } from '@/components/ui/touch-surface';
@@ -35,6 +35,7 @@ function renderStage(direction = 'ltr') {
     <Flow direction={direction}>
       <logic.Stage
         trial={FIVE_ITEM_PUZZLE}
+        stageKey={1}
         moment={{ phase: 'answer' }}
         hintCount={0}
         {...callbacks}
@@ -103,6 +104,37 @@ describe('the board', () => {
       ({ props }) => StyleSheet.flatten(props.style)?.direction ?? [],
     );
     expect(directions).toEqual(['rtl']);
+  });
+});
+
+describe('a restart of the same trial', () => {
+  test('starts from an empty board', async () => {
+    const { setProps } = renderStage();
+    await tapTargets('Sun');
+    setProps({ stageKey: 2 });
+    await tapTargets('Moon');
+    expect(screen.getByTestId('slot-0')).toHaveAccessibleName('Place 1: Moon');
+  });
+
+  test('clears the ticks', async () => {
+    const { setProps } = renderStage();
+    await tapTargets('clue-0');
+    setProps({ stageKey: 2 });
+    expect(screen.getByTestId('clue-0')).not.toBeChecked();
+  });
+
+  test('removes the hint', () => {
+    const { setProps } = renderStage();
+    setProps({ hintCount: 1 });
+    setProps({ stageKey: 2, hintCount: 0 });
+    expect(screen.queryByTestId('hint-text')).toBeNull();
+  });
+
+  test('scrolls to the first clue', () => {
+    const { setProps } = renderStage();
+    const scrollTo = jest.mocked(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).mockClear();
+    setProps({ stageKey: 2 });
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
   });
 });
 
