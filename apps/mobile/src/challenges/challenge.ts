@@ -77,8 +77,8 @@ export interface ChallengeRules<Params = unknown, Trial = unknown, Answer = unkn
   getPuzzleKey?(trial: Trial): string;
   /** Returns the words that `trial` adds to `recentWords` once it is shown. */
   listWords?(trial: Trial): string[];
-  /** The cues that this game plays in addition to the runner's. Only these are loaded. */
-  cues?: readonly Cue[];
+  /** Returns the cues that this game plays up to `maxLevel`, in addition to the runner's. Only these are loaded. */
+  listCues?(maxLevel: number): Cue[];
   /** Returns the game's own metric for a session, as an integer. */
   measure?(attempts: Attempt<Trial, Answer>[]): number | null;
 }

@@ -24,6 +24,7 @@ export function createEndlessMode(context: ModeContext): GameMode {
   const queue = new RoundQueue(context);
   return {
     hasCountdown: true,
+    maxLevel: Infinity,
     takeRound: (attempts) => queue.takeRound(getReachedLevel(getEndlessScore(attempts))),
     restartRound: queue.restartRound,
     shouldExplain: ({ correct }) => !correct && explainsMisses,

@@ -22,6 +22,8 @@ export interface ModeContext extends Required<GenerationContext> {
 /** Supplies the trials of one run, and decides when it ends. */
 export interface GameMode {
   hasCountdown: boolean;
+  /** The highest level that the run can reach. */
+  maxLevel: number;
   takeRound(attempts: readonly RunAttempt[]): Round;
   /** Returns the round to play instead of the unanswered `round`. */
   restartRound(round: Round, policy: RestartPolicy): Round;

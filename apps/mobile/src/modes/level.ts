@@ -16,6 +16,7 @@ export function createLevelMode(context: ModeContext, level: number): GameMode {
   const queue = new RoundQueue(context);
   return {
     hasCountdown: true,
+    maxLevel: level,
     takeRound: () => queue.takeRound(level),
     restartRound: queue.restartRound,
     shouldExplain: ({ correct }) => !correct && explainsMisses,

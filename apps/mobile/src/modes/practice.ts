@@ -13,6 +13,7 @@ export function createPracticeMode(context: ModeContext, range: PracticeRange): 
   const staircase = { ...range, missesPerStep: quickFire ? 2 : 1 };
   return {
     hasCountdown: true,
+    maxLevel: range.maxLevel,
     takeRound(attempts) {
       const round = queue.takeRound(getStaircaseLevel(attempts, staircase));
       return quickFire ? round : { ...round, timeLimitMs: null };

@@ -14,6 +14,7 @@ export function createTutorialMode(context: ModeContext): GameMode {
   let examples: unknown[] = [];
   return {
     hasCountdown: false,
+    maxLevel: 1,
     takeRound() {
       if (examples.length === 0) examples = generateExamples(context);
       const [trial, ...remaining] = examples;

@@ -31,13 +31,14 @@ interface UseRunOptions {
 /** Creates one run, which starts when the component mounts and stops when it unmounts. */
 export function useRun({ rules, cueSettings, createMode, onTrialShown, onFinish }: UseRunOptions): Run {
   const tracker = useTouchTracker();
-  const cues = useMemo(() => [...RUNNER_CUES, ...(rules.cues ?? [])], [rules]);
+  const [mode] = useState(createMode);
+  const cues = useMemo(() => [...RUNNER_CUES, ...(rules.listCues?.(mode.maxLevel) ?? [])], [rules, mode]);
   const playCue = useCuePlayer(cues, cueSettings);
   const [run] = useState(
     () =>
       new Run({
         rules,
-        mode: createMode(),
+        mode,
         playCue,
         waitForTaps: (callback) => tracker.waitForTaps(callback),
       }),

@@ -54,7 +54,7 @@ export const flexibilityRules: ChallengeRules<FlexibilityParams, FlexibilityTria
   getEndlessLevel: getEndlessFlexibilityLevel,
   quickFire: true,
   verdictMs: { right: 380, wrong: 800 },
-  cues: ['switch'],
+  listCues: () => ['switch'],
 
   generateTrials({ trials, params: { ruleCount, ruleSwitchEvery, cueMs, introducesRule } }, { random }) {
     const rules = SORTING_RULES.slice(0, ruleCount);

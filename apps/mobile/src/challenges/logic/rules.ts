@@ -95,5 +95,5 @@ export const logicRules: ChallengeRules<LogicParams, LogicTrial, ItemId[]> = {
   // A level 1 puzzle with an `at` clue has two clues, which fit the smallest window.
   selectExamples: (session) =>
     session.filter(({ clues }) => clues.some(({ kind }) => kind === 'at')).slice(0, 1),
-  cues: ['tap'],
+  listCues: () => ['tap'],
 };

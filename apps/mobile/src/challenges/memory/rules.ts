@@ -18,7 +18,6 @@ const STROKE_LENGTHS = [
   [3, 2, 2, 2, 2],
   [3, 3, 2, 2, 2],
 ];
-const MAX_SIDE = 4;
 /** With `LIGHT_GAP_MS`, keeps the lights under three flashes a second. */
 const MIN_LIGHT_MS = 290;
 const LEAD_IN_MS = 500;
@@ -46,6 +45,10 @@ function getEndlessStrokeLengths(length: number): number[] {
   return range(strokeCount).map((index) => Math.floor((length + index) / strokeCount));
 }
 
+function getSide(level: number): number {
+  return level <= 4 ? 3 : 4;
+}
+
 function getLevel(level: number): LevelConfig<MemoryParams> {
   const length = level + 2;
   return {
@@ -54,7 +57,7 @@ function getLevel(level: number): LevelConfig<MemoryParams> {
     params: {
       length,
       strokeLengths: STROKE_LENGTHS[level - 1] ?? getEndlessStrokeLengths(length),
-      side: level <= 4 ? 3 : MAX_SIDE,
+      side: getSide(level),
       lightMs: Math.max(MIN_LIGHT_MS, 430 - 10 * level),
     },
   };
@@ -105,6 +108,6 @@ export const memoryRules: ChallengeRules<MemoryParams, MemoryTrial, number[]> = 
   verdictMs: { right: 900, wrong: 1400 },
   countHints: () => 1,
   replaysOnHint: true,
-  cues: range(MAX_SIDE * MAX_SIDE),
+  listCues: (maxLevel) => range(getSide(maxLevel) ** 2),
   measure: (attempts) => Math.max(0, ...attempts.map(({ trial, answer }) => countCorrectTaps(trial, answer))),
 };

@@ -50,7 +50,7 @@ describe('steps', () => {
 });
 
 test('loads a tone for every tile of the largest board', () => {
-  expect(memoryRules.cues).toEqual(range(16));
+  expect(memoryRules.listCues(Infinity)).toEqual(range(16));
 });
 
 test.each([
