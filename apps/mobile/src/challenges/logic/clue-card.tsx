@@ -48,13 +48,12 @@ export function ClueCard({
     onCue('tap');
   }
 
-  const buttonProps = { hue: 'logic', viewportRef, onTap: toggleChecked } as const;
+  const buttonProps = { role: 'checkbox', hue: 'logic', viewportRef, onTap: toggleChecked } as const;
   if (!clue) return <ChoiceButton {...buttonProps} style={layout.hidden} />;
   return (
     <ChoiceButton
       {...buttonProps}
       testID={`clue-${index}`}
-      role="checkbox"
       aria-checked={isChecked}
       aria-label={formatClue(t, clue)}
       style={[
