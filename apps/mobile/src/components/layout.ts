@@ -7,6 +7,8 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   hidden: { display: 'none' },
+  /** For content that unmounts during a run: Android drops all touches while a finger rests on an unmounted view. */
+  transient: { pointerEvents: 'none' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   /** An icon and its word. */

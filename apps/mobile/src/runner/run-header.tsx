@@ -87,7 +87,7 @@ function TimerRow({ categoryId, run }: RunHeaderProps): ReactNode {
   const stageKey = useRunState(run, (state) => state.stageKey);
   const limitMs = useRunState(run, ({ scene, round }) => (scene === 'trial' ? round.timeLimitMs : null));
   return (
-    <View style={[layout.grow, layout.centered, styles.transient, { height: VERDICT_HEIGHT * sizeScale }]}>
+    <View style={[layout.grow, layout.centered, layout.transient, { height: VERDICT_HEIGHT * sizeScale }]}>
       {limitMs !== null && !CHALLENGES[categoryId].blackout && (
         <TimeLimitBar key={stageKey} run={run} limitMs={limitMs} hue={categoryId} />
       )}
@@ -108,7 +108,7 @@ export function RunHeader(props: RunHeaderProps): ReactNode {
         <View style={layout.fill}>
           {progress}
           {isShort && (
-            <View style={[layout.tightRow, styles.transient, { height: VERDICT_HEIGHT }]}>
+            <View style={[layout.tightRow, layout.transient, { height: VERDICT_HEIGHT }]}>
               <TimerRow {...props} />
               <Status {...props} />
             </View>
@@ -121,7 +121,7 @@ export function RunHeader(props: RunHeaderProps): ReactNode {
           <View
             style={[
               styles.captionRow,
-              styles.transient,
+              layout.transient,
               { height: CAPTION_HEIGHT * sizeScale, justifyContent: note ? 'space-between' : 'center' },
             ]}
           >
@@ -144,7 +144,5 @@ const styles = StyleSheet.create({
   shortHeader: { paddingBottom: space.xs },
   mainRow: { height: 48 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  // The content of these rows unmounts during a run, so no finger may rest on it.
-  transient: { pointerEvents: 'none' },
   note: { maxWidth: '55%' },
 });

@@ -27,7 +27,7 @@ function LeadIn({ hue }: { hue: ColorName }): ReactNode {
     <Announced
       testID="lead-in"
       message={t('play.getReady')}
-      style={[layout.fill, layout.centered, layout.column, styles.transient]}
+      style={[layout.fill, layout.centered, layout.column, layout.transient]}
     >
       <Appear fromScale={0.7} fromOpacity={1}>
         <Text variant="title" color={hue} align="center">
@@ -68,7 +68,7 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
             layout.fill,
             isInColumn && [layout.column, isCompact ? styles.compactScene : styles.scene],
             status === 'resuming' && layout.hidden,
-            scene === 'countdown' && styles.transient,
+            scene === 'countdown' && layout.transient,
           ]}
         >
           {scene === 'countdown' && (
@@ -87,7 +87,5 @@ export function SessionLayout({ title, facts, pauseOptions, ...headerProps }: Se
 
 const styles = StyleSheet.create({
   scene: { paddingBottom: space.lg },
-  // Android drops all touches while a finger rests on an unmounted view, so this one takes no touch.
-  transient: { pointerEvents: 'none' },
   compactScene: { paddingBottom: space.sm },
 });

@@ -27,7 +27,7 @@ import { formatHint } from './wording';
 function VerdictOverlay({ mark }: { mark: Mark }): ReactNode {
   const borderColor = usePalette()[MARK_LOOKS[mark].color];
   return (
-    <View style={[styles.verdict, styles.transient, { borderColor }]}>
+    <View style={[styles.verdict, layout.transient, { borderColor }]}>
       <MarkBadge mark={mark} />
     </View>
   );
@@ -55,7 +55,7 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
     <View style={[layout.fill, { gap: rowGap }, hasTwoColumns && styles.row]}>
       <ClueList ref={clueListRef} stageKey={stageKey} gap={hasDenseClues ? space.xs : space.sm}>
         {showsHeading && !hint && (
-          <View style={styles.transient}>
+          <View style={layout.transient}>
             <Text role="heading" variant="heading" color="logic" align="center">
               {t('logic.task')}
             </Text>
@@ -77,7 +77,7 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
       </ClueList>
       <View style={[{ gap: rowGap }, hasTwoColumns && styles.sideColumn]}>
         {hint && (
-          <View style={styles.transient}>
+          <View style={layout.transient}>
             <HintText text={formatHint(t, hint.step)} />
           </View>
         )}
@@ -109,7 +109,5 @@ export function LogicStage(props: StageProps<LogicTrial, ItemId[]>): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sideColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'center' },
-  // Android drops all touches while a finger rests on an unmounted view, so these take no touch.
-  transient: { pointerEvents: 'none' },
   verdict: { position: 'absolute', inset: -6, borderWidth: 3, borderRadius: SLOT_ROW_RADIUS + 6 },
 });

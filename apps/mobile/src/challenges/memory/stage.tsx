@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Appear } from '@/components/appear';
+import { layout } from '@/components/layout';
 import { useTranslation } from '@/i18n/use-translation';
 
 import type { StageProps } from '../challenge';
@@ -52,7 +53,7 @@ export function MemoryStage({
       />
     );
   return (
-    <SquareStage heading={<View style={styles.heading}>{heading}</View>}>
+    <SquareStage heading={<View style={layout.transient}>{heading}</View>}>
       <LightBoard
         side={trial.side}
         litTiles={isJudged ? taps.slice(0, correctCount) : [playback?.litTile, taps.at(-1)]}
@@ -68,7 +69,5 @@ export function MemoryStage({
 }
 
 const styles = StyleSheet.create({
-  // Its content unmounts during a run, so no finger may rest on it.
-  heading: { pointerEvents: 'none' },
   path: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
