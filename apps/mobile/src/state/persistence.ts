@@ -6,8 +6,7 @@ import type { Session } from '@/rules/session';
 import type { KeyValueStore } from '@/services/services';
 import { SessionLog } from '@/storage/session-log';
 import { findErrorKind, type StorageErrorKind } from '@/storage/storage-error';
-import { keepDamagedTexts, readRecord, writeRecord } from '@/storage/stored-record';
-import { TextStorage } from '@/storage/text-storage';
+import { VersionedStorage } from '@/storage/versioned-storage';
 
 import { progressReset, recordsLoaded, sessionFinished } from './events';
 import { wordsShown } from './recent-words';
@@ -25,16 +24,16 @@ export class Persistence {
   /** The value last read or written, for each slice that has been read. */
   private readonly storedValues = new Map<StoredSlice, unknown>();
   // Two write queues, so that the history can't block the purchase or the settings.
-  private readonly progressStorage: TextStorage;
-  private readonly deviceStorage: TextStorage;
+  private readonly progressStorage: VersionedStorage;
+  private readonly deviceStorage: VersionedStorage;
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
     keyValueStore: KeyValueStore,
     private readonly store: Pick<Store<RootState>, 'dispatch' | 'getState'>,
   ) {
-    this.progressStorage = new TextStorage(keyValueStore);
-    this.deviceStorage = new TextStorage(keyValueStore);
+    this.progressStorage = new VersionedStorage(keyValueStore);
+    this.deviceStorage = new VersionedStorage(keyValueStore);
   }
 
   /** It writes nothing before the app can start, so that a full disk or a migration doesn't delay launch. */
@@ -105,17 +104,17 @@ export class Persistence {
     if (this.newSessions.length === 0) await log.cacheRecords(this.store.getState().records);
   }
 
-  private async syncSlice(slice: StoredSlice, storage: TextStorage): Promise<void> {
+  private async syncSlice(slice: StoredSlice, storage: VersionedStorage): Promise<void> {
     if (!this.storedValues.has(slice)) {
-      const { data, damagedTexts } = await readRecord(storage, slice);
+      const { data, damagedTexts } = await storage.readRecord(slice);
       if (data !== undefined) this.store.dispatch(slice.actions.loaded(data));
       // A damaged record gets no stored value, so it is overwritten below.
       if (damagedTexts.length > 0) this.store.dispatch(damageFound(0));
       else this.storedValues.set(slice, data ?? slice.getInitialState());
-      keepDamagedTexts(storage, slice.name, damagedTexts);
+      storage.keepDamagedTexts(slice.name, damagedTexts);
     }
     const value = slice.selectSlice(this.store.getState());
-    if (!shallowEqual(value, this.storedValues.get(slice))) writeRecord(storage, slice, value);
+    if (!shallowEqual(value, this.storedValues.get(slice))) storage.writeRecord(slice, value);
     this.storedValues.set(slice, value);
   }
 

@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import * as schemas from '@/storage/schemas';
-import type { RecordType } from '@/storage/stored-record';
+import type { RecordType } from '@/storage/versioned-storage';
 
 import { circuitSlice } from './circuit';
 import { endlessBestsSlice } from './endless';

@@ -10,9 +10,8 @@ import { listPageNames, PAGE_PREFIX, PAGE_TYPE, readPages, ROWS_PER_PAGE } from 
 import { migrateVersion1 } from './migrations/version-1';
 import type { ProgressCallback } from './progress-callback';
 import { decodeRows, encodeRow, getLatestOrderMs } from './session-rows';
-import { DAMAGED_PREFIX, keepDamagedTexts, readRecord, writeRecord } from './stored-record';
 import { SUMMARY_NAMES, SummaryCache } from './summary-cache';
-import type { TextStorage } from './text-storage';
+import { DAMAGED_PREFIX, type VersionedStorage } from './versioned-storage';
 
 // Characters that a large import must leave free, for its summaries and for later play.
 const HEADROOM_LENGTH = 400_000;
@@ -34,14 +33,14 @@ export class SessionLog {
 
   /** Call `open` next. */
   constructor(
-    private readonly storage: TextStorage,
+    private readonly storage: VersionedStorage,
     private readonly onLoss: (lostSessionCount: number) => void,
   ) {
     this.summaries = new SummaryCache(storage);
   }
 
   async open(): Promise<this> {
-    const { data, damagedTexts } = await readRecord(this.storage, HEAD_TYPE);
+    const { data, damagedTexts } = await this.storage.readRecord(HEAD_TYPE);
     if (data) this.head = data;
     else await this.rebuildHead(damagedTexts);
     return this;
@@ -78,7 +77,7 @@ export class SessionLog {
     // An import can put old sessions on a late page.
     for (const { name, latestOrderMs } of [...pages].sort((a, b) => b.latestOrderMs - a.latestOrderMs)) {
       if (sessions.filter((session) => getOrderMs(session) >= latestOrderMs).length >= limit) break;
-      const { data: rows } = await readRecord(this.storage, { ...PAGE_TYPE, name });
+      const { data: rows } = await this.storage.readRecord({ ...PAGE_TYPE, name });
       if (rows) sessions.unshift(...decodeRows(rows, categoryId).filter(isMatch));
       else await this.readHistory(); // Records the loss.
     }
@@ -120,7 +119,7 @@ export class SessionLog {
 
   private writeHead(head: HistoryHead): void {
     this.head = head;
-    writeRecord(this.storage, HEAD_TYPE, head);
+    this.storage.writeRecord(HEAD_TYPE, head);
   }
 
   private appendSessions(sessions: readonly Session[], carryover = this.head.carryover): void {
@@ -133,7 +132,7 @@ export class SessionLog {
     while (recent.length >= ROWS_PER_PAGE) {
       const rows = recent.splice(0, ROWS_PER_PAGE);
       const name = prefix + pages.length;
-      writeRecord(this.storage, { ...PAGE_TYPE, name }, rows);
+      this.storage.writeRecord({ ...PAGE_TYPE, name }, rows);
       pages.push({ name, latestOrderMs: getLatestOrderMs(rows) });
     }
     if (sessions.length >= ROWS_PER_PAGE) {
@@ -162,7 +161,7 @@ export class SessionLog {
 
     const { pages, sessions } = await readPages(this.storage, await listPageNames(this.storage));
     const head = await this.recoverHead(pages, sortSessions(sessions));
-    keepDamagedTexts(this.storage, HEAD_TYPE.name, damagedTexts);
+    this.storage.keepDamagedTexts(HEAD_TYPE.name, damagedTexts);
     this.writeHead(head);
     this.onLoss(countPlays(head.carryover?.levels ?? {}));
   }

@@ -4,8 +4,7 @@ import { NO_RECORDS, type PlayerRecords } from '@/rules/records';
 
 import { EMPTY_HEAD } from './history-head';
 import { achievementsSchema, dateSchema, levelRefFields, levelsSchema } from './schemas';
-import { readRecord, writeRecord } from './stored-record';
-import type { TextStorage } from './text-storage';
+import type { VersionedStorage } from './versioned-storage';
 
 // Validating ten years of entries would slow every launch, and the checksum already detects damage.
 const largeSchema = v.instance(Object);
@@ -38,7 +37,7 @@ export class SummaryCache {
   /** The revision of each summary. Undefined until they have been read. */
   private revisions: string[] | undefined;
 
-  constructor(private readonly storage: TextStorage) {}
+  constructor(private readonly storage: VersionedStorage) {}
 
   hasRevision(revision: string): boolean {
     return this.revisions?.every((stored) => stored === revision) ?? false;
@@ -46,7 +45,7 @@ export class SummaryCache {
 
   /** Returns every valid field, whatever its revision. */
   async read(): Promise<PlayerRecords> {
-    const summaries = await Promise.all(SUMMARY_TYPES.map((type) => readRecord(this.storage, type)));
+    const summaries = await Promise.all(SUMMARY_TYPES.map((type) => this.storage.readRecord(type)));
     this.revisions = summaries.map(({ data }) => data?.revision ?? EMPTY_HEAD.revision);
     return summaries.reduce((records, { data }) => ({ ...records, ...data?.fields }), NO_RECORDS);
   }
@@ -56,7 +55,7 @@ export class SummaryCache {
     if (this.hasRevision(revision)) return;
     for (const type of SUMMARY_TYPES) {
       const entries = Object.entries(records).filter(([field]) => field in SUMMARY_FIELDS[type.name]);
-      writeRecord(this.storage, type, { revision, fields: Object.fromEntries(entries) });
+      this.storage.writeRecord(type, { revision, fields: Object.fromEntries(entries) });
     }
     this.revisions = [revision];
   }

@@ -11,8 +11,7 @@ import { EMPTY_HEAD, type HistoryHead } from '../history-head';
 import { listPageNames, readPages, ROWS_PER_PAGE } from '../history-pages';
 import { carryoverSchema, countSchema, levelsSchema } from '../schemas';
 import { decodeRows, encodeRow, rowSchema } from '../session-rows';
-import { keepDamagedTexts, readRecord } from '../stored-record';
-import type { TextStorage } from '../text-storage';
+import type { VersionedStorage } from '../versioned-storage';
 
 const HEAD_NAME = 'sessions';
 const SUMMARY_NAMES = ['progress', 'dailyPoints', 'achievements'];
@@ -38,7 +37,7 @@ type Version1Summary = v.InferOutput<typeof summarySchema>;
 
 /** Finds the time of the last reset and the pages committed since, named `sessions.<resetAt>.<index>`. */
 async function locateHistory(
-  storage: TextStorage,
+  storage: VersionedStorage,
   head: Version1Head | undefined,
   summaries: Version1Summary[],
 ): Promise<{ resetAt: number; pageNames: string[] }> {
@@ -62,7 +61,7 @@ async function locateHistory(
 }
 
 /** A reset in version 1 left the damaged records in place, so those from before the last one are skipped. */
-async function listSetAsideNames(storage: TextStorage, resetAt: number): Promise<string[]> {
+async function listSetAsideNames(storage: VersionedStorage, resetAt: number): Promise<string[]> {
   const records = [];
   for (const name of await storage.listStoredNames([`damaged.${HEAD_NAME}.`])) {
     const match =
@@ -74,7 +73,11 @@ async function listSetAsideNames(storage: TextStorage, resetAt: number): Promise
 }
 
 /** Extracts the intact rows of records that may not be valid JSON, except those in `known`. */
-async function extractSessions(storage: TextStorage, names: string[], known: Session[]): Promise<Session[]> {
+async function extractSessions(
+  storage: VersionedStorage,
+  names: string[],
+  known: Session[],
+): Promise<Session[]> {
   const texts = await Promise.all(names.map((name) => storage.readText(name)));
   const rows = texts
     .flatMap((text) => text?.match(ROW_PATTERN) ?? [])
@@ -88,12 +91,12 @@ async function extractSessions(storage: TextStorage, names: string[], known: Ses
  * and get their checksum and second copy from the ordinary repair.
  */
 export async function migrateVersion1(
-  storage: TextStorage,
+  storage: VersionedStorage,
   headTexts: string[],
   onLoss: (lostSessionCount: number) => void,
 ): Promise<HistoryHead | null> {
   const summaryRecords = await Promise.all(
-    SUMMARY_NAMES.map((name) => readRecord(storage, { name, schema: summarySchema })),
+    SUMMARY_NAMES.map((name) => storage.readRecord({ name, schema: summarySchema })),
   );
   const summaries = summaryRecords.flatMap(({ data }) => data ?? []);
   const headText = await storage.readText(HEAD_NAME);
@@ -113,6 +116,6 @@ export async function migrateVersion1(
   const carryover = getCarryover([summary], sortSessions(sessions.concat(recent)));
   const lostSessionCount = countPlays(carryover?.levels ?? {});
   if (lostSessionCount > 0) onLoss(lostSessionCount);
-  if (!head) keepDamagedTexts(storage, HEAD_NAME, headTexts);
+  if (!head) storage.keepDamagedTexts(HEAD_NAME, headTexts);
   return { ...EMPTY_HEAD, pages, recent: recent.map(encodeRow), carryover };
 }
