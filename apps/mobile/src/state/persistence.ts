@@ -1,4 +1,4 @@
-import { createListenerMiddleware, type Middleware, type Store } from '@reduxjs/toolkit';
+import { createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { applySessions, type PlayerRecords } from '@/rules/records';
@@ -16,9 +16,10 @@ import { DEVICE_SLICES, hasStoredSliceChanged, PROGRESS_SLICES, type StoredSlice
 
 /** Loads each record into the store once, and from then on writes what changes. One task runs at a time. */
 export class Persistence {
+  readonly listener = createListenerMiddleware<RootState>();
+  private readonly log: SessionLog;
   /** Finished sessions that are not in the log yet. */
-  newSessions: Session[] = [];
-  private log: SessionLog | undefined;
+  private newSessions: Session[] = [];
   /** Whether `state.records` counts exactly the sessions in the log and `newSessions`. */
   private areRecordsLoaded = false;
   /** The value last read or written, for each slice that has been read. */
@@ -34,6 +35,19 @@ export class Persistence {
   ) {
     this.progressStorage = new VersionedStorage(keyValueStore);
     this.deviceStorage = new VersionedStorage(keyValueStore);
+    this.log = new SessionLog(this.progressStorage, (lostSessionCount) => {
+      this.areRecordsLoaded = false;
+      store.dispatch(damageFound(lostSessionCount));
+    });
+    this.listener.startListening({
+      predicate: (action, state, previous) =>
+        sessionFinished.match(action) || (selectIsLoaded(state) && hasStoredSliceChanged(state, previous)),
+      effect: (action) => {
+        if (sessionFinished.match(action)) this.newSessions.push(action.payload.session);
+        // A repeated warning must not interrupt play.
+        return this.flush({ isUserChange: !wordsShown.match(action) });
+      },
+    });
   }
 
   /** It writes nothing before the app can start, so that a full disk or a migration doesn't delay launch. */
@@ -54,7 +68,7 @@ export class Persistence {
 
   /** Gives `task` exclusive use of the log, then flushes. Rejects with a `StorageError` if a read fails. */
   runTask<Result>(task: (log: SessionLog) => Promise<Result>): Promise<Result> {
-    return this.enqueueTask(async () => task(await this.syncLog())).finally(() => this.flush());
+    return this.enqueueTask(() => this.syncLog().then(() => task(this.log))).finally(() => this.flush());
   }
 
   /** Rejects with a `StorageError` if this one of `PROGRESS_SLICES` is still unreadable. */
@@ -81,27 +95,22 @@ export class Persistence {
   private syncAll(): Promise<StorageErrorKind | undefined> {
     const logSync = this.syncLog();
     return findErrorKind([
-      logSync.then((log) => this.syncRecords(log)),
+      logSync.then(() => this.syncRecords()),
       // An interrupted reset must remove these records before they are read or written again.
       ...PROGRESS_SLICES.map((slice) => logSync.then(() => this.syncSlice(slice, this.progressStorage))),
       ...DEVICE_SLICES.map((slice) => this.syncSlice(slice, this.deviceStorage)),
     ]);
   }
 
-  private async syncLog(): Promise<SessionLog> {
-    this.log ??= await new SessionLog(this.progressStorage, (lostSessionCount) => {
-      this.areRecordsLoaded = false;
-      this.store.dispatch(damageFound(lostSessionCount));
-    }).open();
-    await this.log.removeDiscarded();
+  private async syncLog(): Promise<void> {
+    await this.log.open();
     for (const session of this.newSessions.splice(0)) this.log.addSession(session);
-    return this.log;
   }
 
-  private async syncRecords(log: SessionLog): Promise<void> {
-    if (!this.areRecordsLoaded) this.setRecords(await log.readRecords());
+  private async syncRecords(): Promise<void> {
+    if (!this.areRecordsLoaded) this.setRecords(await this.log.readRecords());
     // A session that has just finished is in the records, but not in the log until the next flush.
-    if (this.newSessions.length === 0) await log.cacheRecords(this.store.getState().records);
+    if (this.newSessions.length === 0) await this.log.cacheRecords(this.store.getState().records);
   }
 
   private async syncSlice(slice: StoredSlice, storage: VersionedStorage): Promise<void> {
@@ -123,18 +132,4 @@ export class Persistence {
     this.lastTask = result.catch(() => {});
     return result;
   }
-}
-
-export function createPersistenceMiddleware(persistence: Persistence): Middleware<object, RootState> {
-  const listener = createListenerMiddleware<RootState>();
-  listener.startListening({
-    predicate: (action, state, previous) =>
-      sessionFinished.match(action) || (selectIsLoaded(state) && hasStoredSliceChanged(state, previous)),
-    effect(action) {
-      if (sessionFinished.match(action)) persistence.newSessions.push(action.payload.session);
-      // A repeated warning must not interrupt play.
-      return persistence.flush({ isUserChange: !wordsShown.match(action) });
-    },
-  });
-  return listener.middleware;
 }

@@ -9,7 +9,7 @@ import {
 
 import type { Services } from '@/services/services';
 
-import { createPersistenceMiddleware, Persistence } from './persistence';
+import { Persistence } from './persistence';
 import { rootReducer, type RootState } from './root-reducer';
 
 type ThunkServices = Services & { persistence: Persistence };
@@ -39,7 +39,7 @@ export function openStore(services: Services): AppStore {
           ignoredActionPaths: ['payload.records'],
           warnAfter: 1000,
         },
-      }).concat(createPersistenceMiddleware(persistence)),
+      }).concat(persistence.listener.middleware),
   });
   void persistence.load();
   return store;

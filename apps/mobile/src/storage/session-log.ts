@@ -29,9 +29,9 @@ function createRevision(): string {
 /** The stored history: a head that is read once, immutable pages and summaries. Calls must not overlap. */
 export class SessionLog {
   private head = EMPTY_HEAD;
+  private isHeadLoaded = false;
   private readonly summaries: SummaryCache;
 
-  /** Call `open` next. */
   constructor(
     private readonly storage: VersionedStorage,
     private readonly onLoss: (lostSessionCount: number) => void,
@@ -39,11 +39,15 @@ export class SessionLog {
     this.summaries = new SummaryCache(storage);
   }
 
-  async open(): Promise<this> {
-    const { data, damagedTexts } = await this.storage.readRecord(HEAD_TYPE);
-    if (data) this.head = data;
-    else await this.rebuildHead(damagedTexts);
-    return this;
+  /** Call it before each use. It loads the head once, and completes any reset or rollback. */
+  async open(): Promise<void> {
+    if (!this.isHeadLoaded) await this.loadHead();
+    this.isHeadLoaded = true;
+    if (this.head.discardedPrefixes.length === 0) return;
+    // No other code deletes history.
+    const discardedNames = await this.storage.listStoredNames(this.head.discardedPrefixes);
+    for (const name of discardedNames) this.storage.enqueueWrite(name, null);
+    this.writeHead({ ...this.head, discardedPrefixes: [] });
   }
 
   /** Reads no page unless the summaries are stale, damaged or unreadable. */
@@ -108,15 +112,6 @@ export class SessionLog {
     });
   }
 
-  /** Completes a reset or a rollback, so call it before each use. No other code deletes history. */
-  async removeDiscarded(): Promise<void> {
-    const { discardedPrefixes } = this.head;
-    if (discardedPrefixes.length === 0) return;
-    for (const name of await this.storage.listStoredNames(discardedPrefixes))
-      this.storage.enqueueWrite(name, null);
-    this.writeHead({ ...this.head, discardedPrefixes: [] });
-  }
-
   private writeHead(head: HistoryHead): void {
     this.head = head;
     this.storage.writeRecord(HEAD_TYPE, head);
@@ -153,8 +148,12 @@ export class SessionLog {
     });
   }
 
-  /** There is no valid head on a new install, in version 1, or when both copies are damaged. */
-  private async rebuildHead(damagedTexts: string[]): Promise<void> {
+  private async loadHead(): Promise<void> {
+    const { data, damagedTexts } = await this.storage.readRecord(HEAD_TYPE);
+    this.head = data ?? EMPTY_HEAD;
+    if (data) return;
+
+    // There is no valid head on a new install, in version 1, or when both copies are damaged.
     if ((await this.storage.listStoredNames([HEAD_TYPE.name, ...SUMMARY_NAMES])).length === 0) return;
     const migrated = await migrateVersion1(this.storage, damagedTexts, this.onLoss);
     if (migrated) return this.writeHead({ ...migrated, revision: createRevision() });
