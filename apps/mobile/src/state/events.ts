@@ -6,7 +6,7 @@ import type { Gains } from '@/rules/gains';
 import type { PlayerRecords } from '@/rules/records';
 import type { Session } from '@/rules/session';
 
-export const sessionFinished = createAction<{
+export interface FinishedSession {
   session: Session;
   gains: Gains;
   attempts: readonly Attempt[];
@@ -14,7 +14,9 @@ export const sessionFinished = createAction<{
   records: PlayerRecords;
   /** The circuit of the day on which the session began, with the session counted. */
   circuit: Circuit;
-}>('progress/sessionFinished');
+}
+
+export const sessionFinished = createAction<FinishedSession>('progress/sessionFinished');
 
 export const recordsLoaded = createAction<{ records: PlayerRecords }>('progress/recordsLoaded');
 

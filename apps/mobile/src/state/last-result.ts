@@ -1,17 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import type { Attempt } from '@/challenges/challenge';
-import type { Gains } from '@/rules/gains';
-import type { Session } from '@/rules/session';
-
-import { progressReset, sessionFinished } from './events';
+import { progressReset, sessionFinished, type FinishedSession } from './events';
 
 /** The session that Result shows. It is never stored. */
-export interface LastResult {
-  session: Session;
-  gains: Gains;
-  attempts: readonly Attempt[];
-}
+export type LastResult = Pick<FinishedSession, 'session' | 'gains' | 'attempts'>;
 
 export const lastResultSlice = createSlice({
   name: 'lastResult',
