@@ -18,7 +18,7 @@ const RELAXED_LEVEL_DISCOUNT = 1;
 const POINTS_PER_DOUBLING = 16;
 
 /** The rating after one session. A tuple, because launch parses about a thousand. */
-export type RatingPoint = [sessionIndex: number, dayNumber: number, rating: number];
+type RatingPoint = [sessionIndex: number, dayNumber: number, rating: number];
 
 /** A game's rating over time. The rating is the level at which the player would score the pass mark. */
 export interface RatingHistory {
