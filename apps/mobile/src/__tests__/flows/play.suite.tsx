@@ -1,19 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { LiveStage } from '@/runner/live-stage';
 
-import { launchApp, type AppDriver } from '../../../test/driver/app-driver';
+import { launchApp } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
 import { watchSequence } from '../../../test/players/memory';
 import { findUniqueIndex } from '../../../test/players/player';
 import { playSession, playTrial, startRun, waitForVerdict } from '../../../test/players/session';
-
-async function startFirstLevel(categoryId: string, options = {}) {
-  const app = await launchApp({ route: `/play/${categoryId}/1?from=lesson`, premium: true, ...options });
-  await startRun(app);
-  return app;
-}
+import { startFirstLevel } from '../../../test/run-steps';
 
 describe('a double tap', () => {
   test('on a Home tile starts no level', async () => {
@@ -138,109 +133,5 @@ describe('an answer', () => {
     await app.resize(844, 390);
     expect(await app.readElements('prompt')).toMatchObject([{ text }]);
     expect(await playTrial(app, PLAYERS.numeric)).toBe('Correct');
-  });
-});
-
-describe('Speed', () => {
-  let app: AppDriver;
-
-  beforeEach(async () => {
-    app = await startFirstLevel('speed');
-  });
-
-  async function expectFirstTrialAnswerable() {
-    expect(await app.isVisible(/^(signal-|verdict)/)).toBe(false);
-    expect(screen.getByTestId('trial-count')).toHaveTextContent('1/36');
-    expect(await playTrial(app, PLAYERS.speed)).toBe('Correct');
-  }
-
-  test('a hit shows its reaction time', async () => {
-    await app.waitForElements('signal-cyan', 10);
-    await app.advanceTime(310);
-    await app.tap('touch-area');
-    expect(screen.getByTestId('reaction-time')).toHaveTextContent(/^31\d ms$/);
-  });
-
-  test('a finger held from before the signal is no tap, even as it lifts', async () => {
-    const finger = await app.putFingerDown('touch-area');
-    await app.waitForElements('signal-cyan');
-    await app.touchScreen.liftFinger(finger);
-    expect(await waitForVerdict(app)).toBe("Time's up");
-  });
-
-  test('a second finger counts while the first is held', async () => {
-    await app.putFingerDown('touch-area');
-    await app.waitForElements('signal-cyan');
-    await app.putFingerDown('touch-area');
-    expect(await waitForVerdict(app)).toBe('Correct');
-  });
-
-  test('a hold counts on touch-down', async () => {
-    await app.waitForElements('signal-cyan');
-    await app.putFingerDown('touch-area');
-    expect(screen.getByTestId('verdict')).toHaveTextContent('Correct');
-    expect(await app.isVisible(/^signal-/)).toBe(false);
-  });
-
-  test('a hold does not count again on a later signal', async () => {
-    await app.waitForElements('signal-cyan');
-    const finger = await app.putFingerDown('touch-area');
-    await app.waitForElements('signal-violet');
-    await app.touchScreen.liftFinger(finger);
-    expect(await waitForVerdict(app)).toBe('Correct');
-  });
-
-  test('an early tap is acknowledged and costs no trial', async () => {
-    await app.tap('touch-area');
-    expect(screen.getByText('Not yet')).toBeOnTheScreen();
-    await expectFirstTrialAnswerable();
-  });
-
-  test("a screen reader's activation is a tap", async () => {
-    expect(await app.waitForElements('signal-cyan')).toMatchObject([{ label: 'Cyan circle' }]);
-    fireEvent(screen.getByRole('button', { name: 'Tap here on the cyan circle' }), 'accessibilityAction');
-    expect(await waitForVerdict(app)).toBe('Correct');
-  });
-
-  test('a pause during the signal returns to the wait', async () => {
-    await app.waitForElements(/^signal-/);
-    await app.tap('pause');
-    expect(await app.isVisible(/^signal-/)).toBe(false);
-    await app.advanceTime(3000);
-    await app.pressControl('resume');
-    await expectFirstTrialAnswerable();
-  });
-});
-
-describe('dates', () => {
-  test('a session across midnight counts on its end date', async () => {
-    const app = await startFirstLevel('memory', { now: '2026-06-10T23:59:50+02:00' });
-    await playSession(app, PLAYERS.memory, 2);
-    const relaunchedApp = await app.relaunch();
-    expect(screen.getByTestId('points-today')).toHaveTextContent('80');
-    await relaunchedApp.tap({ text: 'Progress' });
-    expect(screen.getByTestId('day-2026-06-11')).toHaveAccessibleName('Jun 11: 80 points');
-  });
-
-  test("today's points return to 0 at midnight while Home is open", async () => {
-    const app = await launchApp({ sessions: 1, now: '2026-06-10T23:59:50+02:00' });
-    expect(screen.getByTestId('points-today')).not.toHaveTextContent('0');
-    await app.advanceTime(70_000);
-    expect(screen.getByTestId('points-today')).toHaveTextContent('0');
-  });
-
-  test('a streak counts local dates across the start of daylight saving time', async () => {
-    let app: AppDriver | undefined;
-    // In UTC, these fall on the 27th, the 29th and the 29th.
-    for (const now of [
-      '2026-03-28T00:10:00+01:00',
-      '2026-03-29T23:30:00+02:00',
-      '2026-03-30T00:10:00+02:00',
-    ]) {
-      app = await startFirstLevel('language', { now, storage: app?.storage });
-      await playSession(app, PLAYERS.language);
-    }
-    await app.relaunch({ route: '/progress' });
-    expect(screen.getByTestId('streak')).toHaveTextContent('3 days');
   });
 });
