@@ -2,16 +2,8 @@ import { range, sum } from '@/rules/arithmetic';
 import { seededRandom } from '@/rules/random';
 
 import { memoryChecker } from '../../../../test/checkers/memory';
+import { TWO_STROKE_TRIAL as trial } from '../../../../test/memory-trials';
 import { getPlayback, memoryRules } from '../rules';
-
-const trial = {
-  side: 3,
-  lightMs: 400,
-  strokes: [
-    [0, 1, 2],
-    [7, 3],
-  ],
-};
 
 const generateSession = (level) =>
   memoryRules.generateTrials(memoryRules.levels[level - 1], { random: seededRandom(1), language: 'en' });

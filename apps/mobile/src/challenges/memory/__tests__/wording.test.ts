@@ -1,17 +1,10 @@
 import { createTranslator } from '@/i18n/translator';
 
+import { TWO_STROKE_TRIAL as trial } from '../../../../test/memory-trials';
 import { memoryRules } from '../rules';
 import { memoryWording } from '../wording';
 
 const { t } = createTranslator('en');
-const trial = {
-  side: 3,
-  lightMs: 400,
-  strokes: [
-    [0, 1, 2],
-    [7, 3],
-  ],
-};
 
 test('summarizes each level differently', () => {
   const summaries = memoryRules.levels.map((level) => memoryWording.summarize(level, t));
