@@ -5,30 +5,51 @@ import { expect, test } from './fixtures';
 import { SCREEN_GROUPS, visitStages } from './screen-groups';
 import { ScreenWalker } from './screen-walker';
 
+const SMALL_WINDOW = { width: 320, height: 568 };
+/** Not compact, so screens add illustrations and text that the small window omits. */
+const TALL_WINDOW = { width: 390, height: 844 };
 const LARGE_TEXT_LANGUAGES = ['de', 'ru'];
 /** Both themes render the same elements, so the second needs only the rules that depend on colour. */
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 async function checkLayout(driver, screenName: string, languageCodes: string[], inView: string[] = []) {
-  const faults = await driver.run('findFaultsByLanguage', languageCodes, inView);
   // Logic's verdict covers the slots, so that the judged order cannot change.
-  const isExpected = (fault: string) => screenName === 'logic verdict' && fault.includes('out of reach');
-  expect
-    .soft(
-      faults.filter((fault) => !isExpected(fault)),
-      screenName,
-    )
-    .toEqual([]);
+  const coveredControls = screenName === 'logic verdict' ? await driver.readElements(/^slot-/) : [];
+  const coveredIds = coveredControls.map(({ testId }) => testId);
+  const faults = await driver.run('findFaultsByLanguage', languageCodes, inView, coveredIds);
+  expect.soft(faults, screenName).toEqual([]);
 }
 
-/** Starts in the current theme and ends in the other, which saves a render. */
+/** Runs in the page. The result changes if an element is added, removed, reordered or set in another font size. */
+function describeContent() {
+  return [...document.body.querySelectorAll('*')]
+    .filter((element) => element.checkVisibility())
+    .map((element) => [element.tagName, element.firstChild?.nodeValue, getComputedStyle(element).fontSize])
+    .join();
+}
+
+/**
+ * Scans the small window, and the tall one if its content differs.
+ * Starts in the current theme and ends in the other, which saves a render.
+ */
 async function checkAccessibility(driver, screenName: string) {
+  async function scanScreen(colorScheme: string, options) {
+    const { width, height } = driver.page.viewportSize();
+    const faults = await driver.run('findAccessibilityFaults', colorScheme, options);
+    expect.soft(faults, `${screenName}, ${width}×${height}, ${colorScheme}`).toEqual([]);
+  }
+
   const currentScheme = await driver.page.evaluate(() => document.documentElement.style.colorScheme);
   const otherScheme = currentScheme === 'light' ? 'dark' : 'light';
-  const faults = { [currentScheme]: await driver.run('findAccessibilityFaults', currentScheme, {}) };
+  await scanScreen(currentScheme, {});
+  const smallContent = await driver.page.evaluate(describeContent);
+  await driver.resize(TALL_WINDOW.width, TALL_WINDOW.height);
+  const hasTallContent = (await driver.page.evaluate(describeContent)) !== smallContent;
+  if (hasTallContent) await scanScreen(currentScheme, {});
   await driver.page.emulateMedia({ colorScheme: otherScheme });
-  faults[otherScheme] = await driver.run('findAccessibilityFaults', otherScheme, { runOnly: COLOR_RULES });
-  expect.soft(faults, screenName).toEqual({ light: [], dark: [] });
+  if (hasTallContent) await scanScreen(otherScheme, { runOnly: COLOR_RULES });
+  await driver.resize(SMALL_WINDOW.width, SMALL_WINDOW.height);
+  await scanScreen(otherScheme, { runOnly: COLOR_RULES });
 }
 
 /** A run keeps the word set that it started with, so each language needs its own run. */
@@ -43,12 +64,12 @@ async function visitWordSets(driver, languageCodes: readonly string[], checksFol
   }
 }
 
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: SMALL_WINDOW });
 test.slow();
 
 test.describe('in all 15 languages', () => {
   for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
-    test(`${groupName} fit the window, and pass axe in both themes`, async ({ driver, page }) => {
+    test(`${groupName} fit the window, and pass axe in both sizes and themes`, async ({ driver, page }) => {
       await page.addInitScript(axe.source);
       const walker = new ScreenWalker(driver, async (screenName, inView) => {
         // The reversed list ends with English, for axe.

@@ -62,6 +62,18 @@ test('the layout check finds each kind of fault', async ({ driver, page }) => {
   ]);
 });
 
+test('the layout check accepts a covered control only if it is listed', async ({ driver, page }) => {
+  await loadHtml(
+    page,
+    `
+    <style>button { width: 50px; height: 50px }</style>
+    <button role="button" data-testid="listed" aria-label="Listed"></button>
+    <button role="button" aria-label="Other"></button>
+    <div style="position: fixed; inset: 0"></div>`,
+  );
+  expect(await driver.run('findLayoutFaults', ['listed'])).toEqual(['out of reach: Other']);
+});
+
 test('the fold check finds each kind of fault', async ({ driver, page }) => {
   await loadHtml(
     page,

@@ -25,12 +25,18 @@ class PageDriver extends ScreenDriver {
 const driver = new PageDriver();
 
 /** Switches to each of `languageCodes`, and lists the screen's faults. `inView` has the test ids that must need no scrolling. */
-async function findFaultsByLanguage(languageCodes: readonly string[], inView: string[]): Promise<string[]> {
+async function findFaultsByLanguage(
+  languageCodes: readonly string[],
+  inView: string[],
+  coveredIds?: string[],
+): Promise<string[]> {
   const faults = [];
   for (const languageCode of languageCodes) {
     await setDeviceLanguage(languageCode);
     faults.push(
-      ...[...findFoldFaults(inView), ...findLayoutFaults()].map((fault) => `${languageCode}, ${fault}`),
+      ...[...findFoldFaults(inView), ...findLayoutFaults(coveredIds)].map(
+        (fault) => `${languageCode}, ${fault}`,
+      ),
     );
   }
   return faults;

@@ -94,7 +94,7 @@ function findTextFaults(root: Element): string[] {
   return faults;
 }
 
-function findControlFaults(root: Element): string[] {
+function findControlFaults(root: Element, coveredIds: string[]): string[] {
   const faults = [];
   const controls = [
     ...root.querySelectorAll('[role="button"], [role="tab"], [role="radio"], [role="switch"]'),
@@ -113,15 +113,19 @@ function findControlFaults(root: Element): string[] {
     const { x, y, width, height } = target.getBoundingClientRect();
     if (Math.min(width, height) < 43.9) faults.push(`small: ${name}`);
     const hitElement = document.elementFromPoint(x + width / 2, y + height / 2);
-    const isReachable = control.ariaDisabled ? hitElement !== null : target.contains(hitElement);
+    const isInactive = control.ariaDisabled || coveredIds.includes(control.getAttribute('data-testid') ?? '');
+    const isReachable = isInactive ? hitElement !== null : target.contains(hitElement);
     if (!isReachable) faults.push(`out of reach: ${name}`);
   }
   for (const { scroller, scrollTop } of scrollPositions) scroller.scrollTop = scrollTop;
   return faults;
 }
 
-/** Lists text that is cut off, broken or overlapping, and controls that are small or out of reach. */
-export function findLayoutFaults(): string[] {
+/**
+ * Lists text that is cut off, broken or overlapping, and controls that are small or out of reach.
+ * A control whose test id is in `coveredIds` may lie under another element, but must still be in the window.
+ */
+export function findLayoutFaults(coveredIds: string[] = []): string[] {
   const root = document.querySelector('[role="alertdialog"]') ?? document.body;
-  return [...new Set([...findTextFaults(root), ...findControlFaults(root)])];
+  return [...new Set([...findTextFaults(root), ...findControlFaults(root, coveredIds)])];
 }
