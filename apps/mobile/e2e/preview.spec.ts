@@ -15,6 +15,14 @@ test("the browser's download of an export can be imported", async ({ driver, pag
   await driver.waitUntil(() => page.getByText('You already have every session in this file.').count());
 });
 
+test("a screen reader's click answers a trial", async ({ driver }) => {
+  await driver.loadUrl('/play/speed/1?sample=8&seed=1');
+  await driver.run('startRun');
+  await driver.waitForElements('signal-cyan');
+  await driver.getByTestId('touch-area').dispatchEvent('click');
+  expect(await driver.run('waitForVerdict')).toBe('Correct');
+});
+
 test('Space toggles a switch once', async ({ driver, page }) => {
   await driver.loadUrl('/settings');
   await page.getByRole('switch', { name: 'Sound' }).press('Space');
