@@ -1,6 +1,6 @@
-import { act, renderHook, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
 
-import { useTileInput } from '@/challenges/memory/use-tile-input';
 import { PALETTES } from '@/theme/tokens';
 
 import { launchApp } from '../../../test/driver/app-driver';
@@ -46,6 +46,27 @@ describe('Memory', () => {
 
   const listPathNumbers = (scope) => scope.queryAllByText(/^\d$/, HIDDEN).map(({ props }) => props.children);
 
+  /** Returns a list to which each loaded audio player appends its index when it plays. */
+  function recordPlayedSounds() {
+    const playedSounds = [];
+    jest.mocked(createAudioPlayer).mock.results.forEach(({ value: player }, index) => {
+      player.play = () => playedSounds.push(index);
+    });
+    return playedSounds;
+  }
+
+  test('tells the player to watch the lights', async () => {
+    await launchPractice('memory', 3);
+    expect(screen.getByText('Watch the lights')).toBeOnTheScreen();
+  });
+
+  test('plays no tone for a tap before the last light', async () => {
+    const app = await launchPractice('memory', 3);
+    const playedSounds = recordPlayedSounds();
+    await tapCells(app, [0]);
+    expect(playedSounds).toEqual([]);
+  });
+
   test('ignores a tap before the last light', async () => {
     const app = await launchPractice('memory', 3);
     await tapCells(app, [0, 8, 1]);
@@ -85,15 +106,22 @@ describe('Memory', () => {
     expect(await waitForVerdict(app)).toBe('Correct');
   });
 
-  test("plays a tile's tone on touch-down, except on a repeated tap", () => {
-    const onCue = jest.fn();
-    const trial = { strokes: [[4, 2], [6]] };
-    const [, input] = renderHook(() => useTileInput({ trial, onCue })).result.current;
-    for (const tile of [4, 4, 2]) {
-      input.onTouchDown(tile);
-      act(() => input.onTap(tile, 0));
-    }
-    expect(onCue.mock.calls.flat()).toEqual([4, 2]);
+  test("plays the tone of a tile's light on touch-down", async () => {
+    const app = await launchPractice('memory', 3);
+    const lightSounds = recordPlayedSounds();
+    const [first, second] = await watchSequence(app);
+    const tapSounds = recordPlayedSounds();
+    await tapCells(app, [first]);
+    const finger = await app.putFingerDown(`cell-${second}`);
+    expect(tapSounds).toEqual([lightSounds[0], lightSounds[1]]);
+    await app.touchScreen.liftFinger(finger);
+  });
+
+  test('plays no tone for a repeated tap', async () => {
+    const { app, sequence } = await watchFirstTrial();
+    const playedSounds = recordPlayedSounds();
+    await tapCells(app, [sequence[0], sequence[0]]);
+    expect(playedSounds).toHaveLength(1);
   });
 
   test('keeps the latest tap lit', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { selectCircuit } from '@/state/circuit';
 import { finishSession } from '@/state/progress-actions';
@@ -31,6 +31,37 @@ test('leads from a step on Home, through its Result, to the next step', async ()
   await playSession(app, PLAYERS.memory);
   await app.tap({ text: 'Next: Logic · Level 1' });
   expect(screen).toHavePathname('/play/logic/1');
+});
+
+test('counts and marks a played step on Home', async () => {
+  const app = await launchApp();
+  await recordSteps(app, [0], 10);
+  expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Played$/)).toHaveAccessibleName('Warm-up, Memory · Level 1, Played');
+});
+
+test('resets at midnight while Home is open', async () => {
+  const app = await launchApp({ now: '2026-06-10T23:59:50+02:00' });
+  await recordSteps(app, [0, 1, 2], 10);
+  expect(screen.getByText('Circuit complete')).toBeOnTheScreen();
+  await app.advanceTime(70_000);
+  expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
+});
+
+test("shows each step's accuracy in its summary", async () => {
+  const app = await launchApp({ route: '/circuit' });
+  for (const [index, correct] of [10, 8, 9].entries()) await recordSteps(app, [index], correct);
+  const accuracies = screen
+    .getAllByTestId('circuit-step')
+    .map((step) => within(step).getByText(/^\d+%$/).props.children);
+  expect(accuracies).toEqual(['100%', '80%', '90%']);
+});
+
+test('leads from its summary to Home', async () => {
+  const app = await launchApp({ route: '/circuit' });
+  await recordSteps(app, [0, 1, 2], 10);
+  await app.tap({ text: 'Done' });
+  expect(screen).toHavePathname('/');
 });
 
 test('is complete when its last step ends after midnight', async () => {

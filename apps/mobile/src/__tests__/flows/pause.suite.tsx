@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { selectLevels } from '@/state/records';
@@ -25,6 +26,7 @@ test.each([
 ])('begins when %s', async (_, interruptRun) => {
   const app = await launchRun('/play/numeric/1');
   await interruptRun(app);
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
   expect([await app.isVisible('resume'), await app.isVisible('prompt')]).toEqual([true, false]);
 });
 

@@ -7,6 +7,12 @@ import { played } from '../../../test/played';
 import { startRun } from '../../../test/players/session';
 import { launchRun, playSums, readText } from '../../../test/run-steps';
 
+test("opens from its game's page", async () => {
+  const app = await launchApp({ route: '/category/numeric', premium: true });
+  await app.tap('practice');
+  expect(screen).toHavePathname('/practice/numeric');
+});
+
 test('starts at the rating, not at the highest unlocked level', async () => {
   const sessions = [played({ level: 6, correct: 7 })];
   await startRun(await launchApp({ route: '/practice/memory', premium: true, sessions }));
@@ -48,4 +54,12 @@ test('unlocks nothing, so its summary offers the highest playable level', async 
   expect(await readText(app, 'correct-count')).toBe('1 of 2');
   expect(await readText(app, 'play-level')).toBe('Play level 1');
   expect(selectLevels(app.store.getState())).toEqual({});
+});
+
+test("leads from its summary to its game's page", async () => {
+  const app = await launchRun('/practice/numeric');
+  await playSums(app, '+');
+  await app.pressControl('finish');
+  await app.pressControl('to-category');
+  expect(screen).toHavePathname('/category/numeric');
 });

@@ -200,6 +200,12 @@ describe('Restore', () => {
     expect(screen.getByTestId('buy')).toBeEnabled();
   });
 
+  test('gives its outcome to screen readers as an alert', async () => {
+    const app = await openPaywall();
+    await app.tap({ text: 'Restore purchase' });
+    expect(await app.readElements({ role: 'alert' })).toMatchObject([{ text: 'No purchase found' }]);
+  });
+
   test('reports an unreachable store as an error', async () => {
     const app = await launchApp({ route: '/settings', billing: { offline: true } });
     await app.tap('restore');

@@ -38,6 +38,13 @@ describe('switches', () => {
     expect(getSwitch('Relaxed pace')).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', true);
   });
 
+  test('Relaxed pace stays on after a relaunch', async () => {
+    const app = await launchApp({ route: '/settings', premium: true });
+    await app.tap({ text: 'Relaxed pace' });
+    await app.relaunch({ route: '/play/numeric/1?from=lesson' });
+    expect(screen.getByText('20 s for each answer at Relaxed pace')).toBeOnTheScreen();
+  });
+
   test('a session at Relaxed pace has twice the time, scores as usual and is marked', async () => {
     const app = await launchApp({ route: '/play/numeric/1', premium: true, settings: { relaxed: true } });
     await startRun(app);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { type AppDriver } from '../../../test/driver/app-driver';
+import type { AppDriver } from '../../../test/driver/app-driver';
 import { PLAYERS } from '../../../test/players';
 import { playTrial, waitForVerdict } from '../../../test/players/session';
 import { startFirstLevel } from '../../../test/run-steps';
@@ -16,6 +17,20 @@ async function expectFirstTrialAnswerable() {
   expect(screen.getByTestId('trial-count')).toHaveTextContent('1/36');
   expect(await playTrial(app, PLAYERS.speed)).toBe('Correct');
 }
+
+test.each([
+  ['cyan', 'circle'],
+  ['violet', 'square'],
+])('the %s signal is drawn as a %s', async (signal, expectedShape) => {
+  await app.waitForElements(`signal-${signal}`);
+  const { borderRadius, width } = StyleSheet.flatten(screen.getByTestId(`signal-${signal}`).props.style);
+  expect(borderRadius > width / 3 ? 'circle' : 'square').toBe(expectedShape);
+});
+
+test('a signal is announced', async () => {
+  await app.waitForElements('signal-cyan');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Cyan circle');
+});
 
 test('a hit shows its reaction time', async () => {
   await app.waitForElements('signal-cyan', 10);

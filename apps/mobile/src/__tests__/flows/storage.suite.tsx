@@ -8,6 +8,7 @@ import { selectTotalPoints } from '@/state/records';
 import { launchApp, type AppDriver } from '../../../test/driver/app-driver';
 import exported from '../../../test/fixtures/export-v1.json';
 import { clearFaults, failReads, fillDisk, HEAD_KEY, truncateBothCopies } from '../../../test/storage-faults';
+import { pastSessions } from '../../../test/stored-player';
 
 const route = '/settings';
 const RETRY_INTERVAL_MS = 5000;
@@ -62,6 +63,42 @@ describe('import', () => {
     await tapAndWait(app, { text: 'Import' });
     expect(screen.getByText('16 sessions imported')).toBeOnTheScreen();
     expect(selectTotalPoints(app.store.getState())).toBe(3480);
+  });
+
+  test('previews the session counts and the date range', async () => {
+    const app = await launchApp({ route, sessions: exported.sessions.slice(0, 6) });
+    await pickFile(app, JSON.stringify(exported));
+    const [{ text }] = await app.readElements({ role: 'alertdialog' });
+    expect(text).toMatch(/Sessions in the file16New to this device10\D+May 29, 2025\D+May 31, 2025/);
+  });
+
+  test('shows a progress bar until the sessions are written', async () => {
+    const app = await launchApp({ route });
+    await pickFile(app, JSON.stringify({ ...exported, sessions: pastSessions(200) }));
+    await app.tap({ text: 'Import' });
+    expect(await app.readElements({ role: 'progressbar' })).toMatchObject([
+      { label: 'Importing your progress' },
+    ]);
+    await app.waitForText('200 sessions imported');
+    expect(await app.isVisible({ role: 'progressbar' })).toBe(false);
+  });
+
+  test('raises the levels on Home, and leaves the premium games locked', async () => {
+    const app = await launchApp({ route });
+    // The file has passes on levels 1 and 2 of every game.
+    await pickFile(app, JSON.stringify(exported));
+    await tapAndWait(app, { text: 'Import' });
+    await app.tap({ text: 'Home' });
+    expect(screen.getByTestId('tile-memory')).toHaveTextContent(/Level 3 of 10/);
+    expect(screen.getByTestId('tile-numeric')).toHaveTextContent(/Premium/);
+  });
+
+  test('reports a truncated file, and then accepts a valid one', async () => {
+    const app = await launchApp({ route });
+    await pickFile(app, JSON.stringify(exported).slice(0, -100));
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^This file is incomplete/);
+    await pickFile(app, JSON.stringify(exported));
+    expect(screen.getByText('Sessions in the file')).toBeOnTheScreen();
   });
 
   test('names the invalid session of a rejected file', async () => {

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTranslator } from '@/i18n/translator';
 import { TranslatorContext } from '@/i18n/use-translation';
@@ -18,6 +19,12 @@ function renderStage(moment, hintCount) {
     </TranslatorContext>,
   );
 }
+
+test('announces the words', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  renderStage({ phase: 'answer' }, 0);
+  expect(announce).toHaveBeenCalledWith('zinc, bronze, tin, lead');
+});
 
 test('hides the shared group while the trial is open', () => {
   renderStage({ phase: 'answer' }, 0);
