@@ -55,6 +55,12 @@ describe('sound', () => {
     expect(countCalls('play')).toEqual([0, 1]);
   });
 
+  test('plays when haptics are off', async () => {
+    const { playCue } = renderCuePlayer({ haptics: false });
+    await act(async () => playCue('wrong'));
+    expect(countCalls('play')).toEqual([0, 1]);
+  });
+
   test('releases every player on unmount', () => {
     renderCuePlayer().unmount();
     expect(countCalls('release')).toEqual([1, 1]);
@@ -92,6 +98,11 @@ describe('haptics', () => {
   test('skip a cue that the player did not cause', () => {
     renderCuePlayer().playCue('wrong', { vibrates: false });
     expect(listHapticEffects()).toEqual([]);
+  });
+
+  test('play when sound is off', () => {
+    renderCuePlayer({ sound: false }).playCue('wrong');
+    expect(listHapticEffects()).toHaveLength(1);
   });
 
   test('follow their setting', () => {
