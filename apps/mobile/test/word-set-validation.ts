@@ -57,7 +57,8 @@ const listDuplicates = <T>(items: T[]) => items.filter((item, index) => items.in
 const estimateWidth = (text: string) =>
   text.replace(/\p{Mn}/gu, '').length + 0.75 * (text.match(/[\u3000-\ud7a3]/g)?.length ?? 0);
 
-function listEntryErrors({ entries }: Vocabulary) {
+function listEntryErrors({ entries }: Vocabulary, language: LanguageCode) {
+  const foreignLetter = new RegExp(`(?![${LETTERS[language]}])\\p{L}`, 'iu');
   const errors = listDuplicates(entries.map(({ sharedSentence }) => sharedSentence).filter(Boolean)).map(
     (sentence) => `Two entries have the shared sentence "${sentence}"`,
   );
@@ -69,6 +70,8 @@ function listEntryErrors({ entries }: Vocabulary) {
     if (conceptCount > 0 && !isAligned)
       errors.push(`${id}: expected a word or "-" for each of: ${FACTS.groups[id]}`);
     for (const sentence of [outsiderSentence, sharedSentence]) {
+      if (foreignLetter.test(sentence) || sentence !== sentence.normalize())
+        errors.push(`${id}: "${sentence}" is not in the language's letters, in NFC`);
       if (estimateWidth(sentence) > MAX_SENTENCE_WIDTH)
         errors.push(`${id}: "${sentence}" is wider than ${MAX_SENTENCE_WIDTH} letters`);
     }
@@ -130,7 +133,7 @@ export function listWordSetErrors(language: LanguageCode): string[] {
   const { issues } = v.safeParse(WordSetSchema, vocabulary.wordSet);
   if (issues) return issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
   return [
-    ...listEntryErrors(vocabulary),
+    ...listEntryErrors(vocabulary, language),
     ...listWordErrors(vocabulary, language),
     ...listReferenceErrors(vocabulary),
   ];
