@@ -62,12 +62,14 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
       checkLights(lights, trial.side, level);
       assert(judge(trial, lights), 'the sequence itself is judged wrong');
       assert(!judge(trial, null), 'a missing answer is judged right');
+      lights.forEach((tile, index) => {
+        assert(!judge(trial, lights.slice(0, index)), 'a prefix of the sequence is judged right');
+        assert(
+          !judge(trial, lights.with(index, (tile + 1) % trial.side ** 2)),
+          'a wrong tap is judged right',
+        );
+      });
     }
-    const [trial] = session;
-    listLights(trial).forEach((tile, index, lights) => {
-      assert(!judge(trial, lights.slice(0, index)), 'a prefix of the sequence is judged right');
-      assert(!judge(trial, lights.with(index, (tile + 1) % trial.side ** 2)), 'a wrong tap is judged right');
-    });
   },
 
   blind: {

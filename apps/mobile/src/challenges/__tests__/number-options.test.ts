@@ -32,6 +32,6 @@ test.each(LEVEL_NUMBERS)('the answers of Numeric level %i are uniform in positio
 });
 
 test('the answers of Patterns are uniform in position and rank', () => {
-  const trials = [2, 10].flatMap((level) => generateLevelTrials(GAME_RULES.patterns, level, 150));
+  const trials = LEVEL_NUMBERS.flatMap((level) => generateLevelTrials(GAME_RULES.patterns, level, 30));
   expect(listUnevenShares(trials)).toEqual([]);
 });
