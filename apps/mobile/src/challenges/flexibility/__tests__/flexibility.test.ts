@@ -1,5 +1,6 @@
 import { createTranslator } from '@/i18n/translator';
 import { range } from '@/rules/arithmetic';
+import { LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
 import { flexibilityChecker } from '../../../../test/checkers/flexibility';
@@ -44,6 +45,13 @@ describe('levels', () => {
     [10, 'Less warning of a switch, and less time'],
   ])('describes what level %i adds', (level, expected) => {
     expect(describeFlexibilityLevelChange(level, t)).toBe(expected);
+  });
+
+  test('the time limit falls on every level, except where a third rule or constant switching begins', () => {
+    const getTimeLimit = (level) => rules.levels[level - 1].timeLimitMs;
+    expect(LEVEL_NUMBERS.slice(1).filter((level) => getTimeLimit(level) >= getTimeLimit(level - 1))).toEqual([
+      5, 8,
+    ]);
   });
 
   test('Endless shortens the time limit towards 300 ms', () => {

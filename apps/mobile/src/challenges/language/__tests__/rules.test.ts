@@ -2,6 +2,7 @@ import { LEVEL_NUMBERS } from '@/rules/categories';
 import { seededRandom } from '@/rules/random';
 
 import '../../../../test/all-language-packs';
+import { languageChecker } from '../../../../test/checkers/language';
 import { findOutsider, getVocabulary } from '../../../../test/vocabulary';
 import { languageRules } from '../rules';
 
@@ -47,4 +48,30 @@ test('Endless shortens the time limit down to one second', () => {
   expect([11, 15, 20, 30, 10_000].map((level) => getEndlessLevel(level).timeLimitMs)).toEqual([
     16_000, 8000, 4000, 1000, 1000,
   ]);
+});
+
+describe('the checker rejects', () => {
+  const session = generateSession(levels[0], ['cod', 'carp', 'catfish', 'oak']);
+  const context = { level: 1, language: 'en', judge: languageRules.judge };
+  const SPELLING_CLUE = {
+    words: ['cod', 'carp', 'catfish', 'oak'],
+    outsider: 'oak',
+    outsiderSentence: 'The oak is a broadleaf tree.',
+    sharedSentence: 'The others are fish.',
+  };
+
+  test.each([
+    ['a word occurs twice', session[1]],
+    ['9 items of tier "unrelated"', { tier: 'related' }],
+    ['the explanation may be false', { outsiderSentence: 'Bronze is an alloy.' }],
+    ['odd first character', SPELLING_CLUE],
+  ])('%s', (message, change) => {
+    const changedSession = session.with(0, { ...session[0], ...change });
+    expect(() => languageChecker.check(changedSession, context)).toThrow(message);
+  });
+
+  test('a wrong answer key', () => {
+    const judge = ({ words }, answer) => answer === words[0];
+    expect(() => languageChecker.check(session, { ...context, judge })).toThrow('only the outsider');
+  });
 });

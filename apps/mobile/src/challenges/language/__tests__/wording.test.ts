@@ -25,6 +25,14 @@ test('the explanation says what the outsider is and what the others are', () => 
   });
 });
 
+test("the explanation gives the player's answer", () => {
+  expect(explainTrial({ outsider: 'bronze' }, 'tin').given).toBe('tin');
+});
+
+test('summarizes each level differently', () => {
+  expect(new Set(levels.map((level) => summarizeLevel(level, t))).size).toBe(10);
+});
+
 test.each([
   [1, '4 words · 12\u00a0s'],
   [2, '4 words · 3 close calls · 12\u00a0s'],

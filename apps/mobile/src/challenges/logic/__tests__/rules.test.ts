@@ -1,4 +1,5 @@
 import { range } from '@/rules/arithmetic';
+import { seededRandom } from '@/rules/random';
 
 import { logicChecker } from '../../../../test/checkers/logic';
 import { generateLevelTrials } from '../../../../test/level-trials';
@@ -26,6 +27,16 @@ test('each permutation of the tray is equally likely', () => {
     counts[permutation] = (counts[permutation] ?? 0) + 1;
   }
   expect(Object.values(counts).map((count) => Math.abs(count - 300) < 55)).toEqual(Array(6).fill(true));
+});
+
+test('generation restarts when the shortcut limits exclude every remaining puzzle', () => {
+  // These clues give so few puzzles that most seeds exhaust them.
+  const [level] = logicRules.levels;
+  const narrowLevel = { ...level, trials: 7, params: { ...level.params, kinds: ['before', 'after'] } };
+  const sessions = range(3).map((seed) =>
+    logicRules.generateTrials(narrowLevel, { random: seededRandom(seed), language: 'en' }),
+  );
+  expect(sessions.map(({ length }) => length)).toEqual([7, 7, 7]);
 });
 
 test('levels 1 to 10 have no time limit', () => {

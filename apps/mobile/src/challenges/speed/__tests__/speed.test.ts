@@ -39,6 +39,13 @@ describe('levels', () => {
     expect(summarizeSpeedLevel(speedRules.levels[level - 1], t)).toBe(expected);
   });
 
+  test("each level's summary states its time limit", () => {
+    const statedLimits = speedRules.levels.map((level) =>
+      parseInt(summarizeSpeedLevel(level, t).replace(',', '')),
+    );
+    expect(statedLimits).toEqual(speedRules.levels.map(({ timeLimitMs }) => timeLimitMs));
+  });
+
   test.each([
     [2, 'Less time to react'],
     [4, 'The signal moves around'],
