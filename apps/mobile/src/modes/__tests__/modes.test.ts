@@ -102,6 +102,14 @@ describe('practice', () => {
     expect(createPractice({ ...ECHO_RULES, quickFire }).takeRound([]).timeLimitMs).toBe(timeLimitMs);
   });
 
+  test.each([
+    [false, true],
+    [true, false],
+  ])('stops to explain a miss only in thinking games (quickFire: %s)', (quickFire, explainsMiss) => {
+    const { shouldExplain } = createPractice({ ...ECHO_RULES, quickFire });
+    expect(parseAttempts('+x').map(shouldExplain)).toEqual([false, explainsMiss]);
+  });
+
   test.each([false, true])(
     "settles within one level of a player's skill from level 1 (quickFire: %s)",
     (quickFire) => {

@@ -1,4 +1,5 @@
 import { createLevelMode } from '@/modes/level';
+import { createTutorialMode } from '@/modes/tutorial';
 import { range } from '@/rules/arithmetic';
 
 import { advanceToAnswerPhase, answerEchoTrial, ECHO_RULES, startFakeRun } from '../../../test/fake-run';
@@ -28,6 +29,12 @@ describe('countdown', () => {
     expect(run.getState()).toMatchObject({ scene: 'countdown', countdownSeconds: 1 });
     advanceTime(1);
     expect(run.getState().scene).toBe('trial');
+  });
+
+  test('ticks once a second', () => {
+    const { playCue } = startLevel();
+    advanceTime(3000);
+    expect(playCue.mock.calls.map(([cue]) => cue)).toEqual(['tick', 'tick', 'tick']);
   });
 
   test('ignores answers', () => {
@@ -246,6 +253,14 @@ describe('hints', () => {
     answerEchoTrial(run);
     expect(run.getState().attempts).toMatchObject([{ isHinted: true }, { isHinted: false }]);
   });
+});
+
+test('an example waits for its answer, and then keeps its explanation', () => {
+  const { run } = startFakeRun(ECHO_RULES, createTutorialMode);
+  advanceTime(600_000);
+  run.submitAnswer(run.getState().round.trial, performance.now());
+  advanceTime(600_000);
+  expect(run.getState()).toMatchObject({ scene: 'explanation', attempts: [{ correct: true }] });
 });
 
 test('stopTimers leaves no timer', () => {
