@@ -97,7 +97,11 @@ test('the router has no sitemap', () => {
 
 test('no hosted service is configured', () => {
   expect(config.plugins).toContain('expo-iap');
-  expect(config.extra).not.toHaveProperty('eas');
+  expect(Object.keys(config.extra).filter((key) => key !== 'supportEmail')).toEqual([
+    'router',
+    'expo-navigation-bar',
+  ]);
+  expect(config.extra.router).not.toHaveProperty('origin');
   expect(JSON.stringify([infoPlist, manifest])).not.toMatch(/iapkit|onside/i);
   expect(config._internal.modResults.ios.expoPlist.EXUpdatesEnabled).toBe(false);
 });
