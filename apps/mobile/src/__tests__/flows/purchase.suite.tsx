@@ -83,6 +83,16 @@ describe('the thank-you', () => {
     await app.relaunch(options);
     expect(screen.queryByTestId('toast')).not.toBeOnTheScreen();
   });
+
+  test.each(['back', 'start'])('waits until "%s" leaves an example above the Paywall', async (testId) => {
+    const app = await openPaywall(PENDING);
+    await app.pressControl('buy');
+    await app.pressControl('try-patterns');
+    await act(async () => app.billing.approve());
+    await app.advanceTime(10_000);
+    await app.pressControl(testId);
+    expect(screen.getByTestId('toast')).toHaveTextContent(THANKS_TEXT);
+  });
 });
 
 describe('Buy', () => {

@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -27,11 +27,13 @@ import { applyWindowAppearance } from './window-appearance';
 
 /** Unmounts while the Paywall has its own outlet, since a toast goes to the outlet that mounted last. */
 function RootToasts(): ReactNode {
+  // On iOS, an example opened from the Paywall is a native modal too, and would cover the thank-you.
+  const isAbovePaywall = useGlobalSearchParams().from === 'paywall';
   if (usePathname() === '/paywall') return null;
   return (
     <>
       <ToastOutlet />
-      <PurchaseNotice />
+      {!isAbovePaywall && <PurchaseNotice />}
     </>
   );
 }
