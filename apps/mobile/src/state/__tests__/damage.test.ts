@@ -101,6 +101,30 @@ describe('one damaged copy', () => {
     expect(await loadSessions(await openTestStore({ storage: nextStorage }))).toEqual(sessions);
     expect(listKeys(nextStorage, /sessions\./)).toHaveLength(2);
   });
+
+  test("of the head and of a page leaves a game's trend complete", async () => {
+    for (const key of [HEAD_KEY, ...listPageKeys(storage)]) truncateValue(storage, key);
+    const store = await openTestStore({ storage });
+    const query = { categoryId: 'logic', limit: 100, isMatch: () => true };
+    const expected = sessions.filter(({ categoryId }) => categoryId === 'logic');
+    expect(await store.dispatch(loadLatestSessions(query))).toEqual(expected);
+  });
+
+  describe('with no room for its repair', () => {
+    beforeEach(() => {
+      truncateValue(storage, HEAD_KEY);
+      fillDisk(storage);
+    });
+
+    test('does not block an export', async () => {
+      expect(JSON.parse(await exportText(await openTestStore({ storage }))).sessions).toEqual(sessions);
+    });
+
+    test('does not block a reset', async () => {
+      await (await openTestStore({ storage })).dispatch(resetProgress());
+      expect(listStoredSessions()).toEqual([]);
+    });
+  });
 });
 
 describe.each([
