@@ -50,3 +50,10 @@ test('any other error of the directory picker is a failure', async () => {
   jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(new Error('No activity'));
   await expect(saveJsonFile({ name, text: '{}' })).rejects.toThrow('No activity');
 });
+
+test('the document picker offers the types that mail and cloud apps give a JSON file', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  await chooseJsonFile();
+  const [{ type }] = jest.mocked(getDocumentAsync).mock.lastCall!;
+  expect(type).toEqual(['application/json', 'text/plain', 'application/octet-stream']);
+});
