@@ -42,3 +42,22 @@ test('level 10 of each game fits each window after a resize during a trial', asy
     await page.setViewportSize(phoneSize);
   });
 });
+
+test("Memory's tiles grow on a tablet", async ({ driver }) => {
+  await driver.loadUrl('/play/memory/1?from=lesson');
+  await driver.run('startRun');
+  const getTileWidth = async () => (await driver.getByTestId('cell-0').boundingBox()).width;
+  const phoneWidth = await getTileWidth();
+  await driver.resize(...WINDOW_SIZES.tablet);
+  expect(await getTileWidth()).toBeGreaterThan(1.5 * phoneWidth);
+});
+
+test("Mental flexibility's card stays below its rule in split screen", async ({ driver }) => {
+  await driver.loadUrl('/play/flexibility/10?sample=80&seed=1');
+  await driver.run('startRun');
+  await driver.resize(...WINDOW_SIZES['split screen']);
+  await driver.waitForElements('dealt-card');
+  const rule = await driver.getByTestId('rule').boundingBox();
+  const card = await driver.getByTestId('dealt-card').boundingBox();
+  expect(card.y).toBeGreaterThanOrEqual(rule.y + rule.height);
+});
