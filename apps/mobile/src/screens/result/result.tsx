@@ -35,6 +35,7 @@ function ResultPage({ result }: { result: LastResult }): ReactNode {
 
   const header = <ScoreHeader result={result} />;
   const footer = <ResultButtons session={session} misses={misses} />;
+  const metrics = <MetricsCard result={result} />;
   // A small window shows it first, to keep it above the fold.
   const reviewLink = misses.length > 0 && (
     <RowCard
@@ -50,10 +51,10 @@ function ResultPage({ result }: { result: LastResult }): ReactNode {
       <CoverPage categoryId={categoryId} header={header} footer={footer}>
         {isCompact && reviewLink}
         <Milestones result={result} />
-        <MetricsCard result={result} />
+        <FreeGameSuggestion result={result} />
+        {metrics}
         {!gains.newRank && <RankCard totalPoints={gains.totalPoints} earnedPoints={session.points} />}
         <NextLevelPreview result={result} />
-        <FreeGameSuggestion result={result} />
         {!isCompact && reviewLink}
         <NewAchievements ids={gains.achievements} />
       </CoverPage>
@@ -65,10 +66,9 @@ function ResultPage({ result }: { result: LastResult }): ReactNode {
       <View style={layout.row}>
         <TrialBar results={attempts.map(({ correct }) => correct)} total={session.total} hue={categoryId} />
       </View>
-      {isCompact && reviewLink}
-      <MetricsCard result={result} />
+      {isCompact ? reviewLink : metrics}
       <SessionTip categoryId={categoryId} misses={misses} />
-      {!isCompact && reviewLink}
+      {isCompact ? metrics : reviewLink}
       <PracticeLink categoryId={categoryId} level={level} />
       <Milestones result={result} />
       <NewAchievements ids={gains.achievements} />
