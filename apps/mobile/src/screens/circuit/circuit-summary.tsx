@@ -20,7 +20,7 @@ import { GOLD, space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
 import { formatLevelTitle, getPlayHref } from '../level-links';
-import { MarginConfetti } from '../result/confetti';
+import { CONFETTI_INSET, MarginConfetti } from '../result/confetti';
 import { useToday } from '../use-today';
 import { StepRow } from './step-row';
 import { useCircuit } from './use-circuit';
@@ -46,7 +46,7 @@ function CircuitHeader({
           <Icon icon={Trophy} color="onCover" fill={GOLD} size={isCompact ? 44 : 88} />
         </View>
       )}
-      <View>
+      <View style={isCelebrated && styles.celebratedText}>
         <Text role="heading" variant="title" color="onCover" align={align}>
           {t(isComplete ? 'circuit.complete' : 'circuit.title')}
         </Text>
@@ -138,5 +138,6 @@ export function CircuitSummary(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.md, paddingBottom: space.lg, gap: space.sm },
+  celebratedText: { paddingHorizontal: CONFETTI_INSET },
   trophy: { alignSelf: 'center', marginTop: space.sm },
 });

@@ -15,6 +15,9 @@ const COLORS = [GOLD, '#FFFFFF', '#4FD8C4', '#FF8FBC', '#67D8FF'];
 const PIECE_COUNT = 22;
 const BURST_MS = 900;
 
+/** Horizontal padding that keeps text clear of the pieces. */
+export const CONFETTI_INSET = '9%';
+
 // Pieces alternate between the two margins. The prime multipliers scatter them without a random source.
 const PIECE_STYLES = range(PIECE_COUNT).map((index): ViewStyle => ({
   position: 'absolute',

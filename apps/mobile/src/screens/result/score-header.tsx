@@ -17,7 +17,7 @@ import { space } from '@/theme/tokens';
 import { useWindowClass } from '@/theme/window-class';
 
 import { formatLevelTitle } from '../level-links';
-import { MarginConfetti } from './confetti';
+import { CONFETTI_INSET, MarginConfetti } from './confetti';
 
 export const STAR_INTERVAL_MS = 220;
 
@@ -64,7 +64,7 @@ export function ScoreHeader({ result }: { result: LastResult }): ReactNode {
   return (
     <View style={isCompact ? styles.compactHeader : isPassed && styles.header}>
       {isPassed && <MarginConfetti />}
-      <Text variant="caption" color={secondaryColor} align="center">
+      <Text variant="caption" color={secondaryColor} align="center" style={isPassed && styles.title}>
         {formatLevelTitle(t, result.session)}
         {result.session.relaxed && ` · ${t('settings.relaxed')}`}
       </Text>
@@ -87,6 +87,7 @@ export function ScoreHeader({ result }: { result: LastResult }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingVertical: space.lg },
   compactHeader: { paddingVertical: space.sm },
+  title: { paddingHorizontal: CONFETTI_INSET },
   stars: {
     flexDirection: 'row',
     alignItems: 'flex-end',
