@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   members: { alignSelf: 'stretch', gap: space.sm, padding: space.sm, borderRadius: radius.lg },
   chip: { borderRadius: radius.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
   // Keeps the last letter clear of the badge.
-  markedChip: { paddingEnd: space.lg },
+  markedChip: { paddingEnd: space.xl },
 });

@@ -55,6 +55,7 @@ function OrderRow({
   solution: ItemId[];
 }): ReactNode {
   const { t } = useTranslation();
+  const hasBadges = items.some((item, index) => item !== solution[index]);
   return (
     <View style={styles.group}>
       <Text variant="caption" bold color="muted">
@@ -66,7 +67,7 @@ function OrderRow({
             <ChoiceButton
               hue="logic"
               mark={item === solution[index] ? undefined : 'wrong'}
-              style={styles.tile}
+              style={[styles.tile, hasBadges && styles.belowBadge]}
             >
               <ItemIcon item={item} size={22} />
               <Text variant="micro" bold maxScale={1.3}>
@@ -113,4 +114,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   tile: { paddingTop: space.xs, borderRadius: radius.sm },
+  // On a narrow tile, the badge would cover the icon.
+  belowBadge: { paddingTop: space.lg },
 });
