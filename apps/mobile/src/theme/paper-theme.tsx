@@ -6,6 +6,12 @@ import { withOpacity } from './colors';
 import { SchemeContext } from './scheme';
 import { PALETTES, type Scheme } from './tokens';
 
+// A dark dialog has the colour of the cards behind it, so its backdrop must be darker than the page.
+const BACKDROP_COLORS: Record<Scheme, string> = {
+  light: withOpacity(PALETTES.dark.page, 0.6),
+  dark: withOpacity('#000000', 0.8),
+};
+
 function createPaperTheme(scheme: Scheme): MD3Theme {
   const { page, card, line, ink, muted, brand, onBrand, tint, bad } = PALETTES[scheme];
   return {
@@ -29,7 +35,7 @@ function createPaperTheme(scheme: Scheme): MD3Theme {
       outline: muted,
       outlineVariant: line,
       error: bad,
-      backdrop: withOpacity(PALETTES.dark.page, 0.6),
+      backdrop: BACKDROP_COLORS[scheme],
       elevation: {
         level0: 'transparent',
         level1: card,
