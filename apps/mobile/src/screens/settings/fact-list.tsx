@@ -17,7 +17,9 @@ export function Fact({ label, value }: { label: string; value: string }): ReactN
       <Text color="muted" style={styles.label}>
         {label}
       </Text>
-      <Text variant="label">{value}</Text>
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -26,4 +28,6 @@ const styles = StyleSheet.create({
   list: { gap: space.sm, padding: space.md, borderRadius: radius.sm },
   fact: { rowGap: 0 },
   label: { maxWidth: '100%' },
+  // Keeps a value in its column when it wraps to a line of its own.
+  value: { marginStart: 'auto' },
 });
