@@ -19,14 +19,14 @@ export function StreakChip({ today }: { today: DayKey }): ReactNode {
   const palette = usePalette();
   const count = useAppSelector((state) => selectStreak(state, today));
   const isLit = useAppSelector((state) => state.records.dailyPoints[today] > 0);
-  if (count === 0) return null;
+  const isAtRisk = count > 0 && !isLit;
   const color = isLit ? 'warn' : 'muted';
   return (
     <View
       testID="streak-chip"
       accessible
       role="group"
-      aria-label={t(isLit ? 'home.streak' : 'home.streakPending', { count })}
+      aria-label={t(isAtRisk ? 'home.streakPending' : 'home.streak', { count })}
       style={[layout.tightRow, styles.chip, { backgroundColor: isLit ? palette.warnTint : palette.card }]}
     >
       <View>

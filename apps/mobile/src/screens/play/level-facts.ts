@@ -8,7 +8,7 @@ import type { LevelRef } from '@/rules/categories';
 import type { CountdownFact } from '@/runner/countdown';
 
 function describeTimeLimit(timeLimitMs: number | null, relaxed: boolean, t: TFunction): string {
-  if (timeLimitMs === null) return t('play.noTimeLimit');
+  if (timeLimitMs === null) return t('play.noTimeLimit') + (relaxed ? ` · ${t('settings.relaxed')}` : '');
   return t(relaxed ? 'play.relaxedTimeLimit' : 'play.timeLimit', { seconds: timeLimitMs / 1000 });
 }
 
