@@ -40,6 +40,10 @@ export function failReads(storage: StandInStorage, key?: string) {
     call.method === 'getItem' && (!key || [key, `${key}:copy`].includes(call.key!)) && 'refuse';
 }
 
+export function failWrites(storage: StandInStorage, key: string) {
+  storage.getFault = (call) => call.method === 'setItem' && call.key === key && 'refuse';
+}
+
 /** Like a file with invalid UTF-8 on iOS, the value at `key` is unreadable until it is overwritten. */
 export function makeUnreadable(storage: StandInStorage, key: string) {
   const unreadableValue = '\uFFFD';

@@ -9,7 +9,8 @@ import { COPY_SUFFIX, type VersionedStorage } from './versioned-storage';
 
 export const PAGE_PREFIX = 'sessions.';
 export const ROWS_PER_PAGE = 100;
-export const PAGE_TYPE = { schema: v.pipe(v.array(rowSchema), v.length(ROWS_PER_PAGE)), isMirrored: true };
+const pageSchema = v.pipe(v.array(rowSchema), v.length(ROWS_PER_PAGE));
+export const PAGE_TYPE = { schema: pageSchema, isMirrored: true, isRepairDeferred: true };
 
 /** The names of all stored pages, whether a head lists them or not. */
 export async function listPageNames(storage: VersionedStorage): Promise<string[]> {

@@ -142,8 +142,11 @@ export class SessionLog {
     const [previousHead, previousQueue] = [this.head, this.storage.queue.splice(0)];
     enqueueWrites();
     await this.storage.flush(onProgress).catch((error: unknown) => {
+      const hasReachedCommit = !this.storage.queue.some(({ name }) => name.startsWith(PAGE_PREFIX));
       this.storage.queue = previousQueue;
-      this.writeHead({ ...previousHead, discardedPrefixes: [`${PAGE_PREFIX}${this.head.revision}.`] });
+      this.head = { ...previousHead, discardedPrefixes: [`${PAGE_PREFIX}${this.head.revision}.`] };
+      // Only a commit needs undoing. Pages that filled the disk leave no room to write until they are removed.
+      if (hasReachedCommit) this.writeHead(this.head);
       throw error;
     });
   }

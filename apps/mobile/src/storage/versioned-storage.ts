@@ -14,6 +14,7 @@ export interface RecordType<Data> {
   name: string;
   schema: v.GenericSchema<unknown, Data>;
   isMirrored?: boolean;
+  isRepairDeferred?: boolean;
 }
 
 function rethrowAs(kind: StorageErrorKind, message: string): (cause: unknown) => Promise<never> {
@@ -25,7 +26,7 @@ function rethrowAs(kind: StorageErrorKind, message: string): (cause: unknown) =>
  * therefore leaves the store as a kill would, and the next flush continues from it.
  */
 export class VersionedStorage {
-  queue: { name: string; text: string | null }[] = [];
+  queue: { name: string; text: string | null; isDeferred: boolean }[] = [];
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -38,15 +39,15 @@ export class VersionedStorage {
     const data = texts.map((text) => decodeRecord(text, type.schema)).find((data) => data !== undefined);
     // Without a valid copy, a failed read must reject, or the caller would overwrite what may be intact.
     if (data === undefined) await Promise.all(reads);
-    else if (copies.size > 1) this.writeRecord(type, data);
+    else if (copies.size > 1) this.writeRecord(type, data, type.isRepairDeferred);
     return { data, damagedTexts: data === undefined ? texts : [] };
   }
 
   /** Queues the primary copy last, so that its write commits the change. */
-  writeRecord<Data>(type: RecordType<Data>, data: Data): void {
+  writeRecord<Data>(type: RecordType<Data>, data: Data, isDeferred = !type.isMirrored): void {
     const text = encodeRecord(data);
-    if (type.isMirrored) this.enqueueWrite(type.name + COPY_SUFFIX, text);
-    this.enqueueWrite(type.name, text);
+    if (type.isMirrored) this.enqueueWrite(type.name + COPY_SUFFIX, text, isDeferred);
+    this.enqueueWrite(type.name, text, isDeferred);
   }
 
   /** Call it before overwriting a record that has no valid copy. */
@@ -68,9 +69,11 @@ export class VersionedStorage {
       .map((key) => key.slice(KEY_PREFIX.length));
   }
 
-  /** A null `text` removes the key. */
-  enqueueWrite(name: string, text: string | null): void {
-    this.queue.push({ name, text });
+  /** A null `text` removes the key. A deferred write stays behind the others, until a later one replaces it. */
+  enqueueWrite(name: string, text: string | null, isDeferred = false): void {
+    this.queue = this.queue.filter((write) => !write.isDeferred || write.name !== name);
+    const index = isDeferred ? this.queue.length : this.queue.findLastIndex((write) => !write.isDeferred) + 1;
+    this.queue.splice(index, 0, { name, text, isDeferred });
   }
 
   async flush(onProgress?: ProgressCallback): Promise<void> {

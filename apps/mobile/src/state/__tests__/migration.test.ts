@@ -7,6 +7,7 @@ import { openTestStore } from '../../../test/open-test-store';
 import { StandInStorage } from '../../../test/stand-in-storage';
 import {
   editValue,
+  failWrites,
   FAULT_SCHEDULES,
   fillDisk,
   HEAD_KEY,
@@ -101,11 +102,17 @@ describe('storage of version 1', () => {
   });
 
   test('gets the second copy of a page at the next launch if its write failed', async () => {
-    storage.getFault = ({ method, key }) => method === 'setItem' && key === `${PAGE_KEY}:copy` && 'refuse';
+    failWrites(storage, `${PAGE_KEY}:copy`);
     await openTestStore({ storage });
     const nextStorage = new StandInStorage(storage.values);
     await openTestStore({ storage: nextStorage });
     expect(listKeys(nextStorage)).toContain(`${PAGE_KEY}:copy`);
+  });
+
+  test('saves a session while there is no room for the second copy of a page', async () => {
+    storage.capacity = storage.byteCount + 3000;
+    const session = await play(await openTestStore({ storage }));
+    expect((await reloadPlayer(storage)).sessions.at(-1)?.id).toBe(session.id);
   });
 
   test.each([

@@ -6,6 +6,7 @@ import { StandInStorage } from '../../../test/stand-in-storage';
 import {
   clearFaults,
   failReads,
+  failWrites,
   fillDisk,
   HEAD_KEY,
   listKeys,
@@ -161,13 +162,52 @@ test('changes stay in the state while their write fails', async () => {
 
 test('a failing write of the history blocks neither the purchase nor the settings', async () => {
   const store = await openTestStore({ storage });
-  storage.getFault = ({ method, key }) => method === 'setItem' && key === HEAD_KEY && 'refuse';
+  failWrites(storage, HEAD_KEY);
   await play(store);
   await changeEveryRecord(store);
   expect(await loadPersistentState(new StandInStorage(storage.values))).toMatchObject({
     settings: { sound: false },
     entitlement: { lastVerifiedAt: VERIFIED_AT },
   });
+});
+
+test.each(['progress', 'recentWords'])('a failing write of %s blocks no later session', async (name) => {
+  const store = await openTestStore({ storage });
+  failWrites(storage, `eightwits.${name}`);
+  store.dispatch(wordsShown(['apple']));
+  const newSessions = [await play(store), await play(store)];
+  const { records } = await loadPersistentState(new StandInStorage(storage.values));
+  expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, ...newSessions]));
+});
+
+test('a failing write of the settings does not block the purchase', async () => {
+  const store = await openTestStore({ storage });
+  failWrites(storage, 'eightwits.settings');
+  store.dispatch(changeSettings({ sound: false }));
+  await settle();
+  store.dispatch(premiumConfirmed(VERIFIED_AT));
+  await settle();
+  expect((await loadPersistentState(storage)).entitlement.lastVerifiedAt).toBe(VERIFIED_AT);
+});
+
+test('only the latest summary waits for a full disk', async () => {
+  const store = await openTestStore({ storage });
+  fillDisk(storage);
+  await play(store);
+  await play(store);
+  storage.capacity = Infinity;
+  storage.calls = [];
+  await store.dispatch(flushStorage());
+  expect(storage.calls.filter(({ key }) => key === 'eightwits.progress')).toHaveLength(1);
+});
+
+test('an import that leaves no room for any write frees its pages', async () => {
+  const store = await openTestStore({ storage });
+  const values = new Map(storage.values);
+  const maxByteCount = storage.byteCount + 10_000;
+  storage.getFault = ({ method }) => method === 'setItem' && storage.byteCount > maxByteCount && 'refuse';
+  await expect(store.dispatch(mergeSessions(pastSessions(400, 2)))).rejects.toThrow();
+  expect(storage.values).toEqual(values);
 });
 
 describe('a reset', () => {
