@@ -14,6 +14,14 @@ import type { RootState } from './root-reducer';
 import { damageFound, flushSettled, loadSettled, selectIsLoaded } from './storage-status';
 import { DEVICE_SLICES, hasStoredSliceChanged, PROGRESS_SLICES, type StoredSlice } from './stored-slices';
 
+/** A slice that has been read. */
+interface SliceRecord {
+  /** Its own write queue, so that no record blocks another. */
+  storage: VersionedStorage;
+  /** The value last read or written. */
+  storedValue: unknown;
+}
+
 /** Loads each record into the store once, and from then on writes what changes. One task runs at a time. */
 export class Persistence {
   readonly listener = createListenerMiddleware<RootState>();
@@ -22,20 +30,16 @@ export class Persistence {
   private newSessions: Session[] = [];
   /** Whether `state.records` counts exactly the sessions in the log and `newSessions`. */
   private areRecordsLoaded = false;
-  /** The value last read or written, for each slice that has been read. */
-  private readonly storedValues = new Map<StoredSlice, unknown>();
-  // Two write queues, so that the history can't block the purchase or the settings.
-  private readonly progressStorage: VersionedStorage;
-  private readonly deviceStorage: VersionedStorage;
+  private readonly logStorage: VersionedStorage;
+  private readonly sliceRecords = new Map<StoredSlice, SliceRecord>();
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
-    keyValueStore: KeyValueStore,
+    private readonly keyValueStore: KeyValueStore,
     private readonly store: Pick<Store<RootState>, 'dispatch' | 'getState'>,
   ) {
-    this.progressStorage = new VersionedStorage(keyValueStore);
-    this.deviceStorage = new VersionedStorage(keyValueStore);
-    this.log = new SessionLog(this.progressStorage, (lostSessionCount) => {
+    this.logStorage = new VersionedStorage(keyValueStore);
+    this.log = new SessionLog(this.logStorage, (lostSessionCount) => {
       this.areRecordsLoaded = false;
       store.dispatch(damageFound(lostSessionCount));
     });
@@ -61,7 +65,8 @@ export class Persistence {
   flush({ isUserChange = false } = {}): Promise<void> {
     return this.enqueueTask(async () => {
       const readErrorKind = await this.syncAll();
-      const writeErrorKind = await findErrorKind([this.progressStorage.flush(), this.deviceStorage.flush()]);
+      const sliceFlushes = [...this.sliceRecords.values()].map(({ storage }) => storage.flush());
+      const writeErrorKind = await findErrorKind([this.logStorage.flush(), ...sliceFlushes]);
       this.store.dispatch(flushSettled({ kind: readErrorKind ?? writeErrorKind, isUserChange }));
     });
   }
@@ -73,13 +78,16 @@ export class Persistence {
 
   /** Rejects with a `StorageError` if this one of `PROGRESS_SLICES` is still unreadable. */
   ensureLoaded(slice: StoredSlice): Promise<void> {
-    return this.runTask(() => this.syncSlice(slice, this.progressStorage));
+    return this.runTask((log) => log.flushReset().then(() => this.syncSlice(slice)));
   }
 
   reset(): Promise<void> {
     return this.runTask(async (log) => {
       await log.reset(PROGRESS_SLICES.map(({ name }) => name));
-      for (const slice of PROGRESS_SLICES) this.storedValues.set(slice, slice.getInitialState());
+      for (const slice of PROGRESS_SLICES) {
+        const storage = new VersionedStorage(this.keyValueStore);
+        this.sliceRecords.set(slice, { storage, storedValue: slice.getInitialState() });
+      }
       this.newSessions = [];
       this.store.dispatch(progressReset());
     });
@@ -94,11 +102,12 @@ export class Persistence {
   /** Reads what is still unread, and queues what has changed. An unreadable record stays at its defaults. */
   private syncAll(): Promise<StorageErrorKind | undefined> {
     const logSync = this.syncLog();
+    // A reset must remove its records before they are read or written again.
+    const resetFlush = logSync.then(() => this.log.flushReset());
     return findErrorKind([
       logSync.then(() => this.syncRecords()),
-      // An interrupted reset must remove these records before they are read or written again.
-      ...PROGRESS_SLICES.map((slice) => logSync.then(() => this.syncSlice(slice, this.progressStorage))),
-      ...DEVICE_SLICES.map((slice) => this.syncSlice(slice, this.deviceStorage)),
+      ...PROGRESS_SLICES.map((slice) => resetFlush.then(() => this.syncSlice(slice))),
+      ...DEVICE_SLICES.map((slice) => this.syncSlice(slice)),
     ]);
   }
 
@@ -113,18 +122,21 @@ export class Persistence {
     if (this.newSessions.length === 0) await this.log.cacheRecords(this.store.getState().records);
   }
 
-  private async syncSlice(slice: StoredSlice, storage: VersionedStorage): Promise<void> {
-    if (!this.storedValues.has(slice)) {
-      const { data, damagedTexts } = await storage.readRecord(slice);
-      if (data !== undefined) this.store.dispatch(slice.actions.loaded(data));
-      // A damaged record gets no stored value, so it is overwritten below.
-      if (damagedTexts.length > 0) this.store.dispatch(damageFound(0));
-      else this.storedValues.set(slice, data ?? slice.getInitialState());
-      storage.keepDamagedTexts(slice.name, damagedTexts);
-    }
+  private async syncSlice(slice: StoredSlice): Promise<void> {
+    const { storage, storedValue } = this.sliceRecords.get(slice) ?? (await this.loadSlice(slice));
     const value = slice.selectSlice(this.store.getState());
-    if (!shallowEqual(value, this.storedValues.get(slice))) storage.writeRecord(slice, value);
-    this.storedValues.set(slice, value);
+    if (!shallowEqual(value, storedValue)) storage.writeRecord(slice, value, { isDeferred: true });
+    this.sliceRecords.set(slice, { storage, storedValue: value });
+  }
+
+  private async loadSlice(slice: StoredSlice): Promise<SliceRecord> {
+    const storage = new VersionedStorage(this.keyValueStore);
+    const { data, damagedTexts } = await storage.readRecord(slice);
+    if (data !== undefined) this.store.dispatch(slice.actions.loaded(data));
+    if (damagedTexts.length === 0) return { storage, storedValue: data ?? slice.getInitialState() };
+    storage.keepDamagedTexts(slice.name, damagedTexts);
+    this.store.dispatch(damageFound(0));
+    return { storage, storedValue: undefined };
   }
 
   private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -30,6 +30,7 @@ function createRevision(): string {
 export class SessionLog {
   private head = EMPTY_HEAD;
   private isHeadLoaded = false;
+  private isResetQueued = false;
   private readonly summaries: SummaryCache;
 
   constructor(
@@ -39,15 +40,22 @@ export class SessionLog {
     this.summaries = new SummaryCache(storage);
   }
 
-  /** Call it before each use. It loads the head once, and completes any reset or rollback. */
+  /** Call it before each use. It loads the head once, and queues the removals of a reset or a rollback. */
   async open(): Promise<void> {
     if (!this.isHeadLoaded) await this.loadHead();
     this.isHeadLoaded = true;
     if (this.head.discardedPrefixes.length === 0) return;
     // No other code deletes history.
     const discardedNames = await this.storage.listStoredNames(this.head.discardedPrefixes);
-    for (const name of discardedNames) this.storage.enqueueWrite(name, null);
+    for (const name of discardedNames) this.storage.enqueueWrite({ name, text: null });
+    this.isResetQueued ||= this.head.discardedPrefixes.includes(PAGE_PREFIX);
     this.writeHead({ ...this.head, discardedPrefixes: [] });
+  }
+
+  /** Stores the removals of a reset, if `open` has queued any. */
+  async flushReset(): Promise<void> {
+    if (this.isResetQueued) await this.storage.flush();
+    this.isResetQueued = false;
   }
 
   /** Reads no page unless the summaries are stale, damaged or unreadable. */
@@ -131,8 +139,8 @@ export class SessionLog {
       pages.push({ name, latestOrderMs: getLatestOrderMs(rows) });
     }
     if (sessions.length >= ROWS_PER_PAGE) {
-      this.storage.enqueueWrite(`${prefix}headroom`, ' '.repeat(HEADROOM_LENGTH));
-      this.storage.enqueueWrite(`${prefix}headroom`, null);
+      this.storage.enqueueWrite({ name: `${prefix}headroom`, text: ' '.repeat(HEADROOM_LENGTH) });
+      this.storage.enqueueWrite({ name: `${prefix}headroom`, text: null });
     }
     this.writeHead({ revision, pages, recent, carryover, discardedPrefixes: [] });
   }

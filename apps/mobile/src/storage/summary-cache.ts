@@ -55,13 +55,13 @@ export class SummaryCache {
     if (this.hasRevision(revision)) return;
     for (const type of SUMMARY_TYPES) {
       const entries = Object.entries(records).filter(([field]) => field in SUMMARY_FIELDS[type.name]);
-      this.storage.writeRecord(type, { revision, fields: Object.fromEntries(entries) });
+      this.storage.writeRecord(type, { revision, fields: Object.fromEntries(entries) }, { isDeferred: true });
     }
     this.revisions = [revision];
   }
 
   clear(): void {
-    for (const name of SUMMARY_NAMES) this.storage.enqueueWrite(name, null);
+    for (const name of SUMMARY_NAMES) this.storage.enqueueWrite({ name, text: null });
     this.revisions = [EMPTY_HEAD.revision];
   }
 }

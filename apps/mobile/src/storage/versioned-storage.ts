@@ -17,47 +17,58 @@ export interface RecordType<Data> {
   isRepairDeferred?: boolean;
 }
 
+interface QueuedWrite {
+  name: string;
+  /** Null removes the key. */
+  text: string | null;
+  isMirrored?: boolean;
+  /** It stays behind the other writes, so that it can't block them, and a later write of `name` replaces it. */
+  isDeferred?: boolean;
+}
+
+/** The primary copy comes first. */
+function listCopyNames({ name, isMirrored }: Pick<QueuedWrite, 'name' | 'isMirrored'>): string[] {
+  return isMirrored ? [name, name + COPY_SUFFIX] : [name];
+}
+
 function rethrowAs(kind: StorageErrorKind, message: string): (cause: unknown) => Promise<never> {
   return (cause) => Promise.reject(new StorageError(kind, message, cause));
 }
 
 /**
- * The app's records in a key-value store. Writes are queued, and stored strictly in order. A failed write
+ * The app's records in a key-value store. Writes are queued, and stored in order. A failed write
  * therefore leaves the store as a kill would, and the next flush continues from it.
  */
 export class VersionedStorage {
-  queue: { name: string; text: string | null; isDeferred: boolean }[] = [];
+  queue: QueuedWrite[] = [];
 
   constructor(private readonly store: KeyValueStore) {}
 
   /** Returns the first valid copy and queues the repair of the other, or else the texts that it found. */
   async readRecord<Data>(type: RecordType<Data>): Promise<{ data?: Data; damagedTexts: string[] }> {
-    const names = type.isMirrored ? [type.name, type.name + COPY_SUFFIX] : [type.name];
-    const reads = names.map((name) => this.readText(name));
+    const reads = listCopyNames(type).map((name) => this.readText(name));
     const copies = new Set(await Promise.all(reads.map((read) => read.catch(() => null))));
     const texts = [...copies].filter((text) => text !== null);
     const data = texts.map((text) => decodeRecord(text, type.schema)).find((data) => data !== undefined);
     // Without a valid copy, a failed read must reject, or the caller would overwrite what may be intact.
     if (data === undefined) await Promise.all(reads);
-    else if (copies.size > 1) this.writeRecord(type, data, type.isRepairDeferred);
+    else if (copies.size > 1) this.writeRecord(type, data, { isDeferred: type.isRepairDeferred });
     return { data, damagedTexts: data === undefined ? texts : [] };
   }
 
-  /** Queues the primary copy last, so that its write commits the change. */
-  writeRecord<Data>(type: RecordType<Data>, data: Data, isDeferred = !type.isMirrored): void {
-    const text = encodeRecord(data);
-    if (type.isMirrored) this.enqueueWrite(type.name + COPY_SUFFIX, text, isDeferred);
-    this.enqueueWrite(type.name, text, isDeferred);
+  writeRecord<Data>({ name, isMirrored }: RecordType<Data>, data: Data, { isDeferred = false } = {}): void {
+    this.enqueueWrite({ name, text: encodeRecord(data), isMirrored, isDeferred });
   }
 
   /** Call it before overwriting a record that has no valid copy. */
   keepDamagedTexts(name: string, texts: string[]): void {
-    for (const text of texts) this.enqueueWrite(`${DAMAGED_PREFIX}${name}.${getChecksum(text)}`, text);
+    for (const text of texts)
+      this.enqueueWrite({ name: `${DAMAGED_PREFIX}${name}.${getChecksum(text)}`, text });
   }
 
   /** Sees the queued writes. */
   async readText(name: string): Promise<string | null> {
-    const queued = this.queue.findLast((write) => write.name === name);
+    const queued = this.queue.findLast((write) => listCopyNames(write).includes(name));
     if (queued) return queued.text;
     return this.store.getItem(KEY_PREFIX + name).catch(rethrowAs('unread', `Failed to read "${name}"`));
   }
@@ -69,21 +80,24 @@ export class VersionedStorage {
       .map((key) => key.slice(KEY_PREFIX.length));
   }
 
-  /** A null `text` removes the key. A deferred write stays behind the others, until a later one replaces it. */
-  enqueueWrite(name: string, text: string | null, isDeferred = false): void {
-    this.queue = this.queue.filter((write) => !write.isDeferred || write.name !== name);
-    const index = isDeferred ? this.queue.length : this.queue.findLastIndex((write) => !write.isDeferred) + 1;
-    this.queue.splice(index, 0, { name, text, isDeferred });
+  enqueueWrite(write: QueuedWrite): void {
+    this.queue = this.queue.filter(({ name, isDeferred }) => !isDeferred || name !== write.name);
+    if (write.isDeferred) this.queue.push(write);
+    else this.queue.splice(this.queue.findLastIndex(({ isDeferred }) => !isDeferred) + 1, 0, write);
   }
 
   async flush(onProgress?: ProgressCallback): Promise<void> {
     const writes = [...this.queue];
-    for (const [index, { name, text }] of writes.entries()) {
+    for (const [index, write] of writes.entries()) {
       await onProgress?.(index / writes.length);
-      const key = KEY_PREFIX + name;
-      const write = text === null ? this.store.removeItem(key) : this.store.setItem(key, text);
-      await write.catch(rethrowAs('unwritten', `Failed to write "${name}" (length ${text?.length ?? 0})`));
-      this.queue.shift();
+      // The primary copy is written last, and commits the change.
+      for (const name of listCopyNames(write).reverse()) await this.storeText(KEY_PREFIX + name, write.text);
+      this.queue = this.queue.filter((queued) => queued !== write);
     }
+  }
+
+  private storeText(key: string, text: string | null): Promise<void> {
+    const request = text === null ? this.store.removeItem(key) : this.store.setItem(key, text);
+    return request.catch(rethrowAs('unwritten', `Failed to write "${key}" (length ${text?.length ?? 0})`));
   }
 }

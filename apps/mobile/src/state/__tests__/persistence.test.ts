@@ -160,34 +160,26 @@ test('changes stay in the state while their write fails', async () => {
   });
 });
 
-test('a failing write of the history blocks neither the purchase nor the settings', async () => {
+test.each([
+  ['sessions:copy', ['records']],
+  ['progress', []],
+  ['endlessBests:copy', ['endlessBests']],
+  ['recentWords', ['recentWords']],
+  ['circuit', ['circuit']],
+  ['entitlement:copy', ['entitlement']],
+  ['settings', ['settings']],
+])('a failing write of %s blocks no other record', async (name, unsavedSliceNames) => {
   const store = await openTestStore({ storage });
-  failWrites(storage, HEAD_KEY);
-  await play(store);
-  await changeEveryRecord(store);
-  expect(await loadPersistentState(new StandInStorage(storage.values))).toMatchObject({
-    settings: { sound: false },
-    entitlement: { lastVerifiedAt: VERIFIED_AT },
-  });
-});
-
-test.each(['progress', 'recentWords'])('a failing write of %s blocks no later session', async (name) => {
-  const store = await openTestStore({ storage });
+  const initialState = store.getState();
   failWrites(storage, `eightwits.${name}`);
-  store.dispatch(wordsShown(['apple']));
-  const newSessions = [await play(store), await play(store)];
-  const { records } = await loadPersistentState(new StandInStorage(storage.values));
-  expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, ...newSessions]));
-});
-
-test('a failing write of the settings does not block the purchase', async () => {
-  const store = await openTestStore({ storage });
-  failWrites(storage, 'eightwits.settings');
-  store.dispatch(changeSettings({ sound: false }));
-  await settle();
-  store.dispatch(premiumConfirmed(VERIFIED_AT));
-  await settle();
-  expect((await loadPersistentState(storage)).entitlement.lastVerifiedAt).toBe(VERIFIED_AT);
+  for (const score of [1, 2]) {
+    store.dispatch(finishRun(score));
+    store.dispatch(wordsShown([`word${score}`]));
+    await changeEveryRecord(store);
+  }
+  const expected = getPersistentState(store);
+  for (const sliceName of unsavedSliceNames) expected[sliceName] = initialState[sliceName];
+  expect(await loadPersistentState(new StandInStorage(storage.values))).toEqual(expected);
 });
 
 test('only the latest summary waits for a full disk', async () => {
@@ -237,6 +229,15 @@ describe('a reset', () => {
     clearFaults(storage);
     await store.dispatch(flushStorage());
     const { records } = await loadPersistentState(storage);
+    expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, session]));
+  });
+
+  test('that is refused is not left in the second copy of the head', async () => {
+    failWrites(storage, HEAD_KEY);
+    const session = await play(store);
+    await expect(store.dispatch(resetProgress())).rejects.toMatchObject({ kind: 'unwritten' });
+    storage.values.delete(HEAD_KEY);
+    const { records } = await loadPersistentState(new StandInStorage(storage.values));
     expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, session]));
   });
 
