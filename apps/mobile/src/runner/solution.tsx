@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { layout } from '@/components/layout';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/components/use-is-narrow';
 import { useTranslation } from '@/i18n/use-translation';
 import { usePalette } from '@/theme/scheme';
 import { radius, space } from '@/theme/tokens';
@@ -39,6 +40,8 @@ interface SolutionProps {
 export function Solution({ challenge, title, trial, answer }: SolutionProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  // With large text in a narrow window, a long word in the body size would wrap mid-word.
+  const sentenceVariant = useIsNarrow() ? 'caption' : 'body';
   const { Picture } = challenge;
   const correct = challenge.judge(trial, answer);
   const { given, right, why } = challenge.explain(trial, answer, t);
@@ -57,7 +60,9 @@ export function Solution({ challenge, title, trial, answer }: SolutionProps): Re
         <AnswerLine mark="right" label={t('review.rightAnswer')} text={right} />
       </View>
       {why.map((sentence) => (
-        <Text key={sentence}>{sentence}</Text>
+        <Text key={sentence} variant={sentenceVariant}>
+          {sentence}
+        </Text>
       ))}
     </Card>
   );
