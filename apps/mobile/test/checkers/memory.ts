@@ -40,6 +40,14 @@ function checkLights(lights: number[], side: number, level: number) {
   assert.equal(new Set(repeats).size, repeats.length, 'a tile lights three times');
 }
 
+function checkWrongAnswers(trial: MemoryTrial, judge) {
+  const lights = listLights(trial);
+  lights.forEach((tile, index) => {
+    assert(!judge(trial, lights.slice(0, index)), 'a prefix of the sequence is judged right');
+    assert(!judge(trial, lights.with(index, (tile + 1) % trial.side ** 2)), 'a wrong tap is judged right');
+  });
+}
+
 /** Orders `tiles` by always moving to the nearest remaining one, starting at the first. */
 function orderByProximity([first, ...others]: number[], side: number) {
   const path = [first];
@@ -62,14 +70,9 @@ export const memoryChecker: Checker<MemoryTrial, number[]> = {
       checkLights(lights, trial.side, level);
       assert(judge(trial, lights), 'the sequence itself is judged wrong');
       assert(!judge(trial, null), 'a missing answer is judged right');
-      lights.forEach((tile, index) => {
-        assert(!judge(trial, lights.slice(0, index)), 'a prefix of the sequence is judged right');
-        assert(
-          !judge(trial, lights.with(index, (tile + 1) % trial.side ** 2)),
-          'a wrong tap is judged right',
-        );
-      });
     }
+    // This check is quadratic in the length, and a sequence in Endless has up to 102 lights.
+    for (const trial of level <= 10 ? session : session.slice(0, 1)) checkWrongAnswers(trial, judge);
   },
 
   blind: {
