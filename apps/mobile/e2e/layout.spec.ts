@@ -44,6 +44,12 @@ test("text follows the device's font size", async ({ driver, page }) => {
   await expect(page.getByText('Novice')).toHaveCSS('font-size', '32px');
 });
 
+test('text follows a change of the font size', async ({ driver, page }) => {
+  await driver.loadUrl('/');
+  await driver.setFontScale(2);
+  await expect(page.getByText('Novice')).toHaveCSS('font-size', '32px');
+});
+
 test('the layout check finds each kind of fault', async ({ driver, page }) => {
   await loadHtml(
     page,

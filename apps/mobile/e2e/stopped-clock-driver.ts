@@ -1,3 +1,5 @@
+import type { CDPSession } from '@playwright/test';
+
 import { bundleScript } from '../scripts/bundle-script';
 import { BrowserDriver } from './browser-driver';
 import type { PageCommands } from './page/commands';
@@ -8,6 +10,8 @@ const SHEET_ANIMATION_MS = 1000;
 
 /** Drives the preview with a stopped clock, so that the machine's speed changes no result. */
 export class StoppedClockDriver extends BrowserDriver {
+  private devtools?: CDPSession;
+
   /** Call it before the first page load. */
   async install(initialTime: string) {
     await this.page.exposeFunction('clickMouse', ({ x, y }: { x: number; y: number }) =>
@@ -53,10 +57,14 @@ export class StoppedClockDriver extends BrowserDriver {
     await chooser.setFiles(path);
   }
 
-  /** Scales the browser's default font size. Call it before a page load. */
+  /** Scales the browser's default font size, on this page and later ones. */
   async setFontScale(fontScale: number) {
-    const devtools = await this.page.context().newCDPSession(this.page);
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: STANDARD_FONT_SIZE * fontScale } });
+    this.devtools ??= await this.page.context().newCDPSession(this.page);
+    await this.devtools.send('Page.setFontSizes', {
+      fontSizes: { standard: STANDARD_FONT_SIZE * fontScale },
+    });
+    // The app reads the font size when the window changes.
+    await this.page.evaluate(() => visualViewport.dispatchEvent(new Event('resize')));
   }
 
   async resize(width: number, height: number) {
