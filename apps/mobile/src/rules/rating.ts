@@ -42,11 +42,13 @@ export function getExpectedAccuracy(rating: number, level: number): number {
 }
 
 function getNextRating(rating: number, session: Session, step: number, isPlacement: boolean): number {
-  const { accuracy, level, relaxed } = session;
-  const ceiling = relaxed ? level : level + MAX_EXTRAPOLATION;
+  const { accuracy, level } = session;
+  // Logic's levels have no clock, so Relaxed pace makes them no easier.
+  const isEased = session.relaxed && session.categoryId !== 'logic';
+  const ceiling = isEased ? level : level + MAX_EXTRAPOLATION;
   if (isPass(accuracy) && rating > ceiling) return rating;
 
-  const ratedLevel = relaxed ? level - RELAXED_LEVEL_DISCOUNT : level;
+  const ratedLevel = isEased ? level - RELAXED_LEVEL_DISCOUNT : level;
   const floor = isPlacement && isPass(accuracy) ? ratedLevel - MAX_PLACEMENT_LAG : 1;
   const updated = rating + (step * (accuracy - getExpectedAccuracy(rating, ratedLevel))) / 100;
   const bounded = Math.max(1, floor, Math.min(updated, Math.max(rating, ceiling)));

@@ -6,6 +6,9 @@ import { EMPTY_HEAD } from './history-head';
 import { achievementsSchema, dateSchema, levelRefFields, levelsSchema } from './schemas';
 import type { VersionedStorage } from './versioned-storage';
 
+/** Raise it when `applySessions` changes its results, so that stored summaries are rebuilt. */
+const RULES_VERSION = 2;
+
 // Validating ten years of entries would slow every launch, and the checksum already detects damage.
 const largeSchema = v.instance(Object);
 const ratingSchema = v.object({
@@ -29,7 +32,11 @@ export const SUMMARY_NAMES = Object.keys(SUMMARY_FIELDS);
 
 const SUMMARY_TYPES = SUMMARY_NAMES.map((name) => ({
   name,
-  schema: v.object({ revision: v.string(), fields: v.object(SUMMARY_FIELDS[name]) }),
+  schema: v.object({
+    rulesVersion: v.optional(v.number()),
+    revision: v.string(),
+    fields: v.object(SUMMARY_FIELDS[name]),
+  }),
 }));
 
 /** Stores the records derived from the history, so that launch needn't replay it. */
@@ -46,7 +53,9 @@ export class SummaryCache {
   /** Returns every valid field, whatever its revision. */
   async read(): Promise<PlayerRecords> {
     const summaries = await Promise.all(SUMMARY_TYPES.map((type) => this.storage.readRecord(type)));
-    this.revisions = summaries.map(({ data }) => data?.revision ?? EMPTY_HEAD.revision);
+    this.revisions = summaries.map(({ data }) =>
+      data?.rulesVersion === RULES_VERSION ? data.revision : EMPTY_HEAD.revision,
+    );
     return summaries.reduce((records, { data }) => ({ ...records, ...data?.fields }), NO_RECORDS);
   }
 
@@ -55,7 +64,8 @@ export class SummaryCache {
     if (this.hasRevision(revision)) return;
     for (const type of SUMMARY_TYPES) {
       const entries = Object.entries(records).filter(([field]) => field in SUMMARY_FIELDS[type.name]);
-      this.storage.writeRecord(type, { revision, fields: Object.fromEntries(entries) }, { isDeferred: true });
+      const summary = { rulesVersion: RULES_VERSION, revision, fields: Object.fromEntries(entries) };
+      this.storage.writeRecord(type, summary, { isDeferred: true });
     }
     this.revisions = [revision];
   }

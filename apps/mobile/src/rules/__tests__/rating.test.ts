@@ -48,6 +48,13 @@ describe('the rating', () => {
     expect(getRating([...STEADY_AT_LEVEL_5, ...relaxedSessions])).toBe(5);
   });
 
+  test('is the same at either pace in Logic, which has no clock', () => {
+    const [standard, relaxed] = [false, true].map((relaxed) =>
+      updateRatings({}, repeatSession(20, { categoryId: 'logic', level: 5, correct: 10, relaxed })),
+    );
+    expect(relaxed).toEqual(standard);
+  });
+
   test('ignores a latest session that is dated in the future', () => {
     expect(getRating([...STEADY_AT_LEVEL_5, played({ correct: 0, date: '2031-01-01' })])).toBe(5);
   });

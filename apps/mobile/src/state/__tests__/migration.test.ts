@@ -1,6 +1,8 @@
 import { deepEqual } from 'node:assert';
 import { readFileSync } from 'node:fs';
 
+import { encodeRecord } from '@/storage/envelope';
+
 import storedVersion1 from '../../../test/fixtures/stored-v1.json';
 import storedVersion2 from '../../../test/fixtures/stored-v2.json';
 import { openTestStore } from '../../../test/open-test-store';
@@ -72,6 +74,16 @@ test('storage of version 2 opens whole', async () => {
     endlessBests: { 'logic:standard': 12 },
     recentWords: ['Äpfel'],
   });
+});
+
+test('summaries from earlier rules are rebuilt', async () => {
+  storage = createStorage(storedVersion2);
+  const { data } = JSON.parse(storedVersion2['eightwits.progress']);
+  storage.values.set(
+    'eightwits.progress',
+    encodeRecord({ ...data, fields: { ...data.fields, ratings: {} } }),
+  );
+  expect((await loadPlayer(storage)).records.ratings).toEqual(expected.records.ratings);
 });
 
 describe('storage of version 1', () => {
