@@ -16,6 +16,11 @@ test('offers no next level after a failure', async () => {
   expect(screen.queryByTestId('continue-next')).not.toBeOnTheScreen();
 });
 
+test('shows the flame before there is a streak to keep', async () => {
+  await launchApp();
+  expect(screen.getByTestId('streak-chip')).toHaveAccessibleName('Streak: 0 days');
+});
+
 test('keeps the flame unlit until today has points', async () => {
   await launchApp({ sessions: [played({ date: '2026-06-09' })] });
   expect(screen.getByLabelText('Streak: 1 day. Earn points today to keep it.')).toBeOnTheScreen();
