@@ -64,7 +64,7 @@ export class StoppedClockDriver extends BrowserDriver {
       fontSizes: { standard: STANDARD_FONT_SIZE * fontScale },
     });
     // The app reads the font size when the window changes.
-    await this.page.evaluate(() => visualViewport.dispatchEvent(new Event('resize')));
+    await this.page.evaluate(() => visualViewport!.dispatchEvent(new Event('resize')));
   }
 
   async resize(width: number, height: number) {
