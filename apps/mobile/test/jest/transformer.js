@@ -3,8 +3,8 @@ const babel = require('@babel/core');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
-const { extname } = require('node:path');
+const { existsSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const { extname, join } = require('node:path');
 
 const FLOW_PACKAGE_PATTERN = /node_modules[\\/]@?react-native[\\/]/;
 const APP_COMPONENT_PATTERN = /mobile[\\/]src[\\/](?!.*__tests__).*(\.tsx|use-[\w-]+\.ts)$/;
@@ -37,6 +37,21 @@ function runReactCompiler(source, path) {
   }).code;
 }
 
+function getHash(parts) {
+  return createHash('sha1')
+    .update([TRANSFORMER_VERSION, ...parts].join())
+    .digest('hex');
+}
+
+function readOrCreateJson(path, createValue) {
+  if (existsSync(path)) return JSON.parse(readFileSync(path, 'utf8'));
+  const value = createValue();
+  // Another worker must not read a partial file.
+  writeFileSync(`${path}.${process.pid}`, JSON.stringify(value));
+  renameSync(`${path}.${process.pid}`, path);
+  return value;
+}
+
 exports.createTransformer = ({ platform = 'ios', usesReactCompiler = false } = {}) => {
   const babelTransformer = babelJest.createTransformer({
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
@@ -48,23 +63,27 @@ exports.createTransformer = ({ platform = 'ios', usesReactCompiler = false } = {
     return source;
   }
 
+  function compileSource(source, path) {
+    return esbuild.transformSync(preprocessSource(source, path), {
+      loader: LOADERS[extname(path)],
+      format: 'cjs',
+      jsx: 'automatic',
+      supported: { 'dynamic-import': false },
+      define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+      ...(!path.includes('node_modules') && { sourcefile: path, sourcemap: true }),
+    });
+  }
+
   return {
-    getCacheKey: (source, path, { instrument }) =>
-      createHash('sha1')
-        .update([TRANSFORMER_VERSION, platform, instrument, path, source].join())
-        .digest('hex'),
+    getCacheKey: (source, path, { instrument }) => getHash([platform, instrument, path, source]),
     process(source, path, options) {
       // Only babel-jest hoists `jest.mock` calls above imports.
       if (source.includes('jest.mock('))
         return babelTransformer.process(source, path, { ...options, instrument: false });
-      return esbuild.transformSync(preprocessSource(source, path), {
-        loader: LOADERS[extname(path)],
-        format: 'cjs',
-        jsx: 'automatic',
-        supported: { 'dynamic-import': false },
-        define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
-        ...(!path.includes('node_modules') && { sourcefile: path, sourcemap: true }),
-      });
+      if (!path.includes('node_modules') || source.includes('EXPO_OS')) return compileSource(source, path);
+      // Jest has one cache for each project, but these libraries compile alike for all three.
+      const cachePath = join(options.config.cacheDirectory, `library-${getHash([path, source])}`);
+      return readOrCreateJson(cachePath, () => compileSource(source, path));
     },
   };
 };
