@@ -9,6 +9,7 @@ const SMALL_WINDOW = { width: 320, height: 568 };
 /** Not compact, so screens add illustrations and text that the small window omits. */
 const TALL_WINDOW = { width: 390, height: 844 };
 const LARGE_TEXT_LANGUAGES = ['de', 'ru'];
+const OTHER_LANGUAGES = LANGUAGE_CODES.filter((code) => !['en', ...LARGE_TEXT_LANGUAGES].includes(code));
 /** Both themes render the same elements, so the second needs only the rules that depend on colour. */
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
@@ -67,10 +68,11 @@ test.describe('in all 15 languages, and with 200% text in German and Russian,', 
     test(`${groupName} fit the window, and pass axe in both sizes and themes`, async ({ driver, page }) => {
       await page.addInitScript(axe.source);
       const walker = new ScreenWalker(driver, async (screenName, inView) => {
-        // The reversed list ends with English, for axe.
-        await checkLayout(driver, screenName, LANGUAGE_CODES.toReversed(), inView);
+        // Each check starts in the language that the last one ended in, which saves a render.
+        await checkLayout(driver, screenName, [...OTHER_LANGUAGES, 'de'], inView);
+        await checkLargeText(driver, screenName, ['de', 'ru']);
+        await checkLayout(driver, screenName, ['ru', 'en'], inView);
         await checkAccessibility(driver, screenName);
-        await checkLargeText(driver, screenName, LARGE_TEXT_LANGUAGES);
       });
       await visitScreens(walker);
     });
