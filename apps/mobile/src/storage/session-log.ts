@@ -26,6 +26,10 @@ function createRevision(): string {
   return Math.random().toString(36).slice(-8);
 }
 
+function getPagePrefix(revision: string): string {
+  return `${PAGE_PREFIX}${revision}.`;
+}
+
 /** The stored history: a head that is read once, immutable pages and summaries. Calls must not overlap. */
 export class SessionLog {
   private head = EMPTY_HEAD;
@@ -127,7 +131,7 @@ export class SessionLog {
 
   private appendSessions(sessions: readonly Session[], carryover = this.head.carryover): void {
     const revision = createRevision();
-    const prefix = `${PAGE_PREFIX}${revision}.`;
+    const prefix = getPagePrefix(revision);
     const pages = [...this.head.pages];
     const recent = this.head.recent.concat(sessions.map(encodeRow));
     // New pages count as discarded until the last write lists them, so a kill rolls them back.
@@ -152,7 +156,7 @@ export class SessionLog {
     await this.storage.flush(onProgress).catch((error: unknown) => {
       const hasReachedCommit = !this.storage.queue.some(({ name }) => name.startsWith(PAGE_PREFIX));
       this.storage.queue = previousQueue;
-      this.head = { ...previousHead, discardedPrefixes: [`${PAGE_PREFIX}${this.head.revision}.`] };
+      this.head = { ...previousHead, discardedPrefixes: [getPagePrefix(this.head.revision)] };
       // Only a commit needs undoing. Pages that filled the disk leave no room to write until they are removed.
       if (hasReachedCommit) this.writeHead(this.head);
       throw error;
