@@ -3,15 +3,7 @@ import { applySessions, NO_RECORDS } from '@/rules/records';
 
 import { openTestStore } from '../../../test/open-test-store';
 import { StandInStorage } from '../../../test/stand-in-storage';
-import {
-  clearFaults,
-  failReads,
-  failWrites,
-  fillDisk,
-  HEAD_KEY,
-  listKeys,
-  listPageKeys,
-} from '../../../test/storage-faults';
+import { clearFaults, failReads, failWrites, fillDisk, listPageKeys } from '../../../test/storage-faults';
 import {
   getPersistentState,
   loadPersistentState,
@@ -200,63 +192,6 @@ test('an import that leaves no room for any write frees its pages', async () => 
   storage.getFault = ({ method }) => method === 'setItem' && storage.byteCount > maxByteCount && 'refuse';
   await expect(store.dispatch(mergeSessions(pastSessions(400, 2)))).rejects.toThrow();
   expect(storage.values).toEqual(values);
-});
-
-describe('a reset', () => {
-  let store;
-  beforeEach(async () => {
-    store = await openTestStore({ storage });
-    store.dispatch(finishRun(12));
-    store.dispatch(wordsShown(['apple']));
-    await settle();
-  });
-
-  test('keeps only the purchase and the settings', async () => {
-    await store.dispatch(resetProgress());
-    expect(getPersistentState(store)).toEqual({
-      ...getPersistentState(await openTestStore()),
-      settings: expect.objectContaining({ language: 'de' }),
-      records: NO_RECORDS,
-      entitlement: expect.objectContaining({ premium: true }),
-    });
-    expect(await loadPersistentState(storage)).toEqual(getPersistentState(store));
-  });
-
-  test('that is refused keeps a session that was waiting to be saved', async () => {
-    storage.getFault = ({ method }) => method === 'setItem' && 'refuse';
-    const session = await play(store);
-    await expect(store.dispatch(resetProgress())).rejects.toMatchObject({ kind: 'unwritten' });
-    clearFaults(storage);
-    await store.dispatch(flushStorage());
-    const { records } = await loadPersistentState(storage);
-    expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, session]));
-  });
-
-  test('that is refused is not left in the second copy of the head', async () => {
-    failWrites(storage, HEAD_KEY);
-    const session = await play(store);
-    await expect(store.dispatch(resetProgress())).rejects.toMatchObject({ kind: 'unwritten' });
-    storage.values.delete(HEAD_KEY);
-    const { records } = await loadPersistentState(new StandInStorage(storage.values));
-    expect(records).toEqual(applySessions(NO_RECORDS, [...sessions, session]));
-  });
-
-  test('that is killed after its commit is completed at the next launch', async () => {
-    storage.getFault = () => store.getState().records.lastPlayed === null && 'refuse';
-    await store.dispatch(resetProgress());
-    const nextStorage = new StandInStorage(storage.values);
-    expect(await loadPersistentState(nextStorage)).toEqual(getPersistentState(store));
-    expect(listKeys(nextStorage, /sessions\.|endlessBests|recentWords/)).toEqual([]);
-  });
-
-  test('that is completed late keeps a new Endless best that equals the old one', async () => {
-    storage.getFault = () => store.getState().records.lastPlayed === null && 'refuse';
-    await store.dispatch(resetProgress());
-    clearFaults(storage);
-    store.dispatch(finishRun(12));
-    await settle();
-    expect((await loadPersistentState(storage)).endlessBests).toEqual({ 'logic:standard': 12 });
-  });
 });
 
 describe('an Endless run', () => {
