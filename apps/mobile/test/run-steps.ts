@@ -1,22 +1,24 @@
 import { launchApp } from './driver/app-driver';
 import { PLAYERS } from './players';
-import { startRun } from './players/session';
 
-/** Opens the run at `route` as a premium player, and waits for its first trial. */
-export async function launchRun(route, options) {
-  const app = await launchApp({
+/** Opens the run at `route` as a premium player, on its countdown. */
+export function openRun(route, options) {
+  return launchApp({
     route: `${route}${route.includes('?') ? '&' : '?'}from=lesson`,
     premium: true,
     ...options,
   });
+}
+
+/** Opens the run at `route`, and waits for its first trial. */
+export async function launchRun(route, options) {
+  const app = await openRun(route, options);
   await app.advanceTime(3000);
   return app;
 }
 
-export async function startFirstLevel(categoryId: string, options = {}) {
-  const app = await launchApp({ route: `/play/${categoryId}/1?from=lesson`, premium: true, ...options });
-  await startRun(app);
-  return app;
+export function startFirstLevel(categoryId: string, options) {
+  return launchRun(`/play/${categoryId}/1`, options);
 }
 
 /** Plays Numerical reasoning trials. In `pattern`, "+" is a correct answer and "x" a miss. */

@@ -5,15 +5,10 @@ import { Platform } from 'react-native';
 
 import { launchApp } from '../../../test/driver/app-driver';
 import { watchSequence } from '../../../test/players/memory';
-import { startRun } from '../../../test/players/session';
-
-function launchFirstLevel(categoryId: string) {
-  return launchApp({ route: `/play/${categoryId}/1?from=lesson`, premium: true });
-}
+import { openRun, startFirstLevel } from '../../../test/run-steps';
 
 test("an answer is timed from its touch's timestamp, however late the event arrives", async () => {
-  const app = await launchFirstLevel('speed');
-  await startRun(app);
+  const app = await startFirstLevel('speed');
   await app.waitForElements('signal-cyan', 10);
   const touchTimeMs = performance.now() + 310;
   await app.advanceTime(500);
@@ -24,14 +19,13 @@ test("an answer is timed from its touch's timestamp, however late the event arri
 });
 
 test('the notification shade pauses a run', async () => {
-  const app = await launchFirstLevel('numeric');
-  await startRun(app);
+  const app = await startFirstLevel('numeric');
   await app.setAppState(Platform.select({ ios: 'inactive', android: 'blur' }));
   expect([await app.isVisible('resume'), await app.isVisible('prompt')]).toEqual([true, false]);
 });
 
 test('Memory vibrates for a tap, but not for its countdown or its lights', async () => {
-  const app = await launchFirstLevel('memory');
+  const app = await openRun('/play/memory/1');
   const [firstTile] = await watchSequence(app);
   await app.tap(`cell-${firstTile}`);
   const playHaptic = Platform.select({ ios: selectionAsync, android: performAndroidHapticsAsync });
@@ -39,7 +33,7 @@ test('Memory vibrates for a tap, but not for its countdown or its lights', async
 });
 
 test('quitting a level releases each of its audio players once', async () => {
-  const app = await launchFirstLevel('memory');
+  const app = await openRun('/play/memory/1');
   const players = jest.mocked(createAudioPlayer).mock.results.map(({ value }) => value);
   const releaseSpies = players.map((player) => jest.spyOn(player, 'release'));
   for (const testId of ['pause', 'quit']) await app.pressControl(testId);

@@ -4,16 +4,13 @@ import { launchApp } from '../../../test/driver/app-driver';
 import { getHostByTestId } from '../../../test/driver/host-tree';
 import { PLAYERS } from '../../../test/players';
 import { watchSequence } from '../../../test/players/memory';
-import { playTrial, startRun, waitForVerdict } from '../../../test/players/session';
+import { playTrial, waitForVerdict } from '../../../test/players/session';
+import { launchRun } from '../../../test/run-steps';
 
 /** Longer than a finger that is down delays later taps. */
 const REST_MS = 450;
 
-async function launchRun(route: string) {
-  const app = await launchApp({ route, premium: true, sessions: 80 });
-  await startRun(app);
-  return app;
-}
+const launchUnlockedRun = (route: string) => launchRun(route, { sessions: 80 });
 
 async function restFinger(app, target) {
   const finger = await app.putFingerDown(target);
@@ -43,14 +40,14 @@ describe('the next trial', () => {
     ['logic', 'clue-0'],
     ['attention', 'time-left'],
   ])('of %s takes taps while a finger rests on %j', async (categoryId, target) => {
-    const app = await launchRun(`/play/${categoryId}/1`);
+    const app = await launchUnlockedRun(`/play/${categoryId}/1`);
     await restFinger(app, target);
     await playTrial(app, PLAYERS[categoryId]);
     expect(await playTrial(app, PLAYERS[categoryId])).toBe('Correct');
   });
 
   test('takes taps while a finger that landed during the verdict rests on Check', async () => {
-    const app = await launchRun('/play/logic/1');
+    const app = await launchUnlockedRun('/play/logic/1');
     await PLAYERS.logic.answerTrial(app, true);
     await app.putFingerDown('check');
     await waitForVerdict(app);
@@ -58,7 +55,7 @@ describe('the next trial', () => {
   });
 
   test('takes taps while a finger rests on a clue that it lacks', async () => {
-    const app = await launchRun('/play/logic/1');
+    const app = await launchUnlockedRun('/play/logic/1');
     while (!(await app.isVisible('clue-2'))) await playTrial(app, PLAYERS.logic);
     await restFinger(app, 'clue-2');
     while (await app.isVisible('clue-2')) await playTrial(app, PLAYERS.logic);
@@ -69,14 +66,14 @@ describe('the next trial', () => {
     ['memory', 4, 'cell-3', 'cell-15'],
     ['logic', 2, 'option-2', 'option-3'],
   ])('of %s takes taps on a board that grew under a finger', async (categoryId, level, testId, addedId) => {
-    const app = await launchRun(`/practice/${categoryId}?level=${level}`);
+    const app = await launchUnlockedRun(`/practice/${categoryId}?level=${level}`);
     await restFinger(app, testId);
     while (!(await app.isVisible(addedId))) await playTrial(app, PLAYERS[categoryId]);
     expect(await playTrial(app, PLAYERS[categoryId])).toBe('Correct');
   });
 
   test('of Logic ignores a tap that began in the previous trial', async () => {
-    const app = await launchRun('/play/logic/1');
+    const app = await launchUnlockedRun('/play/logic/1');
     const finger = await restFinger(app, 'option-0');
     await playTrial(app, PLAYERS.logic);
     await app.touchScreen.liftFinger(finger);
@@ -86,7 +83,7 @@ describe('the next trial', () => {
 
 describe("a replay of Memory's lights", () => {
   async function watchFirstTrial() {
-    const app = await launchRun('/practice/memory?level=1');
+    const app = await launchUnlockedRun('/practice/memory?level=1');
     return { app, sequence: await watchSequence(app) };
   }
 
@@ -116,7 +113,7 @@ describe("a replay of Memory's lights", () => {
 
 describe('while a finger rests on the board', () => {
   async function launchWithRestingFinger() {
-    const app = await launchRun('/practice/logic?level=1');
+    const app = await launchUnlockedRun('/practice/logic?level=1');
     await restFinger(app, 'slot-0');
     return app;
   }
@@ -154,7 +151,7 @@ describe('while a finger rests on the board', () => {
   });
 
   test('a double tap on Hint shows the same hint as one finger does', async () => {
-    const referenceApp = await launchRun('/practice/logic?level=1');
+    const referenceApp = await launchUnlockedRun('/practice/logic?level=1');
     await referenceApp.tap('hint');
     const expected = await referenceApp.readElements('hint-text');
 
@@ -186,7 +183,7 @@ describe('while a finger rests on the board', () => {
 
 describe('a second finger', () => {
   test('does not press Finish under the pause sheet', async () => {
-    const app = await launchRun('/practice/logic?level=1');
+    const app = await launchUnlockedRun('/practice/logic?level=1');
     const position = await locateTarget(app, 'finish');
     await app.pressControl('pause');
     await tapWithSecondFinger(app, screen.getByText('Paused'), position);
@@ -194,7 +191,7 @@ describe('a second finger', () => {
   });
 
   test('does not press Quit on a screen lower in the stack', async () => {
-    const app = await launchRun('/play/logic/1');
+    const app = await launchUnlockedRun('/play/logic/1');
     await app.pressControl('pause');
     const position = await locateTarget(app, 'quit');
     await app.openRoute('/privacy');
@@ -213,7 +210,7 @@ describe('a second finger', () => {
   });
 
   test('does not tick a clue that is scrolled behind the header', async () => {
-    const app = await launchRun('/play/logic/1');
+    const app = await launchUnlockedRun('/play/logic/1');
     const position = await locateTarget(app, 'clue-0');
     await tapWithSecondFinger(app, screen.getByTestId('trial-count'), position);
     expect(screen.getByTestId('clue-0')).not.toBeChecked();
@@ -221,7 +218,7 @@ describe('a second finger', () => {
 });
 
 test('a finger that lifts from Finish during a pause does not end Practice', async () => {
-  const app = await launchRun('/practice/logic?level=1');
+  const app = await launchUnlockedRun('/practice/logic?level=1');
   const finger = await restFinger(app, 'finish');
   await app.setAppState('inactive');
   await app.touchScreen.liftFinger(finger);
@@ -229,7 +226,7 @@ test('a finger that lifts from Finish during a pause does not end Practice', asy
 });
 
 test('a screen reader activates Pause', async () => {
-  const app = await launchRun('/play/logic/1');
+  const app = await launchUnlockedRun('/play/logic/1');
   fireEvent(screen.getByRole('button', { name: 'Pause' }), 'accessibilityAction');
   expect(await app.isVisible('resume')).toBe(true);
 });
